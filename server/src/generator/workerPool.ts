@@ -1,0 +1,35 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+
+const IDLE_THREAD_TIMEOUT_MS = 10 * 60 * 1000;
+/** Linux scheduling priority increment, so that rendering yields the CPU to request handling. */
+const NICE_INCREMENT = 10;
+
+export type WorkerPool = Piscina;
+
+/** Threads start on first use, so a process that renders nothing pays nothing. */
+export function createWorkerPool(threadCount: number = availableParallelism()): WorkerPool {
+  return new Piscina({
+    minThreads: 0,
+    maxThreads: threadCount,
+    idleTimeout: IDLE_THREAD_TIMEOUT_MS,
+    niceIncrement: NICE_INCREMENT,
+  });
+}
+
+type Task = (input: never) => unknown;
+
+export type TaskRunner<Tasks extends Record<keyof Tasks, Task>> = <
+  Name extends keyof Tasks & string,
+>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
+/** Returns a typed function that runs the named exports of `moduleUrl` in the pool. */
+export function createTaskRunner<Tasks extends Record<keyof Tasks, Task>>(
+  pool: WorkerPool,
+  moduleUrl: URL,
+): TaskRunner<Tasks> {
+  return (name, input) => pool.run(input, { filename: moduleUrl.href, name });
+}
