@@ -1,0 +1,138 @@
+import { getNounSenses } from '../language/wordNet.js';
+import { DETERMINERS, HONORIFICS, OCCUPATION_TITLES, REPORTING_VERBS } from './nameWords.js';
+import { classifyWord, isGivenName, type WordKind } from './wordKinds.js';
+
+const REPLACEMENT = 'someone';
+/** A handle or hashtag, or a word (group 1) with an optional clitic (group 2). */
+const WORD_PATTERN =
+  /[@#][\p{L}\d_]+|(\d*\p{L}[\p{L}\p{M}\d]*?(?:['’]\p{L}{3,})?)(n['’]t|['’](?:s|d|m|ll|re|ve))?(?![\p{L}\p{M}\d])/giu;
+const NUMBER_WITH_UNIT_PATTERN = /^\d+(?:st|nd|rd|th|s|k|m|bn|am|pm|ft|kg|km|lb|mph)$/;
+/** What may separate the parts of one name: "Jean-Luc", "J. K. Rowling". */
+const NAME_SEPARATOR_PATTERN = /^(?:\s+|-)$/;
+const ABBREVIATION_SEPARATOR_PATTERN = /^\s*\.\s*$/;
+const MIN_TITLE_CASE_SHARE = 0.7;
+
+interface Word {
+  /** Lower case, without the clitic. */
+  normal: string;
+  kind: WordKind;
+  startIndex: number;
+  /** Excludes the clitic, so that a possessive survives. */
+  endIndex: number;
+  isCapitalized: boolean;
+  isPossessive: boolean;
+  isSentenceStart: boolean;
+  /** `true` if no punctuation separates this word from the previous one. */
+  isAdjacent: boolean;
+}
+
+function getWordKind(normal: string, clitic: string): WordKind {
+  if (/^n/i.test(clitic) || NUMBER_WITH_UNIT_PATTERN.test(normal)) return 'function';
+  if (/^[@#]/.test(normal) || HONORIFICS.has(normal)) return 'name';
+  return classifyWord(normal);
+}
+
+function splitWords(text: string): Word[] {
+  const words: Word[] = [];
+  let separatorIndex = 0;
+  for (const match of text.matchAll(WORD_PATTERN)) {
+    const [matchedText, stem = matchedText, clitic = ''] = match;
+    const normal = stem.toLowerCase();
+    const previous = words.at(-1);
+    const separator = text.slice(separatorIndex, match.index);
+    const isAfterAbbreviation =
+      previous !== undefined &&
+      (previous.normal.length === 1 || HONORIFICS.has(previous.normal)) &&
+      ABBREVIATION_SEPARATOR_PATTERN.test(separator);
+    words.push({
+      normal,
+      kind: getWordKind(normal, clitic),
+      startIndex: match.index,
+      endIndex: match.index + stem.length,
+      isCapitalized: stem !== normal,
+      isPossessive: /s$/i.test(clitic),
+      isSentenceStart: !previous || (/[.!?:|"“‘\n]/.test(separator) && !isAfterAbbreviation),
+      isAdjacent: isAfterAbbreviation || NAME_SEPARATOR_PATTERN.test(separator),
+    });
+    separatorIndex = match.index + matchedText.length;
+  }
+  return words;
+}
+
+/** Returns `false` for Title Case, capitals and lower case, where case does not mark names. */
+function isSentenceCase(words: Word[]): boolean {
+  const commonWords = words.filter((word) => word.kind === 'common' && !word.isSentenceStart);
+  const capitalizedCount = commonWords.filter((word) => word.isCapitalized).length;
+  return (
+    words.some((word) => word.isCapitalized && word.normal !== 'i') &&
+    !words.some((word) => word.kind === 'name' && !word.isCapitalized) &&
+    capitalizedCount < MIN_TITLE_CASE_SHARE * commonWords.length
+  );
+}
+
+function isAgentNoun(noun: string): boolean {
+  return getNounSenses(noun.replace(/s$/, '')).some(
+    ({ category }, index) => index < 2 && ['person', 'animal', 'group'].includes(category),
+  );
+}
+
+/** Decides from its neighbours whether `word`, whose case tells nothing, is a name. */
+function isNameInContext(word: Word, previous?: Word, next?: Word): boolean {
+  if (word.kind === 'ambiguous') {
+    const isAuxiliary = ['will', 'may'].includes(word.normal) && !word.isPossessive;
+    if (isAuxiliary && previous !== undefined && next?.kind === 'common') return false;
+    const isNounPhraseHead = next === undefined || next.kind === 'function';
+    return !(previous !== undefined && DETERMINERS.has(previous.normal) && isNounPhraseHead);
+  }
+  if (previous !== undefined) {
+    const isInflected = /(?:s|ed|ing)$/.test(word.normal);
+    return OCCUPATION_TITLES.has(previous.normal) && !isInflected && !isAgentNoun(word.normal);
+  }
+  const isSubject = word.isPossessive || (next !== undefined && REPORTING_VERBS.has(next.normal));
+  return isSubject && word.kind === 'common' && !isAgentNoun(word.normal);
+}
+
+/** Returns `true` if `name` is the first part of a longer name, such as "Jeff" or "Dr". */
+function isNamePrefix(name: Word): boolean {
+  return !name.isPossessive && (HONORIFICS.has(name.normal) || isGivenName(name.normal));
+}
+
+function findNames(words: Word[]): Set<Word> {
+  const isCaseInformative = isSentenceCase(words);
+  const names = new Set<Word>();
+  for (const [index, word] of words.entries()) {
+    const previous = word.isAdjacent ? words[index - 1] : undefined;
+    const next = words[index + 1]?.isAdjacent ? words[index + 1] : undefined;
+    const isAfterPrefix = previous !== undefined && names.has(previous) && isNamePrefix(previous);
+    const isName = (): boolean => {
+      if (word.kind === 'name') return true;
+      if (word.kind === 'function' || OCCUPATION_TITLES.has(word.normal)) return false;
+      if (isCaseInformative && !word.isSentenceStart) {
+        return word.isCapitalized && (word.kind !== 'proper' || isAfterPrefix);
+      }
+      return isAfterPrefix || isNameInContext(word, previous, next);
+    };
+    if (isName()) names.add(word);
+  }
+  return names;
+}
+
+/**
+ * Replaces each person name in `text` with "someone". It works from an allow-list: a word stays
+ * only if it is a dictionary word that does not act as a name, so unknown words are replaced too.
+ */
+export function redactPersonNames(text: string): string {
+  const words = splitWords(text);
+  const names = findNames(words);
+  let redactedText = '';
+  let copiedLength = 0;
+  for (const [index, word] of words.entries()) {
+    if (!names.has(word)) continue;
+    const previous = words[index - 1];
+    const isContinuation =
+      word.isAdjacent && previous && names.has(previous) && !previous.isPossessive;
+    if (!isContinuation) redactedText += text.slice(copiedLength, word.startIndex) + REPLACEMENT;
+    copiedLength = word.endIndex;
+  }
+  return redactedText + text.slice(copiedLength);
+}
