@@ -12,13 +12,13 @@ export const GIVEN_NAME_ANCHORS = createWordSet(`
 `);
 export const COMMON_WORD_ANCHORS = createWordSet(`
   friend wife wrote asked said director later came named former actor lawyer manager man story
-  house played married singer
+  house played married singer senator republicans democrats committee team win
 `);
 
 /** Dictionary words that in news text almost always name a public figure. */
 export const PROMINENT_NAMES = createWordSet(`
-  trump pence musk bush thatcher merkel macron swift sessions gates spears gaga madonna napoleon
-  christ pitt sunak truss haley eminem
+  trump pence musk bush thatcher macron swift sessions gates spears gaga madonna napoleon
+  christ truss
 `);
 
 /** Dictionary words that are also names, and whose vectors reflect only the ordinary meaning. */

@@ -1,6 +1,6 @@
 import { getNounSenses } from '../language/wordNet.js';
 import { DETERMINERS, HONORIFICS, OCCUPATION_TITLES, REPORTING_VERBS } from './nameWords.js';
-import { classifyWord, isGivenName, type WordKind } from './wordKinds.js';
+import { classifyWord, isGivenName, isNonPersonProperNoun, type WordKind } from './wordKinds.js';
 
 const REPLACEMENT = 'someone';
 /** A handle or hashtag, or a word (group 1) with an optional clitic (group 2). */
@@ -59,14 +59,32 @@ function splitWords(text: string): Word[] {
   return words;
 }
 
-/** Returns `false` for Title Case, capitals and lower case, where case does not mark names. */
-function isSentenceCase(words: Word[]): boolean {
+/** Marks both words of a two-word proper noun, such as "North Korea" or "White House". */
+function markProperCompounds(words: Word[]): void {
+  for (const [index, word] of words.entries()) {
+    const previous = words[index - 1];
+    if (previous === undefined || !word.isAdjacent || !word.isCapitalized) continue;
+    if (
+      previous.kind !== 'function' &&
+      isNonPersonProperNoun(`${previous.normal} ${word.normal}`)
+    ) {
+      previous.kind = word.kind = 'proper';
+    }
+  }
+}
+
+/** Returns `true` for Title Case and for capitals, where a capital letter does not mark a name. */
+function isTitleCase(words: Word[]): boolean {
   const commonWords = words.filter((word) => word.kind === 'common' && !word.isSentenceStart);
   const capitalizedCount = commonWords.filter((word) => word.isCapitalized).length;
+  return capitalizedCount > 1 && capitalizedCount >= MIN_TITLE_CASE_SHARE * commonWords.length;
+}
+
+/** Returns `true` if the writer capitalises names, so that a lower-case word is not one. */
+function areNamesCapitalized(words: Word[]): boolean {
   return (
     words.some((word) => word.isCapitalized && word.normal !== 'i') &&
-    !words.some((word) => word.kind === 'name' && !word.isCapitalized) &&
-    capitalizedCount < MIN_TITLE_CASE_SHARE * commonWords.length
+    words.every((word) => word.kind !== 'name' || word.isCapitalized)
   );
 }
 
@@ -89,7 +107,7 @@ function isNameInContext(word: Word, previous?: Word, next?: Word): boolean {
     return OCCUPATION_TITLES.has(previous.normal) && !isInflected && !isAgentNoun(word.normal);
   }
   const isSubject = word.isPossessive || (next !== undefined && REPORTING_VERBS.has(next.normal));
-  return isSubject && word.kind === 'common' && !isAgentNoun(word.normal);
+  return isSubject && !isAgentNoun(word.normal);
 }
 
 /** Returns `true` if `name` is the first part of a longer name, such as "Jeff" or "Dr". */
@@ -98,21 +116,24 @@ function isNamePrefix(name: Word): boolean {
 }
 
 function findNames(words: Word[]): Set<Word> {
-  const isCaseInformative = isSentenceCase(words);
+  const isCapitalInformative = !isTitleCase(words);
+  const isLowerCaseInformative = areNamesCapitalized(words);
   const names = new Set<Word>();
+
+  function isName(word: Word, previous?: Word, next?: Word): boolean {
+    if (word.kind === 'name') return true;
+    if (word.kind === 'function' || OCCUPATION_TITLES.has(word.normal)) return false;
+    if (!word.isCapitalized && isLowerCaseInformative) return false;
+    if (previous !== undefined && names.has(previous) && isNamePrefix(previous)) return true;
+    if (word.kind === 'proper') return false;
+    if (word.isCapitalized && isCapitalInformative && !word.isSentenceStart) return true;
+    return isNameInContext(word, previous, next);
+  }
+
   for (const [index, word] of words.entries()) {
     const previous = word.isAdjacent ? words[index - 1] : undefined;
     const next = words[index + 1]?.isAdjacent ? words[index + 1] : undefined;
-    const isAfterPrefix = previous !== undefined && names.has(previous) && isNamePrefix(previous);
-    const isName = (): boolean => {
-      if (word.kind === 'name') return true;
-      if (word.kind === 'function' || OCCUPATION_TITLES.has(word.normal)) return false;
-      if (isCaseInformative && !word.isSentenceStart) {
-        return word.isCapitalized && (word.kind !== 'proper' || isAfterPrefix);
-      }
-      return isAfterPrefix || isNameInContext(word, previous, next);
-    };
-    if (isName()) names.add(word);
+    if (isName(word, previous, next)) names.add(word);
   }
   return names;
 }
@@ -123,6 +144,7 @@ function findNames(words: Word[]): Set<Word> {
  */
 export function redactPersonNames(text: string): string {
   const words = splitWords(text);
+  markProperCompounds(words);
   const names = findNames(words);
   let redactedText = '';
   let copiedLength = 0;

@@ -1,8 +1,13 @@
 import { createRequire } from 'node:module';
 import { createLazyLoader } from '../language/lazy.js';
 import { tokenizeText } from '../language/tokens.js';
-import { getNounSenses, isDictionaryWord } from '../language/wordNet.js';
-import { computeCosineSimilarity, getWordVector, sumWordVectors } from '../language/wordVectors.js';
+import { getNounSenses, isDictionaryWord, type NounCategory } from '../language/wordNet.js';
+import {
+  computeCosineSimilarity,
+  getWordRank,
+  getWordVector,
+  sumWordVectors,
+} from '../language/wordVectors.js';
 import {
   COMMON_WORD_ANCHORS,
   GIVEN_NAME_ANCHORS,
@@ -23,10 +28,19 @@ import {
 export type WordKind = 'function' | 'common' | 'proper' | 'ambiguous' | 'name';
 
 /** Thresholds of `computeNameScore`. */
-const MIN_AMBIGUOUS_SCORE = -0.05;
+const MIN_AMBIGUOUS_SCORE = 0.03;
 const MIN_NAME_SCORE = 0.1;
 /** Rarer lower-case SUBTLEX entries include misspelt and uncapitalised names. */
 const MIN_SUBTITLE_COUNT = 20;
+/** A rarer proper noun is as likely to be a person as the place that WordNet lists. */
+const MAX_PROPER_NOUN_RANK = 12_000;
+const PROPER_NOUN_CATEGORIES = new Set<NounCategory>([
+  'location',
+  'object',
+  'time',
+  'group',
+  'person',
+]);
 const INFLECTION_SUFFIXES = [/s$/, /es$/, /ed$/, /d$/, /ing$/];
 
 interface SubtitleEntry {
@@ -80,9 +94,12 @@ function isKnownPerson(word: string): boolean {
   return getNounSenses(word).some((sense) => sense.isInstance && sense.category === 'person');
 }
 
-function isKnownProperNoun(word: string): boolean {
-  return [word, word.replace(/s$/, '')].some(
-    (lemma) => getNounSenses(lemma).length > 0 && !isKnownPerson(lemma),
+/** Returns `true` if the main sense of `phrase` is a proper noun of a place, a date or a people. */
+export function isNonPersonProperNoun(phrase: string): boolean {
+  const [sense] = [...getNounSenses(phrase), ...getNounSenses(phrase.replace(/s$/, ''))];
+  if (sense === undefined || sense.words.includes(phrase)) return false;
+  return (
+    PROPER_NOUN_CATEGORIES.has(sense.category) && !(sense.category === 'person' && sense.isInstance)
   );
 }
 
@@ -96,12 +113,12 @@ export function classifyWord(word: string): WordKind {
   const nameScore = computeNameScore(word);
   const isUsuallyCapitalized = getSubtitleEntries().get(word)?.word !== word;
   if (nameScore >= MIN_NAME_SCORE && isUsuallyCapitalized) return 'name';
-  if (isCommonWord(word)) {
-    const isAlsoName =
-      nameScore >= MIN_AMBIGUOUS_SCORE || (isUsuallyCapitalized && isKnownPerson(word));
-    return isAlsoName ? 'ambiguous' : 'common';
-  }
-  return nameScore < MIN_AMBIGUOUS_SCORE && isKnownProperNoun(word) ? 'proper' : 'name';
+  const isFrequent = (getWordRank(word) ?? Infinity) < MAX_PROPER_NOUN_RANK && word.length > 2;
+  if (isUsuallyCapitalized && isFrequent && isNonPersonProperNoun(word)) return 'proper';
+  if (!isCommonWord(word)) return 'name';
+  const isAlsoName =
+    nameScore >= MIN_AMBIGUOUS_SCORE || (isUsuallyCapitalized && isKnownPerson(word));
+  return isAlsoName ? 'ambiguous' : 'common';
 }
 
 /** Returns `true` if lower-case `word`, a name, is more like a given name than a surname. */
