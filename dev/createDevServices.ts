@@ -1,0 +1,35 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createDeviceNetwork } from '@/services/network';
+import { devicePhotos } from '@/services/photos';
+import type { Services } from '@/services/services';
+import { deviceSharing } from '@/services/sharing';
+import { secureTokenStorage } from '@/services/tokenStorage';
+
+import { browserServices } from './browserServices';
+import { createFakeBilling } from './fakeBilling';
+import { createFakePush } from './fakePush';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The dev server runs on the machine that served this bundle. */
+function getDevServerUrl(): string {
+  const bundlerHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
+  const { hostname } = new URL(`http://${bundlerHost}`);
+  return `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`;
+}
+
+export function createDevServices(): Services {
+  return {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevServerUrl(),
+    billing: createFakeBilling(),
+    crashReporter: { reportError: (error) => console.error(error) },
+    network: createDeviceNetwork(),
+    photos: devicePhotos,
+    push: createFakePush(),
+    sharing: deviceSharing,
+    tokenStorage: secureTokenStorage,
+    ...(isBrowser ? browserServices : {}),
+  };
+}

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/createApp';
+import { createDeviceServices } from '@/services/createDeviceServices';
+
+registerRootComponent(createApp(createDeviceServices()));

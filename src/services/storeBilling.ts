@@ -1,0 +1,5 @@
+import type { BillingService } from './billing';
+
+export function createStoreBilling(): BillingService {
+  throw new Error('createStoreBilling is not implemented.');
+}
