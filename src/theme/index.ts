@@ -1,0 +1,6 @@
+export type { Area, ColorName } from './themes';
+export { useIsThemeHydrated, useThemeStore, type ThemePreference } from './themeStore';
+export * from './tokens';
+export { fontFamilies, typography, type TextVariant } from './typography';
+export { useAppFonts } from './useAppFonts';
+export { AreaContext, createStylesHook, useTheme } from './useTheme';
