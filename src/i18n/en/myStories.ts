@@ -1,0 +1,1 @@
+export const myStories = {} as const;
