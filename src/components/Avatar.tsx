@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { fixedColors, radii } from '@/theme';
+
+import { Text } from './Text';
+
+const INITIAL_SIZE_RATIO = 0.44;
+
+/** The same `name` always gets the same colour. */
+export function getAvatarColor(name: string): string {
+  const codePointSum = [...name].reduce(
+    (sum, character) => sum + (character.codePointAt(0) ?? 0),
+    0,
+  );
+  return fixedColors.avatars[codePointSum % fixedColors.avatars.length] ?? fixedColors.avatars[0];
+}
+
+export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
+  const [initial = ''] = name.trim();
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor: getAvatarColor(name) }]}
+    >
+      <Text
+        variant="button"
+        allowFontScaling={false}
+        style={{ color: fixedColors.ink, fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}
+      >
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+});

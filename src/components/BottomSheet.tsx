@@ -1,0 +1,146 @@
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import RBSheet from 'react-native-raw-bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/i18n';
+import {
+  applyOpacity,
+  createStylesHook,
+  fixedColors,
+  radii,
+  SCREEN_GUTTER,
+  spacing,
+} from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+interface BottomSheetProps {
+  isOpen: boolean;
+  /** Asks the owner to set `isOpen` to false: after a drag, Android back, or a tap outside. */
+  onClose: () => void;
+  /** Runs once the sheet has left the screen. iOS can present another sheet only from then on. */
+  onDismissed?: () => void;
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A sheet as tall as its content, which scrolls once it would fill the screen. */
+export function BottomSheet({
+  isOpen,
+  onClose,
+  onDismissed,
+  title,
+  subtitle,
+  children,
+  footer,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
+  const isPresentedRef = useRef(false);
+
+  // RBSheet's drag handler keeps the `onClose` of its first render.
+  const latestPropsRef = useRef({ isOpen, onClose, onDismissed });
+  useEffect(() => {
+    latestPropsRef.current = { isOpen, onClose, onDismissed };
+  });
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    if (isOpen) sheetRef.current?.open();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  function handleSheetClose() {
+    const latestProps = latestPropsRef.current;
+    isPresentedRef.current = false;
+    if (latestProps.isOpen) latestProps.onClose();
+    // Only iOS needs to wait for `Modal.onDismiss`, and Android never fires it.
+    if (Platform.OS !== 'ios') latestProps.onDismissed?.();
+  }
+
+  return (
+    <RBSheet
+      ref={sheetRef}
+      draggable
+      closeOnPressBack
+      openDuration={0}
+      closeDuration={0}
+      onClose={handleSheetClose}
+      customModalProps={{
+        animationType: 'fade',
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+        onDismiss: Platform.OS === 'ios' ? onDismissed : undefined,
+      }}
+      customAvoidingViewProps={{ behavior: 'padding', keyboardVerticalOffset: -insets.bottom }}
+      customStyles={{
+        wrapper: styles.scrim,
+        container: [
+          styles.sheet,
+          {
+            maxHeight: windowHeight - insets.top - spacing.xl,
+            paddingBottom: insets.bottom + spacing.lg,
+          },
+        ],
+        draggableIcon: styles.handle,
+      }}
+    >
+      <View onAccessibilityEscape={onClose} style={styles.body}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+          </View>
+          <IconButton
+            icon="close"
+            variant="round"
+            iconSize={20}
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        <ToastHost isInline />
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </RBSheet>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { backgroundColor: fixedColors.scrim },
+  sheet: {
+    // Overrides the fixed height that RBSheet would animate.
+    height: 'auto',
+    flexShrink: 1,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  handle: { width: 40, backgroundColor: applyOpacity(colors.textSecondary, 0.5) },
+  body: { flexShrink: 1, gap: spacing.md },
+  header: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
+  titles: { flex: 1, gap: spacing.xs, paddingTop: 7 },
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
+}));

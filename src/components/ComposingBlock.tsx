@@ -1,0 +1,38 @@
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import { spacing, useTheme } from '@/theme';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface ComposingBlockProps {
+  /** Defaults to "Composing…". */
+  title?: string;
+  /** Says what is being made. */
+  message?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ComposingBlock({ title, message, style }: ComposingBlockProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Card style={[styles.card, style]}>
+      <ActivityIndicator color={colors.accentFill} aria-hidden />
+      <View accessible aria-live="polite" style={styles.texts}>
+        <Text variant="bodyStrong">{title ?? t('common.composing')}</Text>
+        {message !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, minHeight: 78 },
+  texts: { flex: 1 },
+});
