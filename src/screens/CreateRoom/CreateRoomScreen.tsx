@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '@/components';
+
+export function CreateRoomScreen() {
+  return <Screen header={<StackHeader title="CreateRoom" />} />;
+}

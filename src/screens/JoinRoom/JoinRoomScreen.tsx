@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '@/components';
+
+export function JoinRoomScreen() {
+  return <Screen header={<StackHeader title="JoinRoom" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '@/components';
+
+export function MyStoriesScreen() {
+  return <Screen header={<TabHeader title="MyStories" />} />;
+}

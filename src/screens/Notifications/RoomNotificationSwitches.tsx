@@ -1,0 +1,3 @@
+export function RoomNotificationSwitches(_props: { roomId: string }) {
+  return null;
+}

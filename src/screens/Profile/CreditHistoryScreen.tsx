@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '@/components';
+
+export function CreditHistoryScreen() {
+  return <Screen header={<StackHeader title="CreditHistory" />} />;
+}

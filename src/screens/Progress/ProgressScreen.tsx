@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '@/components';
+
+export function ProgressScreen() {
+  return <Screen header={<StackHeader title="Progress" />} />;
+}

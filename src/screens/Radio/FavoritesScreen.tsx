@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '@/components';
+
+export function FavoritesScreen() {
+  return <Screen header={<StackHeader title="Favorites" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '@/components';
+
+export function RadioScreen() {
+  return <Screen header={<TabHeader title="Radio" />} />;
+}
