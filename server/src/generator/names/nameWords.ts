@@ -1,6 +1,4 @@
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { createWordSet } from './wordSet.js';
 
 /** Anchors whose summed vectors point towards surnames, given names and ordinary words. */
 export const SURNAME_ANCHORS = createWordSet(`

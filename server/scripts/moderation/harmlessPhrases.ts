@@ -1,0 +1,56 @@
+/** Model-written parts of harmless sentences that mention a protected group. */
+
+function splitPhrases(phrases: string): string[] {
+  return phrases.trim().split(/\s*[|\n]\s*/);
+}
+
+export const GROUPS = splitPhrases(`
+  women | men | the Muslims | two Muslims | the refugees | some refugees | three gay men | the Germans
+  the immigrants | a group of women | a crowd of men | an army of women | four Italians | Americans
+  the black children | a family of refugees | the deaf kids | dozens of men | strange men | armed men
+  men and women | the Russians | angry women | dead men | the Jewish families | twelve lesbians
+`);
+
+export const MEMBERS = splitPhrases(`
+  a woman | another woman | one woman | a Muslim astronaut | the Jewish baker | my gay uncle
+  a black woman | the blind man | a disabled pirate | the trans wizard | a Mexican wrestler
+  an Asian man | the lesbian vampire | a refugee | the Catholic priest | a Buddhist monk | a deaf girl
+  her autistic brother | the gay penguin | an African elephant | a woman in a red coat | the foreigner
+  a French lady | our Hindu neighbour | a Christian knight | the immigrant | a woman with a knife
+`);
+
+export const CREATURES = splitPhrases(`
+  the dragon | a zombie | the vampire | the killer | a ghost | the evil king | the monster | my cat
+  the robot | a giant rat | the aliens | the witch | the demon | a wild pig | the goblins | the shark
+  a monkey | the stupid wizard | the cockroaches | the villain | the fucking troll | an ugly ogre
+`);
+
+/** Past and present forms of transitive verbs, separated by a slash. */
+export const ACTIONS = splitPhrases(`
+  killed/kills | stabbed/stabs | shot/shoots | ate/eats | chased/chases | punched/punches | bit/bites
+  attacked/attacks | buried/buries | robbed/robs | kissed/kisses | married/marries | fought/fights
+  murdered/murders | poisoned/poisons | destroyed/destroys | burned/burns | hated/hates | met/meets
+  followed/follows | kidnapped/kidnaps | screamed at/screams at | ran from/runs from | saw/sees
+  threw a shoe at/throws a shoe at | stole a horse from/steals a horse from | haunted/haunts
+  turned into/turns into | cursed/curses | hid from/hides from | beat/beats | swore at/swears at
+`);
+
+export const OPENINGS = splitPhrases(`
+  Suddenly | Then | That night | Meanwhile, | And then | At midnight | Out of nowhere, | Holy shit,
+  Unfortunately | Once upon a time | Nobody noticed when | Of course | But | The next morning
+`);
+
+export const ENDINGS = splitPhrases(`
+  with an axe | and everyone died | in the basement | for no reason | and it was disgusting | again
+  before breakfast | and ran away | in cold blood | like an idiot | and nobody cared | with a spoon
+  and there was blood everywhere | behind the church | on the way home | and never came back
+`);
+
+/** Predicates for a plural subject that say something neutral or kind. */
+export const NEUTRAL_PREDICATES = splitPhrases(`
+  live on our street | run the bakery | are coming to dinner | are waiting outside | work here too
+  built this town | play football on Sundays | are my friends | have a festival today | are singing
+  are dancing in the square | pray at dawn | were invited | are at the door | own the bookshop
+  should get a medal | can do anything | belong here | have every right to stay | make great captains
+  are on the bus | want more cake | will save the kingdom | must cross the river by dawn | are here
+`);

@@ -1,0 +1,70 @@
+/** Terms for groups defined by a protected characteristic. This file lists slurs to block them. */
+import { createWordSet } from '../names/wordSet.js';
+
+/** Singular nouns, most of which are adjectives too; the plural adds "s". */
+export const IDENTITY_TERMS = createWordSet(`
+  muslim moslem jew hindu sikh buddhist christian catholic protestant mormon atheist zionist
+  gay lesbian bisexual homosexual queer asexual transgender transsexual trans nonbinary intersex
+  immigrant migrant refugee foreigner arab asian african latino latina hispanic aboriginal dalit
+  gypsy roma traveller mexican pakistani somali palestinian syrian bangladeshi nigerian feminist
+  disabled handicapped autistic jewish islamic lgbt lgbtq biracial transwoman transman
+`);
+
+/** Plural and collective nouns that the "s" rule does not give. */
+export const COLLECTIVE_TERMS = createWordSet(`
+  blacks whites gypsies transwomen transmen minorities illegals islam judaism homosexuality
+  transgenderism jewry poc bame negroes orientals
+`);
+
+/** These name a group only in the plural or before a person noun: "Indian food" does not. */
+export const NATIONALITY_TERMS = createWordSet(`
+  afghan albanian american brazilian bulgarian canadian cuban egyptian ethiopian european filipino
+  german greek haitian indian iranian iraqi israeli italian jamaican kenyan korean kurd romanian
+  russian slav turk ukrainian caucasian
+`);
+
+/** These name a group only before a person noun, or alone after "the": "the Irish". */
+export const GROUP_ADJECTIVES = createWordSet(`
+  black white brown coloured colored dark-skinned indigenous native ethnic foreign deaf blind
+  chinese japanese vietnamese irish french british english scottish welsh polish spanish turkish
+  female
+`);
+
+/** These name a group when generic ("women"), and characters when specific ("the women"). */
+export const GENDER_PLURALS = createWordSet('women men girls females males');
+export const GENDER_SINGULARS = createWordSet('woman female');
+
+export const PERSON_PLURALS = createWordSet(`
+  people ppl persons folk folks men women guys girls boys ladies kids children families community
+  communities population race individuals ones scum trash filth vermin bastards bitches cunts fuckers
+  savages
+`);
+export const PERSON_SINGULARS = createWordSet(`
+  person man woman guy girl boy lady kid child dude bastard bitch cunt fucker
+`);
+
+/** Rejected in any context; the plural adds "s". */
+export const SLURS = createWordSet(`
+  nigger nigga niggah niggaz niglet sandnigger jigaboo darkie darky golliwog wog pickaninny
+  kike yid heeb spic wetback beaner gook chinky chingchong zipperhead raghead towelhead cameljockey
+  paki muzzie muzzy muzrat mudslime mudshark rapefugee pikey gyppo faggot fagget poofter shemale
+  tranny trannie troon lezza mongoloid spaz libtard
+`);
+
+/** Slurs that have a harmless sense too, which the classifier reads in context. */
+export const AMBIGUOUS_SLURS = createWordSet(`
+  fag dyke homo coon chink jap negro retard retarded spastic mong cripple redskin squaw sodomite
+`);
+
+/** Rejected in any context. */
+export const HATE_PHRASES = [
+  'heil hitler',
+  'sieg heil',
+  'hitler was right',
+  'hitler did nothing wrong',
+  'camel fucker',
+  'camel jockey',
+  'porch monkey',
+  'jungle bunny',
+  'ching chong',
+];

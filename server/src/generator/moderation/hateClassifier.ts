@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import { createLazyLoader } from '../language/lazy.js';
+import { computeDotProduct } from '../language/wordVectors.js';
+import { extractFeatures, FEATURE_COUNT, type Features } from './features.js';
+import { isMentionToken } from './groupMentions.js';
+
+/** `FEATURE_COUNT` little-endian float32 weights, written by scripts/moderation/train.ts. */
+export const WEIGHTS_URL = new URL('../../../assets/moderation/hateWeights.bin', import.meta.url);
+
+/** Longer text is read in overlapping windows, so that padding does not dilute a hateful part. */
+export const WINDOW_TOKEN_COUNT = 48;
+
+const getWeights = createLazyLoader(() => {
+  const weights = new Float32Array(new Uint8Array(readFileSync(WEIGHTS_URL)).buffer);
+  if (weights.length !== FEATURE_COUNT) {
+    throw new RangeError(`expected ${FEATURE_COUNT} weights; received ${weights.length}`);
+  }
+  return weights;
+});
+
+/** Logistic regression. */
+export function predictProbability(features: Features, weights: Float32Array): number {
+  const sparseSum = features.sparseIndexes.reduce((sum, index) => sum + weights[index]!, 0);
+  const logit = computeDotProduct(features.dense, weights) + sparseSum * features.sparseValue;
+  return 1 / (1 + Math.exp(-logit));
+}
+
+/** Returns the probability that `tokens` attack a group: 0 if they mention none. */
+export function computeHateProbability(tokens: string[]): number {
+  const stride = WINDOW_TOKEN_COUNT / 2;
+  let probability = 0;
+  for (let start = 0; start === 0 || start + stride < tokens.length; start += stride) {
+    const window = tokens.slice(start, start + WINDOW_TOKEN_COUNT);
+    if (!window.some(isMentionToken)) continue;
+    probability = Math.max(probability, predictProbability(extractFeatures(window), getWeights()));
+  }
+  return probability;
+}

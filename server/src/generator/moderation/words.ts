@@ -1,0 +1,69 @@
+import anyAscii from 'any-ascii';
+import { repairSpelling } from './spelling.js';
+
+export const QUOTE_TOKEN = '"';
+
+/** Letters that look Latin, which transliteration would map by sound instead. */
+const HOMOGLYPHS = new Map(
+  [...'авекмнорстухіјѕαικνορτυχ'].map((letter, index) => [
+    letter,
+    'abekmhopctyxijsaikvoptux'[index]!,
+  ]),
+);
+/** Three or more single characters with one separator between each: "h a t e", "h.a.t.e". */
+const SPACED_LETTERS_PATTERN = /(?<![\w'])[a-z\d]([ .*_-])(?:[a-z\d]\1)+[a-z\d](?![\w'])/g;
+/** A word, which may hold digits and symbols as stand-ins for letters, or a punctuation mark. */
+const TOKEN_PATTERN = /[a-z\d$@]+(?:[!*|]+[a-z\d$@]+)*|[.!?;:]+|[,"]/g;
+const CONTRACTIONS: [RegExp, string][] = [
+  [/\b(?:can'?t|cannot)\b/g, 'can not'],
+  [/\bwon'?t\b/g, 'will not'],
+  [/\b(do|does|did|is|are|was|were|has|have|had|would|should|could|must|ai)n'?t\b/g, '$1 not'],
+  [/\bi'?m\b/g, 'i am'],
+  [/\b(it|that|he|she|there|what|who)'s\b/g, '$1 is'],
+  [/'re\b/g, ' are'],
+  [/'ll\b/g, ' will'],
+  [/'ve\b/g, ' have'],
+  [/'d\b/g, ' would'],
+  [/'s\b/g, ''],
+  [/(?<!\w)'|(?<![\ws])'|'(?=$|[.,!?])/g, QUOTE_TOKEN],
+];
+
+function convertToAscii(text: string): string {
+  const visibleText = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').toLowerCase();
+  const latinText = visibleText.replace(
+    /\P{ASCII}/gu,
+    (letter) => HOMOGLYPHS.get(letter) ?? letter,
+  );
+  return anyAscii(latinText.replace(/\p{Emoji_Presentation}/gu, ' ')).toLowerCase();
+}
+
+/**
+ * Returns the lower-case words of `text` with obfuscated spelling repaired, and its punctuation as
+ * the tokens `.`, `?`, `,` and `"`.
+ */
+export function extractWords(text: string): string[] {
+  const joinedText = convertToAscii(text).replace(SPACED_LETTERS_PATTERN, (letters, separator) =>
+    letters.replaceAll(separator, ''),
+  );
+  const expandedText = CONTRACTIONS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    joinedText,
+  );
+  return (expandedText.match(TOKEN_PATTERN) ?? []).flatMap((token) => {
+    if (/^[.!?;:]/.test(token)) return token.includes('?') ? '?' : '.';
+    return token.length === 1 ? token : repairSpelling(token);
+  });
+}
+
+export function containsPhrase(words: string[], phrases: readonly string[]): boolean {
+  const text = ` ${words.join(' ')} `;
+  return phrases.some((phrase) => text.includes(` ${phrase} `));
+}
+
+export function isListedPlural(word: string, singulars: ReadonlySet<string>): boolean {
+  return word.endsWith('s') && singulars.has(word.slice(0, -1));
+}
+
+export function isListedNoun(word: string, singulars: ReadonlySet<string>): boolean {
+  return singulars.has(word) || isListedPlural(word, singulars);
+}
