@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import type { ItemToken, Model, PartOfSpeech, WinkMethods } from 'wink-nlp';
+import { createLazyLoader } from './lazy.js';
 
 export interface Token {
   text: string;
@@ -17,6 +18,13 @@ export interface Token {
 const MAX_TEXTS_PER_INSTANCE = 200_000;
 
 const require = createRequire(import.meta.url);
+
+const getModel = createLazyLoader((): Model => {
+  const model: Model = require('wink-eng-lite-web-model');
+  // In version 1.8.1, each metaCER call doubles the size of a string, and the 20th call throws.
+  return { ...model, metaCER: createLazyLoader(model.metaCER as () => unknown) };
+});
+
 let sharedNlp: WinkMethods | undefined;
 let textCount = 0;
 
@@ -24,7 +32,7 @@ function getNlp(): WinkMethods {
   textCount += 1;
   if (sharedNlp === undefined || textCount > MAX_TEXTS_PER_INSTANCE) {
     const createNlp: (model: Model, pipe: string[]) => WinkMethods = require('wink-nlp');
-    sharedNlp = createNlp(require('wink-eng-lite-web-model'), ['sbd', 'pos']);
+    sharedNlp = createNlp(getModel(), ['sbd', 'pos']);
     textCount = 0;
   }
   return sharedNlp;
