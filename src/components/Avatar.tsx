@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fixedColors, radii } from '@/theme';
@@ -15,7 +16,7 @@ export function getAvatarColor(name: string): string {
   return fixedColors.avatars[codePointSum % fixedColors.avatars.length] ?? fixedColors.avatars[0];
 }
 
-export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
+export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactNode {
   const [initial = ''] = name.trim();
   return (
     <View

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook, radii } from '@/theme';
@@ -12,7 +13,7 @@ export function AvatarStack({
 }: {
   names: readonly string[];
   maxCount?: number;
-}) {
+}): ReactNode {
   const styles = useStyles();
   if (names.length === 0) return null;
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fixedColors, radii, spacing, useTheme } from '@/theme';
@@ -11,7 +12,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { awards, ink, white } = fixedColors;
   const { backgroundColor, color } = {

@@ -39,7 +39,7 @@ export function BottomSheet({
   subtitle,
   children,
   footer,
-}: BottomSheetProps) {
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
@@ -73,7 +74,7 @@ export function Button({
   accessibilityLabel = label,
   style,
   ...props
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { contentColor, gradient, frame } = useButtonAppearance(variant);
   const iconSize = size === 'small' ? 16 : 18;
 

@@ -15,7 +15,7 @@ type CardProps = { children: ReactNode; style?: StyleProp<ViewStyle>; testID?: s
     }
 );
 
-export function Card({ style, ...props }: CardProps) {
+export function Card({ style, ...props }: CardProps): ReactNode {
   const styles = useStyles();
   if (props.onPress) return <PressableScale style={[styles.card, style]} {...props} />;
   return <View style={[styles.card, style]} {...props} />;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { createStylesHook, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -12,7 +14,13 @@ interface ChipProps {
   icon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected = false, isDisabled, icon }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  isDisabled,
+  icon,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
   return (

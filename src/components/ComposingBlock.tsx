@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -14,7 +15,7 @@ interface ComposingBlockProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ComposingBlock({ title, message, style }: ComposingBlockProps) {
+export function ComposingBlock({ title, message, style }: ComposingBlockProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (

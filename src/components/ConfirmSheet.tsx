@@ -30,7 +30,7 @@ export function ConfirmSheet({
   isLoading,
   children,
   ...sheetProps
-}: ConfirmSheetProps) {
+}: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   const buttons = (
     <>

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStylesHook, radii } from '@/theme';
@@ -27,7 +28,7 @@ export function CoverImage({
   radius = radii.thumbnail,
   accessibilityLabel,
   style,
-}: CoverImageProps) {
+}: CoverImageProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.frame, { width: size, borderRadius: radius }, style]}>

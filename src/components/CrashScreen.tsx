@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -8,7 +9,7 @@ import { HeroCard } from './HeroCard';
 import { Text } from './Text';
 
 /** The error boundary's fallback. It needs no provider, since any of them may have thrown. */
-export function CrashScreen({ onRestart }: { onRestart: () => void }) {
+export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

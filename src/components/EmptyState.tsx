@@ -16,7 +16,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.state}>

@@ -1,10 +1,18 @@
+import type { ReactNode } from 'react';
+
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 
 import { EmptyState } from './EmptyState';
 
 /** The state of a screen without data: the offline wording while offline, otherwise `message`. */
-export function ErrorState({ message, onRetry }: { message?: string; onRetry: () => void }) {
+export function ErrorState({
+  message,
+  onRetry,
+}: {
+  message?: string;
+  onRetry: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
 

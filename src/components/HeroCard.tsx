@@ -13,7 +13,7 @@ interface HeroCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function HeroCard({ eyebrow, title, children, style }: HeroCardProps) {
+export function HeroCard({ eyebrow, title, children, style }: HeroCardProps): ReactNode {
   const { heroGradient } = useTheme();
   const styles = useStyles();
   return (

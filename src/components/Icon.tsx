@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
 
 import { useTheme, type ColorName } from '@/theme';
 
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the enclosing control carries the label. */
-export function Icon({ name, size = 20, color = 'text', tint }: IconProps) {
+export function Icon({ name, size = 20, color = 'text', tint }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={tint ?? colors[color]} aria-hidden />;
 }

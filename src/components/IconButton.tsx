@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   applyOpacity,
   createStylesHook,
@@ -27,7 +29,7 @@ export function IconButton({
   iconSize = 22,
   style,
   ...props
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   const tint = variant === 'overlay' ? fixedColors.white : undefined;
   return (

@@ -28,7 +28,7 @@ export function ListRow({
   onPress,
   isDestructive,
   isDisabled,
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   const styles = useStyles();
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   const content = (

@@ -53,7 +53,7 @@ export function ListScreen<Item>({
   onRefresh = query.refetch,
   itemGap = spacing.md,
   ...frameProps
-}: ListScreenProps<Item>) {
+}: ListScreenProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme(frameProps.area);
   const isOffline = useIsOffline();

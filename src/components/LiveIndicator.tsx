@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook, radii } from '@/theme';
@@ -5,7 +6,7 @@ import { createStylesHook, radii } from '@/theme';
 import { Text } from './Text';
 
 /** A green dot and a label, for something that is happening now. */
-export function LiveIndicator({ label }: { label: string }) {
+export function LiveIndicator({ label }: { label: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.indicator}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -7,7 +8,7 @@ import { createStylesHook, radii, SCREEN_GUTTER, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineBanner() {
+export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -23,7 +24,7 @@ export function PressableScale({
   role = 'button',
   style,
   ...props
-}: PressableScaleProps) {
+}: PressableScaleProps): ReactNode {
   const pressProgress = useSharedValue(0);
   const restingOpacity = isDisabled ? DISABLED_OPACITY : 1;
   const pressStyle = useAnimatedStyle(() => ({

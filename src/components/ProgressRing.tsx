@@ -26,7 +26,7 @@ export function ProgressRing({
   accessibilityLabel,
   color = 'accentFill',
   children,
-}: ProgressRingProps) {
+}: ProgressRingProps): ReactNode {
   const { colors } = useTheme();
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;

@@ -6,7 +6,7 @@ import { createStylesHook, spacing } from '@/theme';
 import { Card } from './Card';
 
 /** A card of rows, with a divider between each two direct children. */
-export function RowGroup({ children }: { children: ReactNode }) {
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <Card style={styles.card}>

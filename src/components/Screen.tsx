@@ -27,7 +27,7 @@ export function Screen({
   contentStyle,
   scrollViewProps,
   ...frameProps
-}: ScreenProps) {
+}: ScreenProps): ReactNode {
   const defaultContentStyle = useContentStyle(Boolean(frameProps.footer));
   const refreshControl = useRefreshControl(onRefresh, frameProps.area);
 

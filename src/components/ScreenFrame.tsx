@@ -60,7 +60,7 @@ export function ScreenFrame({
   isContentKeyboardAware = false,
   testID,
   children,
-}: ScreenFrameProps & ContentProps) {
+}: ScreenFrameProps & ContentProps): ReactNode {
   const { colors } = useTheme(area);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();

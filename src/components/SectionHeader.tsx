@@ -12,7 +12,7 @@ interface SectionHeaderProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeader({ title, badge, trailing }: SectionHeaderProps) {
+export function SectionHeader({ title, badge, trailing }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <Text variant="section" role="heading">

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
@@ -20,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isDisabled,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.control}>

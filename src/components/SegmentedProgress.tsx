@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -20,7 +21,7 @@ export function SegmentedProgress({
   total,
   isNextHighlighted = false,
   accessibilityLabel,
-}: SegmentedProgressProps) {
+}: SegmentedProgressProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const fillStyle = useAnimatedStyle(() => ({

@@ -19,7 +19,7 @@ interface SkeletonProps {
   radius?: number;
 }
 
-export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonProps) {
+export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonProps): ReactNode {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.track }} />;
 }
@@ -31,7 +31,7 @@ export function SkeletonGroup({
 }: {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
-}) {
+}): ReactNode {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

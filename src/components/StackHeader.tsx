@@ -26,7 +26,7 @@ export function StackHeader({
   backIcon = 'chevron-back',
   onBack,
   trailing,
-}: StackHeaderProps) {
+}: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -16,7 +17,14 @@ interface StepperProps {
   isDisabled?: boolean;
 }
 
-export function Stepper({ label, value, min, max, onChange, isDisabled = false }: StepperProps) {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  isDisabled = false,
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
 
   function changeValue(nextValue: number) {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -29,7 +30,7 @@ export function SwitchRow({
   value,
   onValueChange,
   isDisabled,
-}: SwitchRowProps) {
+}: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [

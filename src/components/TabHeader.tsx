@@ -6,7 +6,7 @@ import { SCREEN_GUTTER, spacing } from '@/theme';
 import { Text } from './Text';
 
 /** The large title of a tab's root screen. */
-export function TabHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
+export function TabHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   return (
     <View style={styles.header}>
       <Text variant="title" role="heading">

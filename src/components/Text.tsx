@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
@@ -12,7 +13,13 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (

@@ -38,7 +38,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);

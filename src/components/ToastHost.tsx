@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,7 @@ const TONE_ICONS = {
 } as const;
 
 /** Draws the current toast. A sheet covers the root host, so it mounts its own with `isInline`. */
-export function ToastHost({ isInline = false }: { isInline?: boolean }) {
+export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTheme, type Area } from '@/theme';
@@ -7,7 +7,10 @@ import { useTheme, type Area } from '@/theme';
 export type RefreshHandler = () => Promise<unknown>;
 
 /** Spins only for a pull by the user, never for a background refetch. */
-export function useRefreshControl(onRefresh: RefreshHandler | undefined, area: Area | undefined) {
+export function useRefreshControl(
+  onRefresh: RefreshHandler | undefined,
+  area: Area | undefined,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme(area);
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { ToastHost } from '@/components';
 import { useTheme } from '@/theme';
@@ -20,7 +20,7 @@ interface AppNavigatorProps {
   onReady?: () => void;
 }
 
-export function AppNavigator({ initialState, onReady }: AppNavigatorProps) {
+export function AppNavigator({ initialState, onReady }: AppNavigatorProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [linking] = useState(createLinkingOptions);
   const navigationTheme = useMemo(() => {

@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { CreateRoomScreen } from '@/screens/CreateRoom/CreateRoomScreen';
 import { JoinRoomScreen } from '@/screens/JoinRoom/JoinRoomScreen';
@@ -42,7 +42,7 @@ function renderRoomLayout({
   return <Fragment key={route.params.roomId}>{children}</Fragment>;
 }
 
-export function RootNavigator() {
+export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/components';
@@ -22,7 +23,7 @@ const TABS: { name: keyof TabParamList; area: Area; icon: IconName; selectedIcon
 ];
 
 /** The mini player and the tabs. Both take part in layout, so neither covers a screen's content. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const unreadStoryCount = 0;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, PressableScale, Text, type IconName } from '@/components';
@@ -15,7 +16,13 @@ interface TabBarItemProps {
   onPress: () => void;
 }
 
-export function TabBarItem({ label, icon, isSelected, unreadCount, onPress }: TabBarItemProps) {
+export function TabBarItem({
+  label,
+  icon,
+  isSelected,
+  unreadCount,
+  onPress,
+}: TabBarItemProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'textSecondary';

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 
 import { MyStoriesScreen } from '@/screens/MyStories/MyStoriesScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
@@ -10,7 +11,7 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-export function TabNavigator() {
+export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
