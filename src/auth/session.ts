@@ -31,12 +31,14 @@ export function createSession(
       currentToken = await tokenStorage.readToken();
       if (currentToken === null) accountChanges.emit('tokenMissing');
     }
-    if (currentToken === null) {
-      const guestToken = await requestGuestToken();
-      await tokenStorage.writeToken(guestToken);
-      currentToken = guestToken;
-    }
-    return currentToken;
+    if (currentToken) return currentToken;
+
+    const guestToken = await requestGuestToken();
+    // A sign-in that finished during the request takes precedence.
+    if (currentToken) return currentToken;
+    await tokenStorage.writeToken(guestToken);
+    currentToken = guestToken;
+    return guestToken;
   }
 
   async function getToken(): Promise<string> {

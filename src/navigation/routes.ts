@@ -14,7 +14,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Turn: { roomId: string };
+  /** Without `roomId`, the server picks a random open room. */
+  Turn: { roomId?: string };
   /** `previousRoomId` invites that room's writers: "Play again with this group". */
   CreateRoom: { previousRoomId?: string } | undefined;
   JoinRoom: { code?: string } | undefined;

@@ -17,6 +17,6 @@ export function scrubCrashEvent(event: Pick<Event, 'errors' | 'clearMetadata'>):
     }
   }
   // Bugsnag attaches a thrown value that is not an Error under these section names.
-  event.clearMetadata('global onerror');
+  event.clearMetadata('ErrorUtils globalHandler');
   event.clearMetadata('promise rejection tracking');
 }

@@ -1,1 +1,4 @@
-export const progress = {} as const;
+export const progress = {
+  revealBanner: 'A story you wrote in is finished.',
+  revealBannerAction: 'Read it',
+} as const;

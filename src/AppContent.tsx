@@ -1,0 +1,42 @@
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { CrashScreen } from '@/components';
+import { useRevealBanner } from '@/hooks/useRevealBanner';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { useServices } from '@/services/ServicesContext';
+import { useAppFonts, useIsThemeHydrated } from '@/theme';
+
+/** Holds the effects that run for the app's lifetime, whichever screen is shown. */
+function AppEffects(): null {
+  useRevealBanner();
+  return null;
+}
+
+export function AppContent(): ReactNode {
+  const { crashReporter } = useServices();
+  const queryClient = useQueryClient();
+  const areFontsLoaded = useAppFonts();
+  const isThemeHydrated = useIsThemeHydrated();
+  const isRestoringCache = useIsRestoring();
+  const isReady = areFontsLoaded && isThemeHydrated && !isRestoringCache;
+
+  function handleCrash(error: unknown): void {
+    crashReporter.reportError(error);
+    SplashScreen.hide();
+  }
+
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRestart={resetErrorBoundary} />}
+      onError={handleCrash}
+      // A cached response may have caused the crash, and would cause it again.
+      onReset={() => void queryClient.resetQueries()}
+    >
+      <AppEffects />
+      {isReady && <AppNavigator onReady={SplashScreen.hide} />}
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from './BackendContext';
+import { unwrapResponse } from './client';
+import { createQueryKey } from './queryKeys';
+import type { Room, RoomSummary, Schemas } from './types';
+
+/** The opener can be ready before the socket is subscribed to the new room. */
+const GENERATING_POLL_INTERVAL_MS = 1000;
+/** Events reach participants only, so strangers' rooms are polled. */
+const OPEN_ROOMS_POLL_INTERVAL_MS = 15_000;
+
+/** The cache is persisted, and a lock holder's context must not outlive the lock. */
+function removeHiddenContext(room: Room): Room {
+  return room.status === 'revealed' ? room : { ...room, sentences: [] };
+}
+
+/** `sentences` is empty until the room is revealed. */
+export function useRoomQuery(roomId: string): UseQueryResult<Room> {
+  const api = useApi();
+  return useQuery({
+    queryKey: createQueryKey('room', roomId),
+    queryFn: async () =>
+      removeHiddenContext(
+        await unwrapResponse(api.GET('/rooms/{id}', { params: { path: { id: roomId } } })),
+      ),
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'generating' && GENERATING_POLL_INTERVAL_MS,
+  });
+}
+
+interface OpenRooms {
+  rooms: RoomSummary[];
+  waitingCount: number;
+}
+
+export function useOpenRoomsQuery(isVisible: boolean): UseInfiniteQueryResult<OpenRooms> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: createQueryKey('rooms', 'open'),
+    queryFn: ({ pageParam }) =>
+      unwrapResponse(api.GET('/rooms', { params: { query: { cursor: pageParam } } })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => ({
+      rooms: pages.flatMap((page) => page.items),
+      waitingCount: pages[0]?.waitingCount ?? 0,
+    }),
+    subscribed: isVisible,
+    refetchInterval: OPEN_ROOMS_POLL_INTERVAL_MS,
+  });
+}
+
+/** A mutation that adds the user to a room, which it caches for the next screen. */
+function useEnterRoomMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<Room>,
+): UseMutationResult<Room, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(room) {
+      queryClient.setQueryData(createQueryKey('room', room.id), removeHiddenContext(room));
+      void queryClient.invalidateQueries({ queryKey: createQueryKey('rooms') });
+    },
+  });
+}
+
+interface CreateRoomVariables {
+  body: Schemas['CreateRoomRequest'];
+  idempotencyKey: string;
+}
+
+export function useCreateRoomMutation(): UseMutationResult<Room, Error, CreateRoomVariables> {
+  const api = useApi();
+  return useEnterRoomMutation(({ body, idempotencyKey }: CreateRoomVariables) =>
+    unwrapResponse(api.POST('/rooms', { body, headers: { 'Idempotency-Key': idempotencyKey } })),
+  );
+}
+
+export function useCreateSoloRoomMutation(): UseMutationResult<Room, Error, void> {
+  const api = useApi();
+  return useEnterRoomMutation<void>(() => unwrapResponse(api.POST('/rooms/solo')));
+}
+
+export function useJoinRoomMutation(): UseMutationResult<Room, Error, string> {
+  const api = useApi();
+  return useEnterRoomMutation((code: string) =>
+    unwrapResponse(api.POST('/rooms/join', { body: { code } })),
+  );
+}

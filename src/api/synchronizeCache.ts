@@ -1,0 +1,59 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { handleAccountChange } from '@/auth/handleAccountChange';
+import type { Services } from '@/services/services';
+
+import type { Backend } from './backend';
+import { selectIsOffline, useConnectionStore } from './connectionStore';
+import { createQueryKey } from './queryKeys';
+import { connectSocket } from './socket';
+import type { User } from './types';
+
+/** Refetches the room and every list of rooms. */
+export function invalidateRoom(queryClient: QueryClient, roomId: string): void {
+  void queryClient.invalidateQueries({ queryKey: createQueryKey('room', roomId) });
+  void queryClient.invalidateQueries({ queryKey: createQueryKey('rooms') });
+}
+
+/** Keeps cached responses current, and those of one account only, until the result is called. */
+export function synchronizeCache(services: Services, backend: Backend): () => void {
+  const { persistOptions, queryClient, session, socketEvents } = backend;
+
+  function openSocket(): () => void {
+    return connectSocket(services, session, {
+      // Events sent while the socket was closed are lost.
+      onOpen: () => void queryClient.invalidateQueries(),
+      onEvent(event) {
+        invalidateRoom(queryClient, event.roomId);
+        if (event.type === 'credits.refunded') {
+          void queryClient.invalidateQueries({ queryKey: createQueryKey('me') });
+        }
+        socketEvents.emit(event);
+      },
+      // A socket does not expose why it failed. A request reveals a rejected token or an outage.
+      onRetry: () => void backend.api.GET('/me').catch(() => {}),
+    });
+  }
+
+  let closeSocket = openSocket();
+  function reopenSocket(): void {
+    closeSocket();
+    closeSocket = openSocket();
+  }
+
+  const unsubscribeFromSession = session.onAccountChange((change) => {
+    handleAccountChange(change, queryClient.getQueryData<User>(createQueryKey('me')));
+    void persistOptions.persister.removeClient();
+    void queryClient.resetQueries();
+    reopenSocket();
+  });
+  const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
+    if (selectIsOffline(previousState) && !selectIsOffline(state)) reopenSocket();
+  });
+
+  return () => {
+    unsubscribeFromSession();
+    unsubscribeFromConnection();
+    closeSocket();
+  };
+}

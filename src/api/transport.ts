@@ -1,0 +1,43 @@
+import type { Session } from '@/auth/session';
+import type { NetworkService } from '@/services/network';
+
+import { useConnectionStore } from './connectionStore';
+import { ApiError } from './failure';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** Whether a proxy answered for a server that is down. The server itself answers with JSON. */
+function isGatewayFailure({ status, headers }: Response): boolean {
+  return GATEWAY_STATUSES.includes(status) && !headers.get('Content-Type')?.includes('json');
+}
+
+/** Sends `request` with a timeout, and records whether the server was reachable. */
+export async function sendRequest(network: NetworkService, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await network.fetch(request, controller.signal);
+    useConnectionStore.setState({ isServerUnreachable: isGatewayFailure(response) });
+    return response;
+  } catch {
+    useConnectionStore.setState({ isServerUnreachable: true });
+    throw new ApiError({ kind: 'network' });
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
+/**
+ * Calls `send` with the value of the Authorization header. A 401 discards the token. The request
+ * is not repeated, since it would then act on a different account.
+ */
+export async function sendAuthorized(
+  session: Session,
+  send: (authorization: string) => Promise<Response>,
+): Promise<Response> {
+  const token = await session.getToken();
+  const response = await send(`Bearer ${token}`);
+  if (response.status === 401) session.rejectToken(token);
+  return response;
+}

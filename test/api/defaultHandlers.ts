@@ -1,0 +1,5 @@
+import { roomHandlers } from './roomHandlers';
+import { turnHandlers } from './turnHandlers';
+import { userHandlers } from './userHandlers';
+
+export const defaultHandlers = [...userHandlers, ...roomHandlers, ...turnHandlers];
