@@ -1,0 +1,20 @@
+import type { Composition } from './composition.js';
+import { PAPER_CUT, POP_GRID, TILES, WALLPAPER, WAVEFORMS } from './patterned.js';
+import { NEON_GRID, OVERPRINT, RAINBOW, SPOTLIGHT, SUNBURST } from './poster.js';
+import { HORIZON, VISTA, WINDOW } from './scenic.js';
+
+export const COMPOSITIONS: readonly Composition[] = [
+  HORIZON,
+  VISTA,
+  WINDOW,
+  OVERPRINT,
+  SUNBURST,
+  SPOTLIGHT,
+  RAINBOW,
+  NEON_GRID,
+  POP_GRID,
+  PAPER_CUT,
+  WALLPAPER,
+  TILES,
+  WAVEFORMS,
+];

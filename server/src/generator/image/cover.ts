@@ -1,0 +1,70 @@
+import { type Canvas, createCanvas } from '@napi-rs/canvas';
+import type { Cover, Mood, SummarizedStoryInput } from '../generator.js';
+import { createRandomSource, pickItem, pickWeightedItem } from '../random.js';
+import type { CoverLayout } from './compositions/composition.js';
+import { COMPOSITIONS } from './compositions/compositions.js';
+import { TYPEFACES } from './drawing/fonts.js';
+import { FRAME_WIDTH } from './drawing/geometry.js';
+import { type Palette, pickPalette } from './drawing/palettes.js';
+import { drawGrain, encodeJpeg, resizeSquare, summarizeColors } from './drawing/raster.js';
+import { drawText } from './drawing/text.js';
+import { analyzeStory, extractScene } from './scene/extractScene.js';
+
+const THUMBNAIL_SIZE = 384;
+const MAX_TITLE_FONT_SIZE = 132;
+
+const TITLE_TYPEFACE_NAMES: Record<Mood, readonly (keyof typeof TYPEFACES)[]> = {
+  happy: ['softSerif', 'script', 'rounded', 'heavy'],
+  dark: ['condensed', 'inscription', 'italicSerif', 'grotesque'],
+  absurd: ['script', 'heavy', 'condensed', 'softSerif'],
+  tender: ['italicSerif', 'italicSerif', 'softSerif'],
+  epic: ['inscription', 'inscription', 'condensed'],
+  chill: ['rounded', 'italicSerif', 'grotesque', 'softSerif'],
+};
+
+export interface CoverArtwork {
+  canvas: Canvas;
+  layout: CoverLayout;
+  palette: Palette;
+  compositionName: string;
+  /** Draws the title onto `canvas`. */
+  drawTitle(): void;
+}
+
+export function drawCoverArtwork(input: SummarizedStoryInput): CoverArtwork {
+  const random = createRandomSource(input.randomSeed);
+  const story = analyzeStory(input);
+  const scene = extractScene(story, story.title, random);
+  const palette = pickPalette(random, scene);
+  const composition = pickWeightedItem(random, COMPOSITIONS, ({ isSuitable, weights }) =>
+    isSuitable(scene) ? weights[scene.mood] : 0,
+  );
+  const typeface = TYPEFACES[pickItem(random, TITLE_TYPEFACE_NAMES[scene.mood])];
+
+  const canvas = createCanvas(FRAME_WIDTH, FRAME_WIDTH);
+  const context = canvas.getContext('2d');
+  const layout = composition.draw(context, { scene, palette, random });
+  drawGrain(context);
+  const drawTitle = (): void =>
+    drawText(context, input.title, layout.titleBox, {
+      typeface,
+      maxFontSize: MAX_TITLE_FONT_SIZE,
+      horizontalAlignment: layout.titleAlignment,
+      color: layout.titleColor,
+    });
+  return { canvas, layout, palette, compositionName: composition.name, drawTitle };
+}
+
+export function renderCover(input: SummarizedStoryInput): Cover {
+  const { canvas, layout, drawTitle } = drawCoverArtwork(input);
+  const artwork = encodeJpeg(canvas);
+  const colorSummary = summarizeColors(canvas);
+  drawTitle();
+  return {
+    image: encodeJpeg(canvas),
+    artwork,
+    thumbnail: encodeJpeg(resizeSquare(canvas, THUMBNAIL_SIZE)),
+    ...colorSummary,
+    subjects: [...new Set(layout.subjects.map(({ subject }) => subject.noun))],
+  };
+}

@@ -1,0 +1,109 @@
+import type { Token } from '../../language/tokens.js';
+import { getHypernyms, getNounSenses, type NounCategory } from '../../language/wordNet.js';
+import type { Subject } from './scene.js';
+import { SUBJECT_GROUPS, type SubjectCategory } from './subjectTable.js';
+
+export interface Mention {
+  subject: Subject;
+  /** How strongly one mention suggests that the picture should show the subject. */
+  salience: number;
+}
+
+const SALIENCE_BY_CATEGORY: Record<SubjectCategory, number> = {
+  creature: 1.6,
+  vehicle: 1.3,
+  person: 1.2,
+  structure: 1.1,
+  object: 1,
+  figure: 0.55,
+  fixture: 0.35,
+};
+/** An ancestor's icon only approximates the noun. */
+const HYPERNYM_SALIENCE_FACTOR = 0.5;
+/** How many ancestors a noun may be from a table entry before the icon misrepresents it. */
+const MAX_HYPERNYM_COUNTS: Partial<Record<NounCategory, number>> = {
+  animal: 5,
+  plant: 4,
+  food: 2,
+  artifact: 1,
+  person: 2,
+};
+const ARTICLES = new Set(['a', 'an', 'the']);
+
+const MENTIONS_BY_NOUN = new Map<string, Mention>(
+  SUBJECT_GROUPS.flatMap(({ category, placement, scale, isMedallion = false, nounsByIcon }) =>
+    Object.entries(nounsByIcon).flatMap(([iconName, nouns]) =>
+      nouns.split(' ').map((key): [string, Mention] => {
+        const noun = key.replaceAll('_', ' ');
+        const subject = { noun, iconName, isMedallion, placement, scale };
+        return [noun, { subject, salience: SALIENCE_BY_CATEGORY[category] }];
+      }),
+    ),
+  ),
+);
+
+/** Returns the table's subject for `noun`, which must be listed there. */
+export function getSubject(noun: string): Subject {
+  const mention = MENTIONS_BY_NOUN.get(noun);
+  if (mention === undefined) throw new RangeError(`noun "${noun}" is not in SUBJECT_GROUPS`);
+  return mention.subject;
+}
+
+/** Maps `noun` to a table entry through the synonyms and ancestors of its most frequent sense. */
+function findRelatedMention(noun: string): Mention | undefined {
+  const [sense] = getNounSenses(noun);
+  const maxHypernymCount = sense && MAX_HYPERNYM_COUNTS[sense.category];
+  if (sense === undefined || sense.isInstance || maxHypernymCount === undefined) return undefined;
+  const relatedNoun = [sense, ...getHypernyms(sense).slice(0, maxHypernymCount)]
+    .flatMap(({ words, offset }) =>
+      words.filter(
+        (word) => MENTIONS_BY_NOUN.has(word) && getNounSenses(word)[0]?.offset === offset,
+      ),
+    )
+    .at(0);
+  const mention = MENTIONS_BY_NOUN.get(relatedNoun ?? (sense.category === 'person' ? 'man' : ''));
+  return (
+    mention && {
+      subject: { ...mention.subject, noun },
+      salience: mention.salience * HYPERNYM_SALIENCE_FACTOR,
+    }
+  );
+}
+
+/** The tagger leaves a plural unchanged if it does not take the word for a common noun. */
+function findTableMention({ lemma, normal }: Token, prefix = ''): Mention | undefined {
+  return [normal, lemma, normal.replace(/s$/, '')]
+    .map((word) => MENTIONS_BY_NOUN.get(prefix + word))
+    .find((mention) => mention !== undefined);
+}
+
+/** A word that ends a phrase after an article is a noun whatever its tag ("the bear", "the King"). */
+function isCommonNoun(tokens: Token[], index: number): boolean {
+  if (tokens[index]?.partOfSpeech === 'NOUN') return true;
+  const nextTag = tokens[index + 1]?.partOfSpeech ?? 'PUNCT';
+  return (
+    ARTICLES.has(tokens[index - 1]?.normal ?? '') && !['NOUN', 'PROPN', 'ADJ'].includes(nextTag)
+  );
+}
+
+/** Returns the drawable nouns of a sentence. In a title (`isTitle`), tags are too unreliable to use. */
+export function findMentions(tokens: Token[], isTitle = false): Mention[] {
+  const mentions: Mention[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
+    const nextToken = tokens[index + 1];
+    const compoundMention = nextToken && findTableMention(nextToken, `${token.normal} `);
+    if (compoundMention) {
+      mentions.push(compoundMention);
+      index += 1;
+      continue;
+    }
+    const isNoun = isCommonNoun(tokens, index);
+    if (!token.isWord || !(isNoun || isTitle)) continue;
+    const canGeneralize = isNoun && !token.isStopWord;
+    const mention =
+      findTableMention(token) ?? (canGeneralize ? findRelatedMention(token.lemma) : undefined);
+    if (mention) mentions.push(mention);
+  }
+  return mentions;
+}
