@@ -1,0 +1,123 @@
+import type { Token } from '../../language/tokens.js';
+import { isDictionaryWord } from '../../language/wordNet.js';
+import { conjugateVerb } from './inflection.js';
+import { IGNORED_VERBS } from './lexicon.js';
+import { isSensitiveWord } from './nounKinds.js';
+import { isDeterminer, isVerb, type NounPhrase } from './nounPhrases.js';
+import { joinTokens } from './words.js';
+
+/** A verb with the words that complete it, which can be quoted outside its sentence. */
+export interface Predicate {
+  verbIndex: number;
+  verb: Token;
+  /** Empty for an intransitive verb. */
+  complement: string;
+  complementWordCount: number;
+  /** The noun phrases inside `complement`. */
+  phrases: NounPhrase[];
+}
+
+const POSSESSIVE_PATTERN = /^(?:my|your|his|her|its|our|their|this|these|those)$/;
+const BOUNDARY_PATTERN =
+  /^(?:[,.;:!?…—–"”]+|and|but|so|then|because|while|when|until|before|after|who|which|as)$/;
+const PARTICLE_PATTERN = /^(?:up|down|out|off|away|back|home|again|twice|forever|anyway)$/;
+const COMPLEMENT_TAGS = new Set(['DET', 'ADJ', 'NOUN', 'PROPN', 'ADP', 'NUM', 'ADV']);
+const MAX_ACTION_WORD_COUNT = 6;
+const MAX_COMPLEMENT_WORD_COUNT = 10;
+
+function isInfinitiveStart(tokens: readonly Token[], index: number): boolean {
+  return tokens[index]?.normal === 'to' && isVerb(tokens[index + 1]);
+}
+
+/** Returns the end of the verb's clause, or `undefined` if the clause is not a simple one. */
+function findComplementEnd(
+  tokens: readonly Token[],
+  verbIndex: number,
+  phrases: readonly NounPhrase[],
+): number | undefined {
+  let index = verbIndex + (isInfinitiveStart(tokens, verbIndex + 1) ? 3 : 1);
+  while (index < tokens.length) {
+    const token = tokens[index]!;
+    const phrase = phrases.find(({ startIndex }) => startIndex === index);
+    if (phrase === undefined) {
+      if (BOUNDARY_PATTERN.test(token.normal) || isInfinitiveStart(tokens, index)) break;
+      const isAllowed = COMPLEMENT_TAGS.has(token.partOfSpeech) || token.normal === 'to';
+      if (!isAllowed || !token.isWord) return undefined;
+    }
+    index = phrase?.endIndex ?? index + 1;
+  }
+  return index;
+}
+
+/** A possessive or demonstrative would lose its referent, so it becomes "the". */
+export function detachPhrase(tokens: readonly Token[]): string {
+  return joinTokens(
+    tokens.map((token) =>
+      POSSESSIVE_PATTERN.test(token.normal) ? { ...token, text: 'the' } : token,
+    ),
+  );
+}
+
+function isUnusableWord({ normal, lemma }: Token): boolean {
+  return /^(?:someone|own|here|there|now|that|no|other)$/.test(normal) || isSensitiveWord(lemma);
+}
+
+function readPredicate(
+  tokens: readonly Token[],
+  verbIndex: number,
+  allPhrases: readonly NounPhrase[],
+): Predicate | undefined {
+  const verb = tokens[verbIndex]!;
+  if (!isVerb(verb) || !isDictionaryWord(verb.lemma, 'verb')) return undefined;
+  if (isDeterminer(tokens[verbIndex - 1]) || isSensitiveWord(verb.lemma)) return undefined;
+  const endIndex = findComplementEnd(tokens, verbIndex, allPhrases);
+  if (endIndex === undefined) return undefined;
+  const words = tokens.slice(verbIndex + 1, endIndex);
+  if (words.length > MAX_COMPLEMENT_WORD_COUNT || words.some(isUnusableWord)) return undefined;
+  const phrases = allPhrases.filter(
+    (phrase) => phrase.startIndex > verbIndex && phrase.endIndex <= endIndex,
+  );
+  const lastWord = words.at(-1);
+  const isBeforeStop = /^[.!]*$/.test(tokens[endIndex]?.text ?? '');
+  const isComplete =
+    phrases.at(-1)?.endIndex === endIndex ||
+    PARTICLE_PATTERN.test(lastWord?.normal ?? '') ||
+    (isBeforeStop && ['ADJ', 'ADV', 'VERB'].includes((lastWord ?? verb).partOfSpeech));
+  if (!isComplete) return undefined;
+  const complement = detachPhrase(words);
+  return { verbIndex, verb, complement, complementWordCount: words.length, phrases };
+}
+
+export function findPredicates(
+  tokens: readonly Token[],
+  phrases: readonly NounPhrase[],
+): Predicate[] {
+  return tokens.flatMap((_, index) => readPredicate(tokens, index, phrases) ?? []);
+}
+
+/** Returns `true` for a short, active, affirmative deed that involves a usable noun. */
+export function isAction(tokens: readonly Token[], predicate: Predicate): boolean {
+  const { verb, verbIndex, phrases, complementWordCount } = predicate;
+  const precedingTokens = tokens.slice(Math.max(0, verbIndex - 3), verbIndex);
+  const isNegated = precedingTokens.some(({ normal }) => /^(?:not|never|nobody)$/.test(normal));
+  const isPassive =
+    !verb.normal.endsWith('ing') &&
+    (precedingTokens.some(({ lemma }) => lemma === 'be' || lemma === 'get') ||
+      /^(?:by|of) /.test(predicate.complement));
+  return (
+    verb.partOfSpeech === 'VERB' &&
+    !IGNORED_VERBS.has(verb.lemma) &&
+    !isNegated &&
+    !isPassive &&
+    complementWordCount <= MAX_ACTION_WORD_COUNT &&
+    phrases.some((phrase) => phrase.kind !== undefined)
+  );
+}
+
+export function formatInfinitive({ verb, complement }: Predicate): string {
+  return `${verb.lemma} ${complement}`;
+}
+
+export function formatGerund({ verb, complement }: Predicate): string {
+  return `${conjugateVerb(verb.lemma).Gerund} ${complement}`;
+}

@@ -1,0 +1,40 @@
+import { createRequire } from 'node:module';
+import type compromise from 'compromise';
+import addIndefiniteArticle from 'indefinite';
+import { createLazyLoader } from '../../language/lazy.js';
+import { getWordRank } from '../../language/wordVectors.js';
+
+interface VerbForms {
+  PastTense: string;
+  Gerund: string;
+}
+
+/** A noun is taken as countable if its plural is at most this many times lower in rank. */
+const MAX_PLURAL_RANK_RATIO = 6;
+
+const getCompromise = createLazyLoader((): typeof compromise =>
+  createRequire(import.meta.url)('compromise'),
+);
+/** Bounded, because only dictionary verbs are conjugated. */
+const formsByLemma = new Map<string, VerbForms>();
+
+export function conjugateVerb(lemma: string): VerbForms {
+  let forms = formsByLemma.get(lemma);
+  if (forms === undefined) {
+    const verbs = getCompromise()(lemma).tag('Infinitive').verbs();
+    const [conjugation] = verbs.conjugate() as Partial<VerbForms>[];
+    forms = { PastTense: `${lemma}ed`, Gerund: `${lemma}ing`, ...conjugation };
+    formsByLemma.set(lemma, forms);
+  }
+  return forms;
+}
+
+export function isCountableNoun(lemma: string): boolean {
+  const plurals = [`${lemma}s`, `${lemma}es`, lemma.replace(/y$/, 'ies').replace(/man$/, 'men')];
+  const maxRank = MAX_PLURAL_RANK_RATIO * (getWordRank(lemma) ?? 0);
+  return plurals.some((plural) => plural !== lemma && (getWordRank(plural) ?? Infinity) < maxRank);
+}
+
+export function addArticle(nounPhrase: string): string {
+  return addIndefiniteArticle(nounPhrase);
+}

@@ -1,0 +1,77 @@
+/** Word lists that correct or complete WordNet's most frequent sense for storytelling. */
+import { createWordSet } from '../../names/wordSet.js';
+
+export const CHARACTER_NOUNS = createWordSet(`
+  robot android ghost chicken turkey duck lobster crab shrimp salmon fish lamb octopus squid snowman
+  scarecrow skeleton mummy zombie alien vampire demon devil angel god goddess unicorn mermaid genie
+  goblin troll gnome elf fairy ogre giant monster creature dragon phoenix yeti werewolf seal bat
+  crane mole python kiwi queen king knight cyborg reaper sloth chick hawk beaver mouse dinosaur
+`);
+
+export const OBJECT_NOUNS = createWordSet(`
+  toaster printer blender mixer scanner calculator speaker planter cooler sneaker slipper burger
+  book letter note map diary journal newspaper menu ticket receipt contract passport postcard
+  envelope photo photograph sign invitation recipe scroll crown cloud rainbow money treasure coin
+  diamond moon sun star planet volcano egg bomb package parcel gift potion homework trophy medal
+  tree flower rose bone skull tooth beard mustache hat cake pie spaceship portal laptop smartphone
+  phone chest mug tank bill check will card piano mirror sock key ring fridge taco cookie
+`);
+
+/** Nouns that are locations, by the preposition that they take. */
+export const LOCATION_NOUNS = {
+  in: createWordSet(`
+    kitchen bathroom bedroom basement attic garage garden yard backyard forest jungle desert cave
+    castle palace tower dungeon village town city kingdom house hotel motel library museum church
+    office classroom hallway lobby elevator restaurant cafe diner bakery shop store supermarket
+    mall barn shed cabin swamp valley park alley cemetery graveyard hospital prison laboratory lab
+    factory warehouse theater gym laundromat lighthouse apartment ocean lake river pond pool tunnel
+    meadow lair tavern pub arena cellar closet courtroom temple mansion harbor bunker room
+  `),
+  on: createWordSet(`
+    beach island roof mountain hill bridge farm street highway porch balcony stage battlefield
+    pier playground lawn ship train bus
+  `),
+  at: createWordSet(
+    'bank school zoo airport station market circus bar casino party wedding funeral',
+  ),
+};
+
+/** Nouns that are too vague, too relational or too grave to be the subject of a joke. */
+export const IGNORED_NOUNS = createWordSet(`
+  thing stuff way time day night morning evening afternoon year month week hour minute second
+  moment one other lot bit kind sort type part piece side end top bottom back front middle edge
+  rest couple pair bunch number half point place area spot line fact reason case matter sense
+  people person someone somebody something anyone anything everyone everything nobody nothing
+  self being human individual life world earth ground floor air body head face eye hand arm leg
+  foot feet mind heart voice look sight while today tomorrow yesterday tonight last first center
+  corner surface direction distance inside outside form course use need turn right left need
+  fuck shit hell damn lol omg idea problem question answer name word home work light sound
+  rape rapist victim abuse abuser suicide genocide massacre holocaust terrorist terrorism terror
+  slave slavery pedophile molester shooting shooter gunman murder killing death cancer abortion
+  sex assault harassment racism racist nazi supremacist hostage bombing attack violence overdose
+  black white male female
+`);
+
+/** Adjectives that make no sense once their noun is taken out of its sentence. */
+export const IGNORED_MODIFIERS = createWordSet(`
+  other same own first last next whole entire only few many several more most much such very
+  certain single various previous following nearest best worst good real right wrong
+`);
+
+/** Verbs that are not actions, or whose complement is rarely a plain noun phrase. */
+export const IGNORED_VERBS = createWordSet(`
+  be have do seem appear know think believe mean want need like wish hope suppose guess let say
+  tell ask reply remain contain include belong consist happen matter depend exist cost owe lack
+  wonder feel sound become begin start continue use keep go come get try rape molest
+`);
+
+export const PLURAL_ONLY_NOUNS = createWordSet(`
+  pants trousers jeans shorts scissors glasses sunglasses goggles binoculars pajamas pliers tongs
+`);
+
+/** Capitalised words that the tagger takes for names. */
+export const NON_NAMES = createWordSet(`
+  monday tuesday wednesday thursday friday saturday sunday january february march july september
+  october november december christmas halloween oh ah ugh wow hey haha lol omg ok okay yeah mr mrs
+  ms dr sir someone jesus christ allah muhammad hitler
+`);

@@ -1,0 +1,71 @@
+import type { Opener } from '../../generator.js';
+import { redactPersonNames } from '../../names/redactPersonNames.js';
+import { pickItem, type RandomSource } from '../../random.js';
+import { formatGerund, formatInfinitive, isAction } from '../analysis/actions.js';
+import { addArticle } from '../analysis/inflection.js';
+import type { NounPhrase } from '../analysis/nounPhrases.js';
+import { analyzeSentence, type AnalyzedSentence } from '../analysis/story.js';
+import { isCapitalized } from '../analysis/words.js';
+import { fillFillers, hasSlot, renderTemplate, type Slots } from '../template.js';
+import {
+  GENERIC_NEWS_OPENERS,
+  GENERIC_NEWS_SEED_LINES,
+  NEWS_OPENERS,
+  NEWS_REALMS,
+  NEWS_SEED_LINES,
+} from '../templates/openers.js';
+import { addDeterminer } from './premise.js';
+
+const URL_PATTERN = /\S+\.[a-z]{2,}(?:\/\S*)?(?!\S)/gi;
+
+function isCommonPhrase({ tokens }: AnalyzedSentence, phrase: NounPhrase): boolean {
+  const head = tokens[phrase.endIndex - 1]!;
+  const isCommonHead = !isCapitalized(head.text) || phrase.endIndex === 1;
+  return phrase.kind !== undefined && !phrase.isName && isCommonHead;
+}
+
+function formatSubject(phrase: NounPhrase | undefined): string | undefined {
+  return phrase && addDeterminer(phrase.writtenNoun, { ...phrase, hasDeterminer: false });
+}
+
+function createNewsSlots(newsText: string): Slots {
+  const sentence = analyzeSentence(redactPersonNames(newsText.replace(URL_PATTERN, ' ')));
+  const phrases = sentence.phrases.filter((phrase) => isCommonPhrase(sentence, phrase));
+  const hero = phrases.find(({ kind }) => kind === 'character');
+  const [subject, ...otherSubjects] = phrases.filter(({ lemma }) => lemma !== hero?.lemma);
+  const action = sentence.predicates.find(
+    (predicate) =>
+      isAction(sentence.tokens, predicate) &&
+      !/\p{Lu}/u.test(predicate.complement) &&
+      predicate.phrases.every((phrase) => phrases.includes(phrase) && phrase !== hero),
+  );
+  return {
+    aHero: hero && addArticle(hero.noun),
+    subject: formatSubject(subject),
+    secondSubject: formatSubject(otherSubjects.find(({ lemma }) => lemma !== subject?.lemma)),
+    do: action && formatInfinitive(action),
+    doing: action && formatGerund(action),
+  };
+}
+
+function countNewsSlots(template: string): number {
+  return ['aHero', 'subject', 'secondSubject', 'do', 'doing'].filter((name) =>
+    hasSlot(template, name),
+  ).length;
+}
+
+/** Only common words of `newsText` reach the result, so it names no real person or place. */
+export function writeNewsOpener(random: RandomSource, newsText: string): Opener {
+  const slots = {
+    ...createNewsSlots(newsText),
+    realm: fillFillers(random, pickItem(random, NEWS_REALMS)),
+  };
+  const detailedOpeners = NEWS_OPENERS.filter((template) => countNewsSlots(template) > 1);
+  return {
+    text: renderTemplate(random, {
+      tiers: [detailedOpeners, NEWS_OPENERS, GENERIC_NEWS_OPENERS],
+      slots,
+    }),
+    seedLine: renderTemplate(random, { tiers: [NEWS_SEED_LINES, GENERIC_NEWS_SEED_LINES], slots }),
+  };
+}

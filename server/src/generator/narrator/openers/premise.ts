@@ -1,0 +1,124 @@
+/** Works out what kind of text a creator's prompt is, so that the opener can embed it. */
+import type { Token } from '../../language/tokens.js';
+import { addArticle, isCountableNoun } from '../analysis/inflection.js';
+import { classifyNoun } from '../analysis/nounKinds.js';
+import { findNounPhrases, isDeterminer, isVerb, type NounPhrase } from '../analysis/nounPhrases.js';
+import { isCommonWord, isEnglish, joinTokens, readTokens } from '../analysis/words.js';
+import { capitalizeText } from '../template.js';
+
+export type Premise =
+  | { form: 'clause'; text: string; isPresentTense: boolean }
+  | { form: 'nounPhrase' | 'question'; text: string }
+  | { form: 'other' };
+
+const MAX_CLAUSE_WORD_COUNT = 26;
+const MAX_PHRASE_WORD_COUNT = 16;
+const INSTRUCTION_PATTERN =
+  /^(?:please )?(?:(?:write|tell)(?: me| us)?(?: an? (?:\w+ )?(?:story|tale))? (?:about|of|where|in which)|an? (?:story|tale) (?:about|where)|imagine(?: that| if)?|describe) /i;
+const WHAT_IF_PATTERN = /^what if ((?:(?!\b(?:were|would)\b)[^?])+)\??$/i;
+const QUESTION_START_PATTERN =
+  /^(?:(?:who|what|why|how|whose|which)\b|(?:where|when) (?:is|are|was|were|do|does|did|will)\b|(?:is|are|can|does|did|has) )/i;
+const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when|to)$/;
+const CLAUSE_BOUNDARY_PATTERN = /^(?:[;—–]|and|but|because|so|until|while|which|where|who)$/;
+const PRESENT_AUXILIARY_PATTERN =
+  /^(?:is|are|am|has|have|do|does|can|will|must|may|['’](?:s|re|m|ve))$/;
+const SUBJECT_PRONOUN_PATTERN = /^(?:i|you|we|they|he|she|it|there|everyone|nobody|someone)$/;
+
+function countWords(tokens: readonly Token[]): number {
+  return joinTokens(tokens).split(' ').length;
+}
+
+/** Returns the finite verb of the main clause, if there is one. */
+function findMainVerb(tokens: readonly Token[]): Token | undefined {
+  if (tokens[0]?.partOfSpeech === 'VERB' && tokens[0].normal === tokens[0].lemma) return undefined;
+  let isInsideRelativeClause = false;
+  for (const [index, token] of tokens.entries()) {
+    const previous = tokens[index - 1];
+    if (index > 0 && RELATIVE_WORD_PATTERN.test(token.normal)) isInsideRelativeClause = true;
+    if (token.text === ',') isInsideRelativeClause = false;
+    if (previous === undefined || isInsideRelativeClause || !isVerb(token)) continue;
+    const isParticiple =
+      token.normal.endsWith('ing') ||
+      (isDeterminer(previous) && previous.partOfSpeech !== 'PRON') ||
+      /^(?:named|called|made|filled|covered|trapped|stuck)$/.test(token.normal) ||
+      tokens[index + 1]?.normal === 'by';
+    if (!isParticiple) return token;
+  }
+  return undefined;
+}
+
+function isPresentVerb({ normal, lemma, text }: Token): boolean {
+  if (PRESENT_AUXILIARY_PATTERN.test(text.toLowerCase())) return true;
+  return !/^(?:was|could|would)$/.test(normal) && (normal === lemma || normal.endsWith('s'));
+}
+
+/** Returns the longest run of whole sentences, or else of whole clauses, that is short enough. */
+function shortenClause(tokens: Token[]): Token[] | undefined {
+  if (countWords(tokens) <= MAX_CLAUSE_WORD_COUNT) return tokens;
+  const findPrefix = (isBoundary: (token: Token, index: number) => boolean): Token[] | undefined =>
+    tokens
+      .flatMap((token, index) => (isBoundary(token, index) ? [tokens.slice(0, index)] : []))
+      .findLast((prefix) => countWords(prefix) <= MAX_CLAUSE_WORD_COUNT && findMainVerb(prefix));
+  return (
+    findPrefix(({ text }) => /^[.!]+$/.test(text)) ??
+    findPrefix(({ normal }) => CLAUSE_BOUNDARY_PATTERN.test(normal))
+  );
+}
+
+/** Returns the text as it is written in the middle of a sentence. */
+function formatInline(tokens: readonly Token[], phrases: readonly NounPhrase[]): string {
+  const names = phrases.filter(({ isName }) => isName);
+  const inlineTokens = tokens.map((token, index) => {
+    const isName = names.some((name) => index >= name.startIndex && index < name.endIndex);
+    if (isName || token.normal === 'i') return { ...token, text: capitalizeText(token.text) };
+    const isLowered = index === 0 && isCommonWord(token) && !/\p{Lu}.*\p{Lu}/u.test(token.text);
+    return isLowered ? { ...token, text: token.text.toLowerCase() } : token;
+  });
+  return joinTokens(inlineTokens).replace(/[\s.!,;:…]+$/, '');
+}
+
+export function addDeterminer(text: string, phrase: NounPhrase): string {
+  if (phrase.hasDeterminer || phrase.isName || phrase.isPlural) return text;
+  const kind = classifyNoun(phrase.lemma);
+  if (kind === 'character' || kind === 'location') return addArticle(text);
+  if (isCountableNoun(phrase.lemma)) return addArticle(text);
+  return kind === 'object' ? `the ${text}` : text;
+}
+
+function parseStatement(tokens: Token[]): Premise {
+  const phrases = findNounPhrases(tokens);
+  const mainVerb = findMainVerb(tokens);
+  const clause = mainVerb && shortenClause(tokens);
+  if (mainVerb && clause) {
+    const text = formatInline(clause, phrases);
+    return { form: 'clause', text, isPresentTense: isPresentVerb(mainVerb) };
+  }
+  const [firstPhrase] = phrases;
+  const isNounPhrase =
+    firstPhrase !== undefined &&
+    (firstPhrase.startIndex === 0 || isDeterminer(tokens[0])) &&
+    !SUBJECT_PRONOUN_PATTERN.test(tokens[0]!.normal) &&
+    countWords(tokens) <= MAX_PHRASE_WORD_COUNT;
+  if (!isNounPhrase) return { form: 'other' };
+  const text = formatInline(tokens, phrases);
+  return {
+    form: 'nounPhrase',
+    text: firstPhrase.startIndex === 0 ? addDeterminer(text, firstPhrase) : text,
+  };
+}
+
+export function parsePremise(prompt: string): Premise {
+  const text = prompt
+    .replace(/^["“]([^"“”]*)["”]$/, '$1')
+    .replace(INSTRUCTION_PATTERN, '')
+    .replace(WHAT_IF_PATTERN, '$1');
+  const tokens = readTokens(text);
+  const isQuestion = /^[^.!"“”]+\?$/.test(text);
+  if (isQuestion) return { form: 'question', text: capitalizeText(text) };
+  if (!isEnglish(tokens)) return { form: 'other' };
+  if (QUESTION_START_PATTERN.test(text) && /^[^.!?"“”]+$/.test(text)) {
+    return { form: 'question', text: `${capitalizeText(text)}?` };
+  }
+  const finalQuestionIndex = tokens.findLastIndex(({ text: mark }) => /^[.!]$/.test(mark));
+  return parseStatement(text.endsWith('?') ? tokens.slice(0, finalQuestionIndex + 1) : tokens);
+}
