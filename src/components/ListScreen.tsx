@@ -39,6 +39,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Defaults to `query.refetch`. */
   onRefresh?: RefreshHandler;
   itemGap?: number;
+  /** Names the list shown. A change starts the new list from the top. */
+  listKey?: string;
 }
 
 /** A virtualised list with pull to refresh, paging, and loading, empty, error and offline states. */
@@ -52,6 +54,7 @@ export function ListScreen<Item>({
   emptyState,
   onRefresh = query.refetch,
   itemGap = spacing.md,
+  listKey,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -89,6 +92,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
+        key={listKey}
         ref={listRef}
         data={items}
         renderItem={renderItem}

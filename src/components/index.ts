@@ -21,6 +21,7 @@ export { ListScreen } from './ListScreen';
 export { LiveIndicator } from './LiveIndicator';
 export { PressableScale } from './PressableScale';
 export { ProgressRing } from './ProgressRing';
+export { RadioOption } from './RadioOption';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { SectionHeader } from './SectionHeader';

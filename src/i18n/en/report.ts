@@ -1,1 +1,23 @@
-export const report = {} as const;
+export const report = {
+  titles: {
+    sentence: 'Report this sentence',
+    seed: 'Report this prompt',
+    story: 'Report this story',
+    track: 'Report this song',
+  },
+  subtitle: 'A moderator will look. The writer isn’t told who asked.',
+  reasonsLabel: 'Reason',
+  reasons: {
+    hate: 'Hateful',
+    sexual: 'Sexual',
+    harassment: 'Bullying or threats',
+    personalInformation: 'Personal details',
+    spam: 'Spam',
+    other: 'Something else',
+  },
+  send: 'Send report',
+  sent: 'Reported. Thank you.',
+  block: 'Block {{name}}',
+  blockHint: 'Hides their sentences and rooms. Undo it in Profile.',
+  blocked: '{{name}} is blocked.',
+} as const;

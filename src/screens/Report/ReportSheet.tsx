@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { showErrorToast } from '@/api/errorMessage';
+import { useBlockWriterMutation, useCreateReportMutation, type ReportReason } from '@/api/reports';
+import { BottomSheet, Button, ListRow, RadioOption, RowGroup, showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { getTargetId, type ReportTarget } from './reportTarget';
+
+export type { ReportTarget };
+
+const REASONS: ReportReason[] = [
+  'hate',
+  'sexual',
+  'harassment',
+  'personalInformation',
+  'spam',
+  'other',
+];
+
+interface ReportSheetProps {
+  /** The sheet is open while this is not null. */
+  target: ReportTarget | null;
+  onClose: () => void;
+}
+
+export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const createReport = useCreateReportMutation();
+  const blockWriter = useBlockWriterMutation();
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  // Outlives `target`, so that the content stays in place while the sheet fades out.
+  const [shownTarget, setShownTarget] = useState(target);
+  if (target && target !== shownTarget) setShownTarget(target);
+  if (!shownTarget) return null;
+
+  function createCallbacks(successMessage: string) {
+    return {
+      onError: showErrorToast,
+      onSuccess() {
+        onClose();
+        showToast({ message: successMessage, tone: 'success' });
+      },
+    };
+  }
+
+  function sendReport() {
+    if (!target || !reason) return;
+    createReport.mutate(
+      { targetType: target.type, targetId: getTargetId(target), reason },
+      createCallbacks(t('report.sent')),
+    );
+  }
+
+  return (
+    <BottomSheet
+      isOpen={target !== null}
+      onClose={onClose}
+      onDismissed={() => setReason(null)}
+      title={t(`report.titles.${shownTarget.type}`)}
+      subtitle={t('report.subtitle')}
+      footer={
+        <Button
+          label={t('report.send')}
+          isDisabled={!reason}
+          isLoading={createReport.isPending}
+          onPress={sendReport}
+        />
+      }
+    >
+      <View role="radiogroup" accessibilityLabel={t('report.reasonsLabel')} style={styles.reasons}>
+        {REASONS.map((option) => (
+          <RadioOption
+            key={option}
+            title={t(`report.reasons.${option}`)}
+            isSelected={option === reason}
+            onSelect={() => setReason(option)}
+          />
+        ))}
+      </View>
+      {shownTarget.type === 'sentence' && shownTarget.canBlock && (
+        <RowGroup>
+          <ListRow
+            isDestructive
+            icon="ban-outline"
+            title={t('report.block', { name: shownTarget.authorName })}
+            subtitle={t('report.blockHint')}
+            trailing={null}
+            isDisabled={blockWriter.isPending}
+            onPress={() =>
+              blockWriter.mutate(
+                shownTarget.sentenceId,
+                createCallbacks(t('report.blocked', { name: shownTarget.authorName })),
+              )
+            }
+          />
+        </RowGroup>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { gap: spacing.sm },
+});
