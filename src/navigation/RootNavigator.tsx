@@ -36,10 +36,10 @@ function renderRoomLayout({
   route,
   children,
 }: {
-  route: { params: { roomId: string } };
+  route: { params?: { roomId?: string } };
   children: ReactElement;
 }) {
-  return <Fragment key={route.params.roomId}>{children}</Fragment>;
+  return <Fragment key={route.params?.roomId}>{children}</Fragment>;
 }
 
 export function RootNavigator(): ReactNode {

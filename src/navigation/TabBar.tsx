@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useUnreadRevealCount } from '@/api/ownRooms';
 import type { IconName } from '@/components';
 import { useTranslation } from '@/i18n';
 import { MiniPlayer } from '@/player/MiniPlayer';
@@ -26,7 +27,7 @@ const TABS: { name: keyof TabParamList; area: Area; icon: IconName; selectedIcon
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unreadStoryCount = 0;
+  const unreadStoryCount = useUnreadRevealCount();
 
   function selectTab(name: keyof TabParamList) {
     const target = state.routes.find((route) => route.name === name)?.key;

@@ -1,5 +1,70 @@
-import { Screen, TabHeader } from '@/components';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function MyStoriesScreen() {
-  return <Screen header={<TabHeader title="MyStories" />} />;
+import { useOwnRoomsQuery, useUnreadRevealCount, type OwnRoomStatus } from '@/api/ownRooms';
+import { EmptyState, ListScreen, SegmentedControl, TabHeader } from '@/components';
+import { useTranslation } from '@/i18n';
+import { SCREEN_GUTTER, spacing } from '@/theme';
+
+import { InProgressStoryCard } from './InProgressStoryCard';
+import { RevealedStoryCard } from './RevealedStoryCard';
+import { StoryCardSkeleton } from './StoryCardSkeleton';
+
+export function MyStoriesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unreadCount = useUnreadRevealCount();
+  // Opens on the list that the tab's badge points to.
+  const [status, setStatus] = useState<OwnRoomStatus>(unreadCount > 0 ? 'revealed' : 'inProgress');
+  const query = useOwnRoomsQuery(status);
+  const StoryCard = status === 'revealed' ? RevealedStoryCard : InProgressStoryCard;
+
+  const revealedLabel =
+    unreadCount > 0
+      ? t('myStories.revealedWithUnread', { count: unreadCount })
+      : t('myStories.revealed');
+  const header = (
+    <>
+      <TabHeader title={t('myStories.title')} />
+      <View style={styles.filter}>
+        <SegmentedControl
+          accessibilityLabel={t('myStories.filterLabel')}
+          options={[
+            { value: 'inProgress', label: t('myStories.inProgress') },
+            { value: 'revealed', label: revealedLabel },
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <ListScreen
+      header={header}
+      listKey={status}
+      query={query}
+      items={query.data?.rooms}
+      keyExtractor={(room) => room.id}
+      renderItem={({ item }) => <StoryCard room={item} />}
+      skeletonRow={<StoryCardSkeleton />}
+      emptyState={
+        <EmptyState
+          icon={status === 'revealed' ? 'musical-notes-outline' : 'hourglass-outline'}
+          title={t(`myStories.empty.${status}.title`)}
+          message={t(`myStories.empty.${status}.message`)}
+          action={{
+            label: t('myStories.empty.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Write' }),
+          }}
+        />
+      }
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RoomSummary } from '@/api/types';
+import { AvatarStack, Card, Icon, SegmentedProgress, Text, type IconName } from '@/components';
+import { useTranslation } from '@/i18n';
+import { spacing, type ColorName } from '@/theme';
+
+const STAGES = {
+  opening: { icon: 'sparkles', color: 'primaryText' },
+  failed: { icon: 'alert-circle', color: 'error' },
+  composing: { icon: 'musical-notes', color: 'primaryText' },
+  writing: { icon: 'ellipse', color: 'success' },
+  yourTurn: { icon: 'create', color: 'accent' },
+  waiting: { icon: 'hourglass-outline', color: 'textSecondary' },
+} satisfies Record<string, { icon: IconName; color: ColorName }>;
+
+function getStage({ status, isLastAuthor, isLockHolder }: RoomSummary): keyof typeof STAGES {
+  if (status === 'generating') return 'opening';
+  if (status === 'failed') return 'failed';
+  if (status === 'complete') return 'composing';
+  if (status === 'locked' && !isLockHolder) return 'writing';
+  return isLastAuthor ? 'waiting' : 'yourTurn';
+}
+
+export function InProgressStoryCard({ room }: { room: RoomSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stage = getStage(room);
+  const { icon, color } = STAGES[stage];
+  const stageLabel = t(`myStories.stages.${stage}`);
+  const seedLine = room.seedText || t('myStories.untitled');
+  const { sentenceCount, cap } = room;
+
+  return (
+    <Card
+      accessibilityLabel={seedLine}
+      accessibilityHint={`${stageLabel}. ${t('common.sentenceProgress', { sentenceCount, cap })}`}
+      onPress={() =>
+        navigation.navigate(stage === 'composing' ? 'Reveal' : 'Progress', { roomId: room.id })
+      }
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <Icon name={icon} size={13} color={color} />
+        <Text variant="eyebrow" color={color} style={styles.fill}>
+          {stageLabel}
+        </Text>
+        {room.visibility === 'invite' && (
+          <>
+            <Icon name="lock-closed-outline" size={13} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              {t('myStories.inviteOnly')}
+            </Text>
+          </>
+        )}
+      </View>
+      <Text variant="storySmall" numberOfLines={3}>
+        {seedLine}
+      </Text>
+      <SegmentedProgress value={sentenceCount} total={cap} />
+      <View style={styles.row}>
+        <AvatarStack names={room.writerNames} />
+        <Text variant="caption" color="textSecondary" style={styles.fill}>
+          {t('common.writers', { count: room.writerCount })}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          <Text variant="label">{sentenceCount}</Text>/{cap}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1 },
+});
