@@ -6,12 +6,14 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { CrashScreen } from '@/components';
 import { useRevealBanner } from '@/hooks/useRevealBanner';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { useRefundToast } from '@/screens/Reveal/useRefundToast';
 import { useServices } from '@/services/ServicesContext';
 import { useAppFonts, useIsThemeHydrated } from '@/theme';
 
 /** Holds the effects that run for the app's lifetime, whichever screen is shown. */
 function AppEffects(): null {
   useRevealBanner();
+  useRefundToast();
   return null;
 }
 

@@ -1,0 +1,46 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { applyOpacity, createStylesHook, SCREEN_GUTTER, spacing, useTheme } from '@/theme';
+
+import { TITLE_OVERLAP, useArtworkHeight } from './layout';
+
+const FADE_HEIGHT = 150;
+
+/** The full-bleed top of the Reveal, which fades into the background behind the title. */
+export function ArtworkFrame({ children }: { children?: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const height = useArtworkHeight();
+  const fadeColors = [
+    applyOpacity(colors.background, 0),
+    applyOpacity(colors.background, 0.88),
+    colors.background,
+  ] as const;
+  return (
+    <View style={[styles.frame, { height }]}>
+      {children}
+      <LinearGradient colors={fadeColors} locations={[0, 0.68, 0.97]} style={styles.fade} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: -spacing.xs,
+    marginHorizontal: -SCREEN_GUTTER,
+    marginBottom: -TITLE_OVERLAP,
+    backgroundColor: colors.surfaceRaised,
+  },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -1,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
+}));

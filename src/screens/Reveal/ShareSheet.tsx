@@ -1,0 +1,90 @@
+import { useRef, type ReactNode } from 'react';
+
+import type { Reveal } from '@/api/reveals';
+import type { Room } from '@/api/types';
+import { BottomSheet, ListRow, RowGroup } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/i18n';
+
+import { useStorySharing } from './useStorySharing';
+
+interface ShareSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  room: Room;
+  reveal: Reveal;
+  title: string;
+}
+
+function formatStoryText(title: string, room: Room): string {
+  const lines = room.sentences.filter((sentence) => !sentence.isRemoved).map(({ text }) => text);
+  return [title, '', ...lines].join('\n');
+}
+
+export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { shareMedia, shareText } = useStorySharing();
+  const pendingShareRef = useRef<(() => void) | null>(null);
+  const { coverUrl, shareUrl } = reveal;
+
+  // iOS presents the system dialog only after this sheet has gone.
+  function shareAfterDismissal(share: () => void) {
+    pendingShareRef.current = share;
+    onClose();
+  }
+
+  function runPendingShare() {
+    pendingShareRef.current?.();
+    pendingShareRef.current = null;
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismissed={runPendingShare}
+      title={t('reveal.share.title')}
+      subtitle={shareUrl ? undefined : t('reveal.share.privateHint')}
+    >
+      <RowGroup>
+        {shareUrl && (
+          <ListRow
+            icon="link-outline"
+            title={t('reveal.share.link')}
+            subtitle={t('reveal.share.linkHint')}
+            onPress={() =>
+              shareAfterDismissal(() =>
+                shareText(t('reveal.share.linkMessage', { title, url: shareUrl })),
+              )
+            }
+          />
+        )}
+        <ListRow
+          icon="document-text-outline"
+          title={t('reveal.share.text')}
+          onPress={() => shareAfterDismissal(() => shareText(formatStoryText(title, room)))}
+        />
+        {coverUrl && (
+          <ListRow
+            icon="image-outline"
+            title={t('reveal.share.cover')}
+            isDisabled={isOffline}
+            onPress={() => shareAfterDismissal(() => shareMedia(coverUrl))}
+          />
+        )}
+        {reveal.tracks.map(({ id, styleName, audioUrl }) => (
+          <ListRow
+            key={id}
+            icon={styleName ? 'disc-outline' : 'musical-notes-outline'}
+            title={
+              styleName ? t('reveal.share.remix', { style: styleName }) : t('reveal.share.song')
+            }
+            isDisabled={isOffline}
+            onPress={() => shareAfterDismissal(() => shareMedia(audioUrl))}
+          />
+        ))}
+      </RowGroup>
+    </BottomSheet>
+  );
+}
