@@ -1,0 +1,54 @@
+import { arrangeBand, type Track } from '../arrangement/arranger.js';
+import { applyEffect } from '../audio/effects.js';
+import { computeNormalizationGain } from '../audio/loudness.js';
+import { addReverb } from '../audio/reverb.js';
+import {
+  addSignal,
+  applyGain,
+  convertDecibelsToGain,
+  convertSecondsToSamples,
+  createStereoSignal,
+  getPanGains,
+  type StereoSignal,
+} from '../audio/signal.js';
+import type { Timeline } from '../composition/timeline.js';
+import type { SongPlan } from '../songPlan.js';
+import { playOscillator } from './oscillator.js';
+import { playSamples } from './sampler.js';
+
+/** The loudness at which each part enters its effects, and of a part whose `levelDb` is 0. */
+const PART_LUFS = -20;
+
+/** Overwrites `output` with `track` and its effects, and returns the gain that sets its level. */
+function renderTrack(output: StereoSignal, track: Track, timeline: Timeline): number {
+  const { part, instrument, events } = track;
+  for (const samples of output) samples.fill(0);
+  if (typeof instrument === 'number') playSamples(output, track, instrument);
+  else playOscillator(output, events, instrument);
+
+  if (part.effects.some(({ type }) => type === 'drive' || type === 'compress')) {
+    const inputGain = computeNormalizationGain(output, PART_LUFS);
+    for (const samples of output) applyGain(samples, inputGain);
+  }
+  for (const effect of part.effects) applyEffect(output, effect, timeline);
+  return computeNormalizationGain(output, PART_LUFS) * convertDecibelsToGain(part.levelDb);
+}
+
+/** Parts are balanced by measured loudness, so a style's mix holds for any instrument and key. */
+export function renderBand(plan: SongPlan): StereoSignal {
+  const { timeline, style } = plan;
+  const sampleCount = convertSecondsToSamples(timeline.durationSec);
+  const band = createStereoSignal(sampleCount);
+  const trackSignal = createStereoSignal(sampleCount);
+  const reverbSend = new Float32Array(sampleCount);
+  for (const track of arrangeBand(plan)) {
+    const gain = renderTrack(trackSignal, track, timeline);
+    getPanGains(track.part.pan).forEach((panGain, channel) => {
+      addSignal(band[channel]!, trackSignal[channel]!, gain * panGain);
+      addSignal(reverbSend, trackSignal[channel]!, (gain * track.part.reverbSend) / 2);
+    });
+  }
+  addReverb(band, reverbSend, style.reverbTime);
+  for (const effect of style.bandEffects) applyEffect(band, effect, timeline);
+  return band;
+}

@@ -1,0 +1,173 @@
+import type { Mood, SongSection } from '../../generator.js';
+import { createRandomSource, pickInteger, pickItem, type RandomSource } from '../../random.js';
+import type { Line } from '../lyrics/lineBreaking.js';
+import type { Lyrics } from '../lyrics/lyrics.js';
+import { SINGERS } from '../voice/singers.js';
+import { parseProgression } from './harmony.js';
+import { composeHarmony, composeMelody, type HarmonicContext, type Phrase } from './melody.js';
+import { MOOD_PROFILES, type MoodProfile } from './moods.js';
+import { CHORUS_MOTIFS, type Motif, RHYTHM_TEMPLATES, VERSE_MOTIFS } from './motifs.js';
+import { composeRhythm } from './rhythm.js';
+import {
+  type Chord,
+  type Score,
+  type SectionId,
+  shiftNotes,
+  STEPS_PER_BAR,
+  STEPS_PER_CHORD,
+  STEPS_PER_LINE,
+  type SungLine,
+} from './score.js';
+
+const CHORDS_PER_LINE = STEPS_PER_LINE / STEPS_PER_CHORD;
+const KEY_RANGE_SEMITONES = 2;
+
+/** A section whose steps count from its own start. */
+interface Passage {
+  chords: Chord[];
+  lines: SungLine[];
+}
+
+interface Material {
+  profile: MoodProfile;
+  tonicPitch: number;
+  harmonyIntervalSemitones: number;
+  random: RandomSource;
+}
+
+function pickProgression({ profile, random }: Material, progressions: string[]): Chord[] {
+  return parseProgression(pickItem(random, progressions), profile.modeName);
+}
+
+function composeLine(
+  section: SongSection,
+  words: Line,
+  lineIndex: number,
+  phrase: Phrase & { template: readonly number[] },
+  context: HarmonicContext,
+): SungLine {
+  const startStep = lineIndex * STEPS_PER_LINE;
+  const rhythm = composeRhythm(words, phrase.template).map((note) => ({
+    ...note,
+    step: note.step + startStep,
+  }));
+  const notes = composeMelody(rhythm, startStep, phrase, context);
+  return { section, words, notes, harmonyNotes: [] };
+}
+
+function shiftLine(line: SungLine, stepOffset: number): SungLine {
+  return {
+    ...line,
+    notes: shiftNotes(line.notes, stepOffset),
+    harmonyNotes: shiftNotes(line.harmonyNotes, stepOffset),
+  };
+}
+
+function invertMotif(motif: Motif): Motif {
+  return motif.map((offset) => -offset);
+}
+
+/** Both verses share a tune: question and answer on one motif, then a rise over the turnaround. */
+function composeVerses(verses: Line[][], material: Material): Passage[] {
+  const { profile, random, tonicPitch } = material;
+  const loop = pickProgression(material, profile.verseLoops);
+  const turnaround = pickProgression(material, profile.turnarounds);
+  const motif = pickItem(random, VERSE_MOTIFS);
+  const template = pickItem(random, RHYTHM_TEMPLATES);
+  const question = { motif, centerDegree: 1, targetDegree: pickInteger(random, 1, 3) };
+  const answer = { motif, centerDegree: pickItem(random, [0, 2]), targetDegree: 0 };
+  const rise = { motif: motif.toSorted((a, b) => a - b), centerDegree: 2, targetDegree: 4 };
+
+  return verses.map((verse) => {
+    const loopLength = (verse.length - 1) * CHORDS_PER_LINE;
+    const loopChords = Array.from({ length: loopLength }, (_, index) => loop[index % loop.length]!);
+    const chords = [...loopChords, ...turnaround];
+    const lines = verse.map((words, index) => {
+      const phrase = index === verse.length - 1 ? rise : [question, answer][index % 2]!;
+      return composeLine('verse', words, index, { ...phrase, template }, { chords, tonicPitch });
+    });
+    return { chords, lines };
+  });
+}
+
+/** The chorus is hook, sequence, hook, cadence. The outro sets the hook's words to the cadence. */
+function composeChorusAndOutro(lyrics: Lyrics, motif: Motif, material: Material): Passage[] {
+  const { profile, random, tonicPitch, harmonyIntervalSemitones } = material;
+  const loop = pickProgression(material, profile.chorusLoops);
+  const cadenceChords = pickProgression(material, profile.cadences);
+  const chords = [...loop, ...loop.slice(0, CHORDS_PER_LINE), ...cadenceChords];
+  const template = pickItem(random, RHYTHM_TEMPLATES);
+  const hook = { motif, centerDegree: 4.5, targetDegree: pickInteger(random, 3, 6) };
+  const sequence = { motif, centerDegree: 3.5, targetDegree: pickInteger(random, 2, 4) };
+  const descent = motif.toSorted((a, b) => b - a);
+  const cadence = { motif: descent, centerDegree: 3.5, targetDegree: 0, isCadence: true };
+
+  const composeDuet = (words: Line, index: number, phrase: Phrase): SungLine => {
+    const context = { chords, tonicPitch };
+    const line = composeLine('chorus', words, index, { ...phrase, template }, context);
+    return { ...line, harmonyNotes: composeHarmony(line.notes, harmonyIntervalSemitones, context) };
+  };
+  const hookLine = composeDuet(lyrics.hook, 0, hook);
+  const lines = [
+    hookLine,
+    composeDuet(lyrics.answers[0], 1, sequence),
+    shiftLine(hookLine, 2 * STEPS_PER_LINE),
+    composeDuet(lyrics.answers[1], 3, cadence),
+  ];
+  const outroLine = shiftLine(composeDuet(lyrics.hook, 3, cadence), -3 * STEPS_PER_LINE);
+  return [
+    { chords, lines },
+    { chords: cadenceChords, lines: [{ ...outroLine, section: 'outro' }] },
+  ];
+}
+
+/** The bridge inverts the chorus motif and climbs line by line. */
+function composeBridge(bridge: Line[], chorusMotif: Motif, material: Material): Passage {
+  const { profile, random, tonicPitch } = material;
+  const chords = pickProgression(material, profile.bridges).slice(-bridge.length * CHORDS_PER_LINE);
+  const template = pickItem(random, RHYTHM_TEMPLATES);
+  const motif = invertMotif(chorusMotif);
+  const lines = bridge.map((words, index) => {
+    const phrase = { motif, template, centerDegree: 2 + index, targetDegree: 2 + 1.5 * index };
+    return composeLine('bridge', words, index, phrase, { chords, tonicPitch });
+  });
+  return { chords, lines };
+}
+
+function joinPassages(form: [SectionId, Passage][]): Pick<Score, 'sections' | 'chords' | 'lines'> {
+  const joined: ReturnType<typeof joinPassages> = { sections: [], chords: [], lines: [] };
+  for (const [id, { chords, lines }] of form) {
+    const startStep = joined.chords.length * STEPS_PER_CHORD;
+    joined.sections.push({ id, startStep, endStep: startStep + chords.length * STEPS_PER_CHORD });
+    joined.chords.push(...chords);
+    joined.lines.push(...lines.map((line) => shiftLine(line, startStep)));
+  }
+  return joined;
+}
+
+export function composeScore(lyrics: Lyrics, mood: Mood, randomSeed: number): Score {
+  const random = createRandomSource(randomSeed);
+  const profile = MOOD_PROFILES[mood];
+  const leadSingerId = random() < profile.highVoiceProbability ? 'high' : 'low';
+  const { centerTonicPitch, harmonyIntervalSemitones } = SINGERS[leadSingerId];
+  const tonicPitch =
+    centerTonicPitch + pickInteger(random, -KEY_RANGE_SEMITONES, KEY_RANGE_SEMITONES);
+  const material = { profile, tonicPitch, harmonyIntervalSemitones, random };
+
+  const chorusMotif = pickItem(random, CHORUS_MOTIFS);
+  const [chorus, outro] = composeChorusAndOutro(lyrics, chorusMotif, material);
+  const [verse, secondVerse] = composeVerses(lyrics.verses, material);
+  const instrumentalHook = { chords: chorus!.chords.slice(0, CHORDS_PER_LINE), lines: [] };
+  const joined = joinPassages([
+    ['intro', instrumentalHook],
+    ['verse', verse!],
+    ['chorus', chorus!],
+    ['interlude', instrumentalHook],
+    ['secondVerse', secondVerse!],
+    ['bridge', composeBridge(lyrics.bridge, chorusMotif, material)],
+    ['finalChorus', chorus!],
+    ['outro', outro!],
+  ]);
+  const finalChordStep = joined.sections.at(-1)!.endStep - STEPS_PER_BAR;
+  return { leadSingerId, tonicPitch, finalChordStep, ...joined };
+}

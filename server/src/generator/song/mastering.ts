@@ -1,0 +1,75 @@
+import type { Song } from '../generator.js';
+import { applyCompressor, applyLimiter } from './audio/dynamics.js';
+import { encodeM4a, encodeWav } from './audio/encoding.js';
+import { applyFilter } from './audio/filters.js';
+import { computeNormalizationGain } from './audio/loudness.js';
+import {
+  addSignal,
+  applyBlockGains,
+  convertSecondsToSamples,
+  measureBlockPowers,
+  type StereoSignal,
+} from './audio/signal.js';
+import type { Vocals } from './voice/vocals.js';
+
+const TARGET_LUFS = -14;
+/** AAC coding raises peaks, so the limiter leaves headroom below the -1 dBTP target. */
+const CEILING_DB = -2.6;
+/** The band's loudness before ducking. The vocal mix arrives at about -16 LUFS. */
+const BAND_LUFS = -16.5;
+const DUCKING = {
+  thresholdDb: -34,
+  ratio: 2,
+  attackSec: 0.03,
+  releaseSec: 0.12,
+  maxReductionDb: 2,
+};
+/** A dip in the band where consonants are understood. */
+const VOCAL_PRESENCE_CUT = { type: 'peak', frequencyHz: 2400, gainDb: -2 } as const;
+const RUMBLE_FILTER = { type: 'highpass', frequencyHz: 32 } as const;
+const FADE_OUT_SEC = 1.2;
+const WAVEFORM_PEAK_COUNT = 96;
+
+interface MasteringInput {
+  band: StereoSignal;
+  vocals: Vocals;
+  includeVocalStem: boolean;
+}
+
+/** Mixes in place, in the buffers of `vocals.mix`. */
+function mixStems(band: StereoSignal, vocals: Vocals): StereoSignal {
+  for (const samples of band) {
+    applyFilter(samples, RUMBLE_FILTER);
+    applyFilter(samples, VOCAL_PRESENCE_CUT);
+  }
+  const bandGain = computeNormalizationGain(band, BAND_LUFS);
+  applyCompressor(band, vocals.lead, DUCKING);
+  const fadeSampleCount = convertSecondsToSamples(FADE_OUT_SEC);
+  vocals.mix.forEach((samples, channel) => {
+    addSignal(samples, band[channel]!, bandGain);
+    applyBlockGains(samples.subarray(-fadeSampleCount), Float32Array.of(1, 0), fadeSampleCount);
+  });
+  return vocals.mix;
+}
+
+/** Uses RMS levels, because the sample peaks of a limited mix are all alike. */
+function measureWaveformPeaks(samples: Float32Array): number[] {
+  const powers = measureBlockPowers(samples, Math.ceil(samples.length / WAVEFORM_PEAK_COUNT));
+  const maxPower = Math.max(...powers);
+  return Array.from(powers, (power) => Number(Math.sqrt(power / maxPower).toFixed(2)));
+}
+
+export async function masterSong(
+  input: MasteringInput,
+): Promise<Pick<Song, 'audio' | 'waveformPeaks' | 'vocalStem'>> {
+  const mix = mixStems(input.band, input.vocals);
+  // Limiting lowers the loudness, so a second pass makes up the difference.
+  for (let pass = 0; pass < 2; pass++) {
+    applyLimiter(mix, computeNormalizationGain(mix, TARGET_LUFS), CEILING_DB);
+  }
+  return {
+    audio: await encodeM4a(mix),
+    waveformPeaks: measureWaveformPeaks(mix[0]),
+    ...(input.includeVocalStem && { vocalStem: await encodeWav(input.vocals.lead) }),
+  };
+}

@@ -1,0 +1,76 @@
+import type { TimeSpan } from '../composition/timeline.js';
+import { isDiphthong, isVowel } from '../lyrics/phonemes.js';
+import type { PhonemeSegment } from './flite.js';
+
+/** Consonants are compressed if they would take more of a note than this. */
+const MAX_CONSONANT_SHARE = 0.62;
+const MAX_CONSONANT_STRETCH = 1.15;
+/** The part of a vowel that is stretched. A diphthong holds its first target and glides late. */
+const MONOPHTHONG_SUSTAIN = [0.35, 0.65] as const;
+const DIPHTHONG_SUSTAIN = [0.25, 0.5] as const;
+/** Speech kept before the first phoneme and after the last, for their attack and release. */
+const MARGIN_SEC = 0.04;
+
+/** A point of the piecewise-linear map from the song's time to the speech's time. */
+export interface TimeAnchor {
+  sungSec: number;
+  spokenSec: number;
+}
+
+function mapSyllable(vowel: PhonemeSegment, consonantSec: number, note: TimeSpan): TimeAnchor[] {
+  const noteSec = note.endSec - note.startSec;
+  const vowelSec = vowel.endSec - vowel.startSec;
+  const stretch = Math.min(noteSec / (vowelSec + consonantSec), MAX_CONSONANT_STRETCH);
+  const sungConsonantSec = Math.min(consonantSec * stretch, MAX_CONSONANT_SHARE * noteSec);
+  const vowelEndSec = note.endSec - sungConsonantSec;
+  const edgeSec = Math.min(vowelSec * MAX_CONSONANT_STRETCH, vowelEndSec - note.startSec);
+  const [sustainStart, sustainEnd] = isDiphthong(vowel.phoneme)
+    ? DIPHTHONG_SUSTAIN
+    : MONOPHTHONG_SUSTAIN;
+  return [
+    { sungSec: note.startSec, spokenSec: vowel.startSec },
+    {
+      sungSec: note.startSec + sustainStart * edgeSec,
+      spokenSec: vowel.startSec + sustainStart * vowelSec,
+    },
+    {
+      sungSec: vowelEndSec - (1 - sustainEnd) * edgeSec,
+      spokenSec: vowel.startSec + sustainEnd * vowelSec,
+    },
+    { sungSec: vowelEndSec, spokenSec: vowel.endSec },
+  ];
+}
+
+/**
+ * Starts each vowel on its note. Consonants come before the beat at about their spoken length, and
+ * only the middle of a vowel is stretched.
+ */
+export function createTimeMap(segments: PhonemeSegment[], notes: TimeSpan[]): TimeAnchor[] {
+  const vowels = segments.filter(({ phoneme }) => isVowel(phoneme));
+  if (vowels.length !== notes.length) {
+    throw new RangeError(`segments has ${vowels.length} vowels for ${notes.length} notes`);
+  }
+  const speechStartSec = segments[0]!.startSec - MARGIN_SEC;
+  const speechEndSec = segments.at(-1)!.endSec;
+  return [
+    {
+      sungSec: notes[0]!.startSec - (vowels[0]!.startSec - speechStartSec),
+      spokenSec: speechStartSec,
+    },
+    ...vowels.flatMap((vowel, index) => {
+      const consonantSec = (vowels[index + 1]?.startSec ?? speechEndSec) - vowel.endSec;
+      return mapSyllable(vowel, consonantSec, notes[index]!);
+    }),
+    { sungSec: notes.at(-1)!.endSec, spokenSec: speechEndSec },
+    { sungSec: notes.at(-1)!.endSec + MARGIN_SEC, spokenSec: speechEndSec + MARGIN_SEC },
+  ];
+}
+
+export function convertToSpokenTime(timeMap: TimeAnchor[], sungSec: number): number {
+  const nextIndex = timeMap.findIndex((anchor) => anchor.sungSec > sungSec);
+  if (nextIndex === -1) return timeMap.at(-1)!.spokenSec;
+  if (nextIndex === 0) return timeMap[0]!.spokenSec;
+  const [previous, next] = [timeMap[nextIndex - 1]!, timeMap[nextIndex]!];
+  const progress = (sungSec - previous.sungSec) / (next.sungSec - previous.sungSec);
+  return previous.spokenSec + progress * (next.spokenSec - previous.spokenSec);
+}

@@ -1,0 +1,128 @@
+import { applyCompressor, applyDeEsser } from '../audio/dynamics.js';
+import { addEchoes, applyWobble } from '../audio/effects.js';
+import { applyFilter, type Filter } from '../audio/filters.js';
+import { computeNormalizationGain } from '../audio/loudness.js';
+import { addReverb } from '../audio/reverb.js';
+import {
+  addSignal,
+  applyGain,
+  convertDecibelsToGain,
+  convertSecondsToSamples,
+  getPanGains,
+  type StereoSignal,
+} from '../audio/signal.js';
+import type { SongSection } from '../../generator.js';
+import type { SungLine, SungNote } from '../composition/score.js';
+import { getNoteSpan, type Timeline } from '../composition/timeline.js';
+import type { SongPlan } from '../songPlan.js';
+import { type SingerId, SINGERS } from './singers.js';
+import { singLine, type VocalClip } from './singing.js';
+
+/** Each line is normalised to this loudness, in mono, before dynamics processing. */
+const LINE_LUFS = -20;
+const SECTION_GAINS_DB: Record<SongSection, number> = {
+  verse: 0,
+  bridge: 0,
+  chorus: 1,
+  outro: 0.5,
+};
+const EQUALIZER: Filter[] = [
+  { type: 'highpass', frequencyHz: 75 },
+  { type: 'peak', frequencyHz: 300, gainDb: -2 },
+  { type: 'highShelf', frequencyHz: 2500, gainDb: 4 },
+];
+const COMPRESSOR = { thresholdDb: -20, ratio: 2.5, attackSec: 0.008, releaseSec: 0.06 };
+const DE_ESSER_FREQUENCY_HZ = 5000;
+const DE_ESSER_THRESHOLD_DB = -30;
+const HARMONY_GAIN_DB = -7;
+const HARMONY_PAN = 0.4;
+const HARMONY_DELAY_SEC = 0.012;
+const DOUBLE_GAIN_DB = -11;
+const DOUBLE_DETUNE_CENTS = 9;
+/** Artificial double tracking for the left and right channels. */
+const DOUBLES = [
+  { delaySec: 0.016, rateHz: 0.7 },
+  { delaySec: 0.026, rateHz: 1.1 },
+];
+
+export interface Vocals {
+  /** Both singers, with effects. */
+  mix: StereoSignal;
+  /** The lead singer without doubling, echo or reverb. */
+  lead: Float32Array;
+}
+
+type LineRenderer = (singerId: SingerId, line: SungLine, notes: SungNote[]) => VocalClip;
+
+function processVoice(samples: Float32Array): void {
+  for (const filter of EQUALIZER) applyFilter(samples, filter);
+  applyGain(samples, computeNormalizationGain([samples], LINE_LUFS));
+  applyDeEsser(samples, DE_ESSER_FREQUENCY_HZ, DE_ESSER_THRESHOLD_DB);
+  applyCompressor([samples], samples, COMPRESSOR);
+  applyGain(samples, computeNormalizationGain([samples], LINE_LUFS));
+}
+
+/** Returns a renderer that synthesises each distinct line once, however often it repeats. */
+function createLineRenderer(timeline: Timeline): LineRenderer {
+  const clips = new Map<string, VocalClip>();
+  return (singerId, line, notes) => {
+    const pronunciations = line.words.flatMap((word) => word.pronunciations);
+    const lineStartSec = getNoteSpan(timeline, notes[0]!).startSec;
+    const getOffsetSec = (timeSec: number): number => Number((timeSec - lineStartSec).toFixed(4));
+    const timedNotes = notes.map((note) => {
+      const { startSec, endSec } = getNoteSpan(timeline, note);
+      const { pitch, isStressed } = note;
+      return { pitch, isStressed, startSec: getOffsetSec(startSec), endSec: getOffsetSec(endSec) };
+    });
+    const cacheKey = JSON.stringify([singerId, pronunciations, timedNotes]);
+    let clip = clips.get(cacheKey);
+    if (!clip) {
+      clip = singLine(SINGERS[singerId], pronunciations, timedNotes);
+      processVoice(clip.samples);
+      clips.set(cacheKey, clip);
+    }
+    return { samples: clip.samples, startSec: lineStartSec + clip.startSec };
+  };
+}
+
+function addClip(target: Float32Array, clip: VocalClip, gain: number, delaySec = 0): void {
+  addSignal(target, clip.samples, gain, convertSecondsToSamples(clip.startSec + delaySec));
+}
+
+function addDoubles(mix: StereoSignal, clip: VocalClip): void {
+  DOUBLES.forEach(({ delaySec, rateHz }, channel) => {
+    const samples = clip.samples.slice();
+    applyWobble(samples, rateHz, DOUBLE_DETUNE_CENTS);
+    addClip(mix[channel]!, { ...clip, samples }, convertDecibelsToGain(DOUBLE_GAIN_DB), delaySec);
+  });
+}
+
+function addHarmony(mix: StereoSignal, clip: VocalClip): void {
+  getPanGains(HARMONY_PAN).forEach((panGain, channel) => {
+    const gain = panGain * convertDecibelsToGain(HARMONY_GAIN_DB);
+    addClip(mix[channel]!, clip, gain, HARMONY_DELAY_SEC);
+  });
+}
+
+export function renderVocals({ score, timeline, style }: SongPlan): Vocals {
+  const renderLine = createLineRenderer(timeline);
+  const lead = new Float32Array(convertSecondsToSamples(timeline.durationSec));
+  for (const line of score.lines) {
+    const gain = convertDecibelsToGain(SECTION_GAINS_DB[line.section]);
+    addClip(lead, renderLine(score.leadSingerId, line, line.notes), gain);
+  }
+
+  const mix: StereoSignal = [lead.slice(), lead.slice()];
+  const { harmonySingerId } = SINGERS[score.leadSingerId];
+  for (const line of score.lines.filter(({ harmonyNotes }) => harmonyNotes.length > 0)) {
+    addDoubles(mix, renderLine(score.leadSingerId, line, line.notes));
+    addHarmony(mix, renderLine(harmonySingerId, line, line.harmonyNotes));
+  }
+
+  const send = mix[1].slice();
+  applyFilter(send, { type: 'lowpass', frequencyHz: 5000 });
+  addEchoes(mix, send, style.vocal.echoSteps * timeline.stepSec, style.vocal.echoGain);
+  applyGain(send, style.vocal.reverbSend);
+  addReverb(mix, send, style.reverbTime);
+  return { mix, lead };
+}
