@@ -21,6 +21,8 @@ export interface TextBlock {
   fontSize: number;
   families: string[];
   typeface: Typeface;
+  isRightToLeft: boolean;
+  letterSpacingEm: number;
 }
 
 type MeasureText = (text: string) => number;
@@ -40,14 +42,11 @@ const JOINED_SCRIPT_PATTERN = /[\p{sc=Arabic}\p{sc=Devanagari}\p{sc=Bengali}]/u;
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
-function applyFont(context: Context, block: Omit<TextBlock, 'lines'>, text: string): void {
-  const letterSpacingEm = JOINED_SCRIPT_PATTERN.test(text)
-    ? 0
-    : (block.typeface.letterSpacingEm ?? 0);
-  context.font = `${block.fontSize}px ${block.families.map((family) => `"${family}"`).join(', ')}`;
+function applyFont(context: Context, font: Omit<TextBlock, 'lines'>): void {
+  context.font = `${font.fontSize}px ${font.families.map((family) => `"${family}"`).join(', ')}`;
   context.fontVariationSettings = "'wght' 700";
-  context.letterSpacing = `${letterSpacingEm * block.fontSize}px`;
-  context.direction = RIGHT_TO_LEFT_PATTERN.test(text) ? 'rtl' : 'ltr';
+  context.letterSpacing = `${font.letterSpacingEm * font.fontSize}px`;
+  context.direction = font.isRightToLeft ? 'rtl' : 'ltr';
   context.textAlign = 'left';
 }
 
@@ -99,9 +98,17 @@ export function layOutText(context: Context, text: string, box: Box, style: Text
   const { text: renderableText, families } = prepareText(text, typeface);
   const units = renderableText.match(BREAK_UNIT_PATTERN) ?? [];
   const measure: MeasureText = (line) => context.measureText(line).width;
+  const font = {
+    families,
+    typeface,
+    isRightToLeft: RIGHT_TO_LEFT_PATTERN.test(renderableText),
+    letterSpacingEm: JOINED_SCRIPT_PATTERN.test(renderableText)
+      ? 0
+      : (typeface.letterSpacingEm ?? 0),
+  };
 
   for (let fontSize = style.maxFontSize; ; fontSize = Math.floor(fontSize * FONT_SIZE_STEP)) {
-    applyFont(context, { fontSize, families, typeface }, renderableText);
+    applyFont(context, { ...font, fontSize });
     const overhang = OVERHANG_EM * fontSize;
     const lineHeight = typeface.lineHeight * fontSize;
     const maxWidth = box.width - 2 * overhang;
@@ -126,13 +133,42 @@ export function layOutText(context: Context, text: string, box: Box, style: Text
         width,
       };
     });
-    return { lines, fontSize, families, typeface };
+    return { ...font, fontSize, lines };
   }
+}
+
+/** Returns the boxes that each of `words` occupies in `block`, which must contain them in order. */
+export function locateWords(context: Context, block: TextBlock, words: string[]): Box[][] {
+  const { lines, fontSize, typeface, isRightToLeft } = block;
+  const height = typeface.lineHeight * fontSize;
+  const overhang = OVERHANG_EM * fontSize;
+  let lineIndex = 0;
+  let offset = 0;
+  applyFont(context, block);
+  return words.map((word) =>
+    (prepareText(word, typeface).text.match(BREAK_UNIT_PATTERN) ?? []).flatMap((unit) => {
+      if (
+        lines[lineIndex]?.text.includes(unit, offset) === false &&
+        lines[lineIndex + 1]?.text.includes(unit)
+      ) {
+        lineIndex += 1;
+        offset = 0;
+      }
+      const line = lines[lineIndex];
+      const unitOffset = line?.text.indexOf(unit, offset) ?? -1;
+      if (line === undefined || unitOffset === -1) return [];
+      const start = context.measureText(line.text.slice(0, offset)).width;
+      offset = unitOffset + unit.length;
+      const end = context.measureText(line.text.slice(0, offset)).width;
+      const x = line.x + (isRightToLeft ? line.width - end : start) - overhang;
+      return { x, y: line.baselineY - 0.75 * height, width: end - start + 2 * overhang, height };
+    }),
+  );
 }
 
 export function drawTextBlock(context: Context, block: TextBlock, color: string): void {
   drawIsolated(context, () => {
-    applyFont(context, block, block.lines.map(({ text }) => text).join(' '));
+    applyFont(context, block);
     context.fillStyle = color;
     for (const { text, x, baselineY } of block.lines) context.fillText(text, x, baselineY);
   });

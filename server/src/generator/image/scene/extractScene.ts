@@ -32,7 +32,7 @@ const FOCUS_SALIENCE_WEIGHT = 100;
 const TIMES_OF_DAY: readonly TimeOfDay[] = ['day', 'dusk', 'night'];
 const SETTINGS_WITHOUT_WEATHER: readonly Setting[] = ['underwater', 'interior', 'cave', 'space'];
 
-function analyzePassage(text: string, isTitle: boolean): Passage {
+export function analyzePassage(text: string, isTitle = false): Passage {
   const tokens = tokenizeText(isTitle ? text.toLowerCase() : text);
   return {
     text,
@@ -44,7 +44,7 @@ function analyzePassage(text: string, isTitle: boolean): Passage {
 export function analyzeStory({ title, sentences, mood }: SummarizedStoryInput): AnalyzedStory {
   return {
     title: analyzePassage(title, true),
-    sentences: sentences.map((sentence) => analyzePassage(sentence, false)),
+    sentences: sentences.map((sentence) => analyzePassage(sentence)),
     mood,
   };
 }

@@ -1,6 +1,7 @@
 import { pickWeightedItem, type RandomSource } from '../../random.js';
-import { type AnalyzedStory, extractScene, type Passage } from './extractScene.js';
+import { type AnalyzedStory, analyzePassage, extractScene, type Passage } from './extractScene.js';
 import type { Scene, TimeOfDay } from './scene.js';
+import type { Mention } from './subjects.js';
 
 export interface StoryboardPanel {
   scene: Scene;
@@ -9,9 +10,9 @@ export interface StoryboardPanel {
 
 /** The light of the beginning, the middle and the end, where the sentence does not state one. */
 const ACT_TIMES_OF_DAY: readonly TimeOfDay[] = ['day', 'dusk', 'night'];
-const BASE_SENTENCE_WEIGHT = 0.01;
-/** Applied to a subject that an earlier panel already features. */
-const REPETITION_FACTOR = 0.2;
+/** The weights of a sentence without a new subject; others weigh their subject's salience. */
+const REPEATED_SUBJECT_WEIGHT = 0.2;
+const NO_SUBJECT_WEIGHT = 0.005;
 
 /** Returns the sentences of one act. Acts overlap in a story with fewer sentences than acts. */
 function getActSentences({ sentences, title }: AnalyzedStory, actIndex: number): Passage[] {
@@ -21,26 +22,34 @@ function getActSentences({ sentences, title }: AnalyzedStory, actIndex: number):
   return sentences.length === 0 ? [title] : sentences.slice(startIndex, endIndex);
 }
 
-/** Picks one sentence from each third of the story, favouring those that name something new. */
-export function createStoryboard(story: AnalyzedStory, random: RandomSource): StoryboardPanel[] {
+/**
+ * Picks one sentence from each third of the story, favouring those that name something new.
+ * An act depicts its entry of `preferredTexts` instead, if that names something new.
+ */
+export function createStoryboard(
+  story: AnalyzedStory,
+  random: RandomSource,
+  preferredTexts: string[] = [],
+): StoryboardPanel[] {
   const featuredIconNames = new Set<string | undefined>();
-  const getWeight = ({ mentions }: Passage): number =>
+  const findNewMentions = ({ mentions }: Passage): Mention[] =>
+    mentions.filter(({ subject }) => !featuredIconNames.has(subject.iconName));
+  const getWeight = (passage: Passage): number =>
     Math.max(
-      BASE_SENTENCE_WEIGHT,
-      ...mentions.map(
-        ({ subject, salience }) =>
-          salience * (featuredIconNames.has(subject.iconName) ? REPETITION_FACTOR : 1),
-      ),
+      passage.mentions.length > 0 ? REPEATED_SUBJECT_WEIGHT : NO_SUBJECT_WEIGHT,
+      ...findNewMentions(passage).map(({ salience }) => salience),
     );
 
   return ACT_TIMES_OF_DAY.map((actTimeOfDay, actIndex) => {
-    const sentence = pickWeightedItem(random, getActSentences(story, actIndex), getWeight);
-    const newMentions = sentence.mentions.filter(
-      ({ subject }) => !featuredIconNames.has(subject.iconName),
-    );
-    const focus = newMentions.length > 0 ? { ...sentence, mentions: newMentions } : sentence;
+    const preferredPassage = analyzePassage(preferredTexts[actIndex] ?? '');
+    const passage =
+      findNewMentions(preferredPassage).length > 0
+        ? preferredPassage
+        : pickWeightedItem(random, getActSentences(story, actIndex), getWeight);
+    const newMentions = findNewMentions(passage);
+    const focus = newMentions.length > 0 ? { ...passage, mentions: newMentions } : passage;
     const scene = extractScene(story, focus, random, actTimeOfDay);
     featuredIconNames.add(scene.subjects[0]?.iconName);
-    return { scene, caption: sentence.text };
+    return { scene, caption: passage.text };
   });
 }

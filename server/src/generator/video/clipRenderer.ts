@@ -1,0 +1,102 @@
+import { type Canvas, createCanvas } from '@napi-rs/canvas';
+import type { SummarizedStoryInput } from '../generator.js';
+import { computeSmoothstep, FULL_TURN, getCenter, type Point } from '../image/drawing/geometry.js';
+import { type Context, drawIsolated } from '../image/drawing/shapes.js';
+import { analyzeStory } from '../image/scene/extractScene.js';
+import { createStoryboard } from '../image/scene/storyboard.js';
+import { createLazyLoader } from '../language/lazy.js';
+import { createRandomSource } from '../random.js';
+import { createClosingCard, createTitlePlate } from './branding.js';
+import { drawSprite, FRAME_BOX, PIXELS_PER_UNIT, VIDEO_HEIGHT, VIDEO_WIDTH } from './frame.js';
+import { createLyricOverlay } from './lyricOverlay.js';
+import { createShot } from './shot.js';
+import type { Timeline } from './timeline.js';
+
+export interface ClipPlan {
+  story: SummarizedStoryInput;
+  timeline: Timeline;
+}
+
+/** A shot or the closing card. Its layers are rendered when it is first drawn. */
+interface Sequence {
+  startMs: number;
+  getFocus(): Point;
+  draw(timeMs: number): void;
+}
+
+const IRIS_DURATION_MS = 600;
+/** Enough to cover the frame from any focus. */
+const MAX_IRIS_RADIUS = 1200;
+
+function createSequences(context: Context, { story, timeline }: ClipPlan): Sequence[] {
+  const { shotStartsMs, closingStartMs, lyrics } = timeline;
+  const shotEndsMs = [...shotStartsMs.slice(1), closingStartMs];
+  const sungTexts = shotStartsMs.map((startMs, index) =>
+    lyrics
+      .filter((line) => line.startMs >= startMs && line.startMs < shotEndsMs[index]!)
+      .map(({ text }) => text)
+      .join('. '),
+  );
+  const panels = createStoryboard(
+    analyzeStory(story),
+    createRandomSource(story.randomSeed),
+    sungTexts,
+  );
+  const drawLyrics = createLyricOverlay(context, lyrics);
+  const titlePlate = createTitlePlate(story.title);
+
+  const shots = panels.map(({ scene }, index): Sequence => {
+    const startMs = index === 0 ? 0 : shotStartsMs[index]! - IRIS_DURATION_MS;
+    const durationSec = (shotEndsMs[index]! - startMs) / 1000;
+    const getShot = createLazyLoader(() =>
+      createShot({ scene, randomSeed: story.randomSeed ^ (index + 1), durationSec }),
+    );
+    return {
+      startMs,
+      getFocus: () => getShot().focus,
+      draw(timeMs) {
+        getShot().draw(context, (timeMs - startMs) / 1000);
+        drawSprite(context, titlePlate);
+        drawLyrics(timeMs, getShot().palette);
+      },
+    };
+  });
+  const getClosingCard = createLazyLoader(() => createClosingCard(story));
+  const closing: Sequence = {
+    startMs: closingStartMs,
+    getFocus: () => getCenter(FRAME_BOX),
+    draw: (timeMs) => getClosingCard()(context, (timeMs - closingStartMs) / 1000),
+  };
+  return [...shots, closing];
+}
+
+/** Returns a function that draws the frame at `timeMs`, on the same canvas each time. */
+export function createClipRenderer(plan: ClipPlan): (timeMs: number) => Canvas {
+  const canvas = createCanvas(VIDEO_WIDTH, VIDEO_HEIGHT);
+  const context = canvas.getContext('2d');
+  context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
+  const sequences = createSequences(context, plan);
+
+  return (timeMs) => {
+    const index = sequences.findLastIndex(({ startMs }) => startMs <= timeMs);
+    const sequence = sequences[index]!;
+    const previousSequence = sequences[index - 1];
+    const irisProgress = computeSmoothstep(
+      sequence.startMs,
+      sequence.startMs + IRIS_DURATION_MS,
+      timeMs,
+    );
+    context.clearRect(0, 0, FRAME_BOX.width, FRAME_BOX.height);
+    drawIsolated(context, () => {
+      if (previousSequence && irisProgress < 1) {
+        previousSequence.draw(timeMs);
+        const { x, y } = sequence.getFocus();
+        context.beginPath();
+        context.arc(x, y, MAX_IRIS_RADIUS * irisProgress, 0, FULL_TURN);
+        context.clip();
+      }
+      sequence.draw(timeMs);
+    });
+    return canvas;
+  };
+}
