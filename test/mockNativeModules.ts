@@ -14,3 +14,7 @@ jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(async () => ''),
   setStringAsync: jest.fn(async () => true),
 }));
+jest.mock('expo-video', () => {
+  const player = { play: jest.fn(), addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };
+});

@@ -5,7 +5,7 @@ import { unwrapResponse } from './client';
 import { createQueryKey } from './queryKeys';
 import type { Schemas } from './types';
 
-type ReportRequest = Schemas['CreateReportRequest'];
+type ReportRequest = Schemas['ReportRequest'];
 export type ReportReason = ReportRequest['reason'];
 
 export function useCreateReportMutation(): UseMutationResult<unknown, Error, ReportRequest> {

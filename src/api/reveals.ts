@@ -38,51 +38,50 @@ export function useRevealQuery(roomId: string): UseQueryResult<Reveal> {
   });
 }
 
-export function useMarkRevealReadMutation(roomId: string): UseMutationResult<unknown, Error, void> {
+export function useMarkRevealReadMutation(roomId: string): UseMutationResult<Room, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
-      unwrapResponse(api.POST('/rooms/{id}/reveal/read', { params: { path: { id: roomId } } })),
-    onSuccess() {
-      queryClient.setQueryData<Room>(
-        createQueryKey('room', roomId),
-        (room) => room && { ...room, hasUnreadReveal: false },
-      );
+      unwrapResponse(
+        api.PATCH('/rooms/{id}/membership', {
+          params: { path: { id: roomId } },
+          body: { hasSeenReveal: true },
+        }),
+      ),
+    onSuccess(room) {
+      queryClient.setQueryData(createQueryKey('room', roomId), room);
       void queryClient.invalidateQueries({ queryKey: createQueryKey('rooms', 'own') });
     },
   });
 }
 
-export function useRequestSongMutation(roomId: string): UseMutationResult<unknown, Error, void> {
+/** Requests a failed song or cover again. */
+export function useRetryRevealMediaMutation(
+  roomId: string,
+): UseMutationResult<Reveal, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
-      unwrapResponse(api.POST('/rooms/{id}/reveal/song', { params: { path: { id: roomId } } })),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: createRevealKey(roomId) }),
+      unwrapResponse(api.POST('/rooms/{id}/reveal/retry', { params: { path: { id: roomId } } })),
+    onSuccess: (reveal) => queryClient.setQueryData(createRevealKey(roomId), reveal),
   });
 }
 
-export function useSetPublishedMutation(
-  roomId: string,
-): UseMutationResult<unknown, Error, boolean> {
+export function useSetPublishedMutation(roomId: string): UseMutationResult<Room, Error, boolean> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn(isPublished) {
-      const request = { params: { path: { id: roomId } } };
-      return unwrapResponse(
-        isPublished
-          ? api.PUT('/rooms/{id}/publication', request)
-          : api.DELETE('/rooms/{id}/publication', request),
-      );
-    },
-    onSuccess(_response, isPublished) {
-      queryClient.setQueryData<Room>(
-        createQueryKey('room', roomId),
-        (room) => room && { ...room, isPublished },
-      );
+    mutationFn: (isPublished) =>
+      unwrapResponse(
+        api.PUT('/rooms/{id}/publication', {
+          params: { path: { id: roomId } },
+          body: { isPublished },
+        }),
+      ),
+    onSuccess(room) {
+      queryClient.setQueryData(createQueryKey('room', roomId), room);
       invalidateRoom(queryClient, roomId);
       void queryClient.invalidateQueries({ queryKey: createQueryKey('radio') });
     },
@@ -127,14 +126,13 @@ export function useSetLikeMutation(roomId: string): UseMutationResult<unknown, E
     mutationKey: queryKey,
     // Sends quick taps in order, so that the last one wins.
     scope: { id: `likes:${roomId}` },
-    mutationFn({ sentenceId, isLiked }) {
-      const request = { params: { path: { id: sentenceId } } };
-      return unwrapResponse(
-        isLiked
-          ? api.PUT('/sentences/{id}/like', request)
-          : api.DELETE('/sentences/{id}/like', request),
-      );
-    },
+    mutationFn: ({ sentenceId, isLiked }) =>
+      unwrapResponse(
+        api.PUT('/sentences/{id}/like', {
+          params: { path: { id: sentenceId } },
+          body: { isLiked },
+        }),
+      ),
     async onMutate(change) {
       await queryClient.cancelQueries({ queryKey });
       updateCachedLikes(change);

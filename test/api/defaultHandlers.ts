@@ -1,5 +1,11 @@
+import { revealHandlers } from './revealHandlers';
 import { roomHandlers } from './roomHandlers';
 import { turnHandlers } from './turnHandlers';
 import { userHandlers } from './userHandlers';
 
-export const defaultHandlers = [...userHandlers, ...roomHandlers, ...turnHandlers];
+export const defaultHandlers = [
+  ...userHandlers,
+  ...roomHandlers,
+  ...turnHandlers,
+  ...revealHandlers,
+];

@@ -107,5 +107,6 @@ export const reveal = {
     published: 'It’s on the radio.',
     withdrawn: 'Withdrawn. It’s private again.',
   },
+  requestCover: 'Request the cover again',
   playAgain: 'Play again with this group',
 } as const;

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RoomSummary } from '@/api/types';
-import { AvatarStack, Card, Icon, SegmentedProgress, Text, type IconName } from '@/components';
+import { Card, Icon, SegmentedProgress, Text, type IconName } from '@/components';
 import { useTranslation } from '@/i18n';
+import { WriterSummary } from '@/screens/Write/WriterSummary';
 import { spacing, type ColorName } from '@/theme';
 
 const STAGES = {
@@ -61,10 +62,9 @@ export function InProgressStoryCard({ room }: { room: RoomSummary }): ReactNode 
       </Text>
       <SegmentedProgress value={sentenceCount} total={cap} />
       <View style={styles.row}>
-        <AvatarStack names={room.writerNames} />
-        <Text variant="caption" color="textSecondary" style={styles.fill}>
-          {t('common.writers', { count: room.writerCount })}
-        </Text>
+        <View style={styles.fill}>
+          <WriterSummary names={room.writerNames} count={room.writerCount} />
+        </View>
         <Text variant="caption" color="textSecondary">
           <Text variant="label">{sentenceCount}</Text>/{cap}
         </Text>

@@ -24,9 +24,10 @@ interface ReportSheetProps {
   /** The sheet is open while this is not null. */
   target: ReportTarget | null;
   onClose: () => void;
+  onBlocked?: () => void;
 }
 
-export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({ target, onClose, onBlocked }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const createReport = useCreateReportMutation();
   const blockWriter = useBlockWriterMutation();
@@ -36,22 +37,27 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
   if (target && target !== shownTarget) setShownTarget(target);
   if (!shownTarget) return null;
 
-  function createCallbacks(successMessage: string) {
-    return {
-      onError: showErrorToast,
-      onSuccess() {
-        onClose();
-        showToast({ message: successMessage, tone: 'success' });
-      },
-    };
+  function closeWithToast(message: string) {
+    onClose();
+    showToast({ message, tone: 'success' });
   }
 
   function sendReport() {
     if (!target || !reason) return;
     createReport.mutate(
       { targetType: target.type, targetId: getTargetId(target), reason },
-      createCallbacks(t('report.sent')),
+      { onError: showErrorToast, onSuccess: () => closeWithToast(t('report.sent')) },
     );
+  }
+
+  function blockAuthor(sentenceId: string, name: string) {
+    blockWriter.mutate(sentenceId, {
+      onError: showErrorToast,
+      onSuccess() {
+        onBlocked?.();
+        closeWithToast(t('report.blocked', { name }));
+      },
+    });
   }
 
   return (
@@ -89,12 +95,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
             subtitle={t('report.blockHint')}
             trailing={null}
             isDisabled={blockWriter.isPending}
-            onPress={() =>
-              blockWriter.mutate(
-                shownTarget.sentenceId,
-                createCallbacks(t('report.blocked', { name: shownTarget.authorName })),
-              )
-            }
+            onPress={() => blockAuthor(shownTarget.sentenceId, shownTarget.authorName)}
           />
         </RowGroup>
       )}

@@ -100,6 +100,7 @@ export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryP
             <AssetSections reveal={reveal} />
             <StoryActions
               room={room}
+              reveal={reveal}
               onReport={() => setReportTarget({ type: 'story', roomId: room.id })}
             />
           </>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessage';
-import { useRequestSongMutation, type Reveal } from '@/api/reveals';
+import { useRetryRevealMediaMutation, type Reveal } from '@/api/reveals';
 import type { Room } from '@/api/types';
 import { Button, Card, ComposingBlock, ListRow } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 export function SongSection({ room, reveal }: { room: Room; reveal: Reveal }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const requestSong = useRequestSongMutation(room.id);
+  const retryMedia = useRetryRevealMediaMutation(room.id);
   const originalTrack = reveal.tracks.find((track) => track.styleName === null);
 
   if (originalTrack) return <SongCard track={originalTrack} versions={reveal.tracks} />;
@@ -41,8 +41,8 @@ export function SongSection({ room, reveal }: { room: Room; reveal: Reveal }): R
           icon="refresh"
           label={t('reveal.song.requestAgain')}
           isDisabled={isOffline}
-          isLoading={requestSong.isPending}
-          onPress={() => requestSong.mutate(undefined, { onError: showErrorToast })}
+          isLoading={retryMedia.isPending}
+          onPress={() => retryMedia.mutate(undefined, { onError: showErrorToast })}
           style={styles.button}
         />
       )}

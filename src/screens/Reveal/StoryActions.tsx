@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { showErrorToast } from '@/api/errorMessage';
+import { useRetryRevealMediaMutation, type Reveal } from '@/api/reveals';
 import type { Room } from '@/api/types';
 import { Button, ListRow, RowGroup } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -10,10 +12,17 @@ import { spacing } from '@/theme';
 
 import { PublishSwitch } from './PublishSwitch';
 
-export function StoryActions({ room, onReport }: { room: Room; onReport: () => void }): ReactNode {
+interface StoryActionsProps {
+  room: Room;
+  reveal: Reveal;
+  onReport: () => void;
+}
+
+export function StoryActions({ room, reveal, onReport }: StoryActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const retryMedia = useRetryRevealMediaMutation(room.id);
   const isInviteOnly = room.visibility === 'invite';
   const canPlayAgain = isInviteOnly && room.isParticipant && room.kind !== 'solo';
 
@@ -28,6 +37,14 @@ export function StoryActions({ room, onReport }: { room: Room; onReport: () => v
         />
       )}
       <RowGroup>
+        {reveal.coverStatus === 'failed' && room.isParticipant && (
+          <ListRow
+            icon="image-outline"
+            title={t('reveal.requestCover')}
+            isDisabled={isOffline || retryMedia.isPending}
+            onPress={() => retryMedia.mutate(undefined, { onError: showErrorToast })}
+          />
+        )}
         {isInviteOnly && room.isCreator && <PublishSwitch room={room} />}
         <ListRow
           icon="flag-outline"

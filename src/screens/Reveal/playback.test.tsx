@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { FakeServer } from '@test/api/fakeServer';
+import { addRevealedStory } from '@test/api/revealedStory';
+import { advanceTime } from '@test/renderApp';
+import { pressControl, renderReveal } from '@test/renderReveal';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+const READING_TIME_MS = 1700;
+
+beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+
+async function renderUnreadReveal() {
+  const server = new FakeServer();
+  const { room } = addRevealedStory(server, { room: { hasUnreadReveal: true } });
+  await renderReveal(server, room.id);
+  return room;
+}
+
+function countShownSentences() {
+  return screen.getAllByText(/^Sentence \d\.$/).length;
+}
+
+describe('the first view of a reveal', () => {
+  it('starts with one sentence', async () => {
+    await renderUnreadReveal();
+
+    expect(countShownSentences()).toBe(1);
+  });
+
+  it('adds a sentence after the reading time', async () => {
+    await renderUnreadReveal();
+
+    await advanceTime(READING_TIME_MS);
+
+    expect(countShownSentences()).toBe(2);
+  });
+
+  it('announces each new sentence', async () => {
+    await renderUnreadReveal();
+
+    await pressControl('Next');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Sentence 2.');
+  });
+
+  it('holds back the awards until after the last sentence', async () => {
+    await renderUnreadReveal();
+    for (let pressCount = 0; pressCount < 4; pressCount += 1) await pressControl('Next');
+    expect(screen.queryByText('Gold')).toBeNull();
+
+    await pressControl('Awards');
+
+    expect(screen.getByText('For nerve.')).toBeOnTheScreen();
+  });
+
+  it('shows everything on "Show all"', async () => {
+    await renderUnreadReveal();
+
+    await pressControl('Show all');
+
+    expect(countShownSentences()).toBe(5);
+  });
+
+  it('shows everything at once with reduced motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    await renderUnreadReveal();
+
+    expect(countShownSentences()).toBe(5);
+  });
+
+  it('marks the reveal as read', async () => {
+    const room = await renderUnreadReveal();
+
+    expect(room.hasUnreadReveal).toBe(false);
+  });
+});
