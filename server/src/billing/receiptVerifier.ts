@@ -1,0 +1,7 @@
+import type { Config } from '../config.js';
+
+export type ReceiptVerifier = object;
+
+export function createReceiptVerifier(config: Config): ReceiptVerifier {
+  return { config };
+}

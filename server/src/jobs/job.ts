@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+import type { AppContext } from '../context.js';
+import type { Executor } from '../db/database.js';
+
+/** Extra queue attempts, in which a job that has used `maxAttempts` runs only `handleFailure`. */
+const FAILURE_HANDLER_ATTEMPT_COUNT = 10;
+
+/** Each lane has its own workers, so a long video never delays an opener or an original song. */
+export type JobLane = 'default' | 'song' | 'asset';
+
+/** A job can run more than once, so `run` and `handleFailure` must be idempotent. */
+export interface Job<Payload = unknown> {
+  name: string;
+  lane: JobLane;
+  maxAttempts: number;
+  /** A crontab pattern in UTC. One instance runs each occurrence. */
+  schedule?: string;
+  run(context: AppContext, payload: Payload): Promise<void>;
+  /** Runs after the last attempt fails or its worker dies. */
+  handleFailure?(context: AppContext, payload: Payload): Promise<void>;
+}
+
+interface EnqueueOptions {
+  delaySec?: number;
+  /** Jobs of one lane and one user run one at a time, so that no user starves the others. */
+  userId?: string | null;
+}
+
+export async function enqueueJob<Payload>(
+  executor: Executor,
+  job: Job<Payload>,
+  payload: Payload,
+  { delaySec = 0, userId }: EnqueueOptions = {},
+): Promise<void> {
+  const maxAttempts = job.maxAttempts + (job.handleFailure ? FAILURE_HANDLER_ATTEMPT_COUNT : 0);
+  await executor.execute(sql`select graphile_worker.add_job(
+    ${job.name},
+    ${JSON.stringify(payload)}::json,
+    queue_name => ${userId ? `${job.lane}:${userId}` : null},
+    run_at => now() + make_interval(secs => ${delaySec}),
+    max_attempts => ${maxAttempts}
+  )`);
+}

@@ -1,0 +1,14 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { unwrapQueryError } from './db/errors.js';
+
+/** Copies selected fields only: database and SMTP errors carry user data in their other fields. */
+function serializeError(error: unknown): object {
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) return { type: typeof cause };
+  const { name, message, stack, code } = cause as NodeJS.ErrnoException;
+  return { type: name, message, code, stack };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
