@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { createCreatedAtColumn, createIdColumn, createTimeColumn } from '../db/columns.js';
+
+export const users = pgTable(
+  'users',
+  {
+    id: createIdColumn(),
+    displayName: text().notNull(),
+    /** Trimmed and lower-case. A user without one is a guest. */
+    email: text().unique(),
+    pro: boolean().notNull().default(false),
+    credits: integer().notNull().default(0),
+    /** Resets fall on monthly anniversaries of this time, so a short month does not shift them. */
+    creditsAnchorAt: createCreatedAtColumn(),
+    creditsResetAt: createCreatedAtColumn(),
+    rulesAcceptedAt: createTimeColumn(),
+    bannedAt: createTimeColumn(),
+    createdAt: createCreatedAtColumn(),
+  },
+  (table) => [check('users_credits_not_negative', sql`${table.credits} >= 0`)],
+);
+
+export type UserRow = typeof users.$inferSelect;
