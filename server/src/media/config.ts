@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const mediaConfigShape = {
+  MEDIA_DIRECTORY: z.string(),
+};
