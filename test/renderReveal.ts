@@ -23,6 +23,8 @@ export async function deliverEvent(server: FakeServer, event: SocketEvent): Prom
 }
 
 /** Fires the callback that iOS sends once a sheet has left the screen. */
-export function finishSheetDismissal(): void {
-  act(() => screen.UNSAFE_getAllByType(Modal).forEach(({ props }) => props.onDismiss?.()));
+export async function finishSheetDismissal(): Promise<void> {
+  await act(async () =>
+    screen.UNSAFE_getAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
+  );
 }

@@ -74,13 +74,13 @@ const areaPalettes: Record<ColorScheme, Record<Area, AreaPalette>> = {
     radio: {
       accent: '#BE185D',
       accentFill: '#DB2777',
-      backdrop: '#FCE0F0',
+      backdrop: '#FDE7F4',
       heroGradient: ['#F5EBFF', '#FDE0EF'],
     },
     profile: {
       accent: '#5B21B6',
       accentFill: '#7C3AED',
-      backdrop: '#E2D6FD',
+      backdrop: '#EEE7FF',
       heroGradient: ['#FAF7FF', '#E2D6FD'],
     },
   },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { getErrorCode } from '@/api/failure';
 import { useRevealQuery } from '@/api/reveals';
@@ -22,6 +22,13 @@ export function RevealScreen({ navigation, route }: RootScreenProps<'Reveal'>): 
   const reveal = revealQuery.data;
   const refetchStory = () => Promise.all([roomQuery.refetch(), revealQuery.refetch()]);
   const header = <StackHeader title={t('reveal.title')} />;
+
+  // A reader who is no participant gets no event, and learns of the reveal by polling it.
+  const isRoomOutdated = Boolean(reveal?.title) && room?.status === 'complete';
+  const { refetch: refetchRoom } = roomQuery;
+  useEffect(() => {
+    if (isRoomOutdated) void refetchRoom();
+  }, [isRoomOutdated, refetchRoom]);
 
   // Takes precedence over the cache, so that a withdrawn story does not stay readable.
   if (getErrorCode(roomQuery.error) === 'NOT_FOUND') {

@@ -13,7 +13,7 @@ beforeEach(() => {
 async function chooseShareOption(name: string) {
   await pressControl('Share');
   await pressControl(name);
-  finishSheetDismissal();
+  await finishSheetDismissal();
 }
 
 function addPrivateStory(overrides = {}) {
