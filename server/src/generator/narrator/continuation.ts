@@ -2,11 +2,12 @@ import type { RandomSource } from '../random.js';
 import { findUsedTemplates } from './analysis/narratorWording.js';
 import type { NounKind } from './analysis/nounKinds.js';
 import type { NounPhrase } from './analysis/nounPhrases.js';
-import { analyzeSentence, type AnalyzedSentence } from './analysis/story.js';
+import { analyzeStory, type AnalyzedSentence } from './analysis/story.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
 import { hasSlot, renderTemplate } from './template.js';
 import {
   ACTION_CONTINUATIONS,
+  ACTOR_CONTINUATIONS,
   CHARACTER_CONTINUATIONS,
   GENERIC_CONTINUATIONS,
   OBJECT_CONTINUATIONS,
@@ -14,7 +15,8 @@ import {
 } from './templates/continuations.js';
 
 const RECENCY_DECAY = 0.4;
-const PRONOUN_KINDS: Record<string, NounKind> = { he: 'character', she: 'character', it: 'object' };
+/** How often a line that also uses the last sentence's action or object is preferred. */
+const DETAILED_LINE_PROBABILITY = 0.6;
 
 const TEMPLATES_BY_KIND: Record<NounKind, readonly string[]> = {
   character: CHARACTER_CONTINUATIONS,
@@ -24,36 +26,43 @@ const TEMPLATES_BY_KIND: Record<NounKind, readonly string[]> = {
 };
 const STORY_TEMPLATES = Object.values(TEMPLATES_BY_KIND).flat();
 
-function listMentions(sentence: AnalyzedSentence): NounPhrase[] {
-  return collectEntities([sentence]).map(({ phrase }) => phrase);
+/** Returns the subject of `sentence`, or failing that the first thing that it mentions. */
+function findFocus(sentence: AnalyzedSentence): NounPhrase | undefined {
+  const mentions = collectEntities([sentence]).map(({ phrase }) => phrase);
+  const firstMention = mentions.find(({ kind }) => kind !== 'concept') ?? mentions[0];
+  const hasPronounSubject = sentence.tokens
+    .slice(0, firstMention?.startIndex)
+    .some(({ normal }) => normal === 'he' || normal === 'she');
+  return (hasPronounSubject ? sentence.antecedent : undefined) ?? firstMention;
 }
 
-/** Returns the subject of the last sentence, or failing that the first thing that it mentions. */
-function findFocus(story: readonly AnalyzedSentence[]): NounPhrase | undefined {
-  const lastSentence = story.at(-1);
-  if (lastSentence === undefined) return undefined;
-  const mentions = listMentions(lastSentence);
-  const firstMention = mentions.find(({ kind }) => kind !== 'concept') ?? mentions[0];
-  const pronoun = lastSentence.tokens
-    .slice(0, firstMention?.startIndex)
-    .find(({ normal }) => Object.hasOwn(PRONOUN_KINDS, normal));
-  if (pronoun === undefined) return firstMention;
-  const antecedent = story
-    .slice(0, -1)
-    .reverse()
-    .flatMap(listMentions)
-    .find(({ kind }) => kind === PRONOUN_KINDS[pronoun.normal]);
-  const isExpletivePossible = pronoun.normal === 'it';
-  return isExpletivePossible ? (firstMention ?? antecedent) : (antecedent ?? firstMention);
+/** Returns the templates that answer `sentence`, most specific first. */
+function listAnswerTiers(
+  random: RandomSource,
+  sentence: AnalyzedSentence,
+  focus: NounPhrase | undefined,
+): (readonly string[])[] {
+  if (focus?.kind === undefined) return [ACTION_CONTINUATIONS];
+  const templates = TEMPLATES_BY_KIND[focus.kind];
+  if (focus.kind !== 'character') {
+    return focus.kind === 'concept' ? [ACTION_CONTINUATIONS, templates] : [templates];
+  }
+  const hasObject = collectEntities([sentence]).some(({ phrase }) => phrase.kind === 'object');
+  const isActor = sentence.predicates.every(({ verbIndex }) => verbIndex >= focus.endIndex);
+  const detailedTemplates = [
+    ...(isActor || focus === sentence.antecedent ? ACTOR_CONTINUATIONS : ACTION_CONTINUATIONS),
+    ...templates.filter((template) => hasObject && hasSlot(template, 'object')),
+  ];
+  return random() < DETAILED_LINE_PROBABILITY ? [detailedTemplates, templates] : [templates];
 }
 
 export function writeContinuation(random: RandomSource, sentences: readonly string[]): string {
-  const story = sentences.map(analyzeSentence);
-  const focus = findFocus(story);
+  const story = analyzeStory(sentences);
+  const lastSentence = story.at(-1);
+  const focus = lastSentence && findFocus(lastSentence);
   const usedTemplates = findUsedTemplates(sentences);
-  const focusTemplates = focus?.kind === undefined ? [] : TEMPLATES_BY_KIND[focus.kind];
   const unusedTiers = [
-    [...focusTemplates, ...ACTION_CONTINUATIONS],
+    ...(lastSentence ? listAnswerTiers(random, lastSentence, focus) : []),
     STORY_TEMPLATES,
     GENERIC_CONTINUATIONS,
   ].map((templates) => templates.filter((template) => !usedTemplates.has(template)));

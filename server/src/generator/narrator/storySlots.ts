@@ -2,8 +2,9 @@
 import { getWordRank, VOCABULARY_SIZE } from '../language/wordVectors.js';
 import { pickWeightedItem, type RandomSource } from '../random.js';
 import { formatGerund, formatInfinitive, isAction } from './analysis/actions.js';
+import { MASS_NOUNS } from './analysis/lexicon.js';
 import { findLocationPreposition, type NounKind } from './analysis/nounKinds.js';
-import type { NounPhrase } from './analysis/nounPhrases.js';
+import { formatDefinite, type NounPhrase } from './analysis/nounPhrases.js';
 import type { AnalyzedSentence } from './analysis/story.js';
 import type { Slots } from './template.js';
 
@@ -19,13 +20,14 @@ const NAME_SALIENCE = 1.3;
 function getMentionSalience(phrase: NounPhrase): number {
   if (phrase.isName) return NAME_SALIENCE;
   const rarity = Math.log(getWordRank(phrase.lemma) ?? VOCABULARY_SIZE) / Math.log(VOCABULARY_SIZE);
-  return rarity * (phrase.isPlural ? 0.7 : 1) * (phrase.hasDeterminer ? 1 : 0.6);
+  return rarity * (phrase.isPlural ? 0.6 : 1) * (phrase.hasDeterminer ? 1 : 0.6);
 }
 
 function isUsableMention({ tokens }: AnalyzedSentence, phrase: NounPhrase): boolean {
   const isPartitive = tokens[phrase.endIndex]?.normal === 'of' && phrase.kind !== 'character';
   const isBareSingular = !phrase.isName && !phrase.hasDeterminer && !phrase.isPlural;
-  return phrase.kind !== undefined && !isPartitive && (!isBareSingular || phrase.kind === 'object');
+  const isBareUsable = phrase.kind === 'location' || MASS_NOUNS.has(phrase.lemma);
+  return phrase.kind !== undefined && !isPartitive && (!isBareSingular || isBareUsable);
 }
 
 /** Each sentence counts `recencyDecay` times as much as the one after it. */
@@ -63,13 +65,6 @@ function pickPhrase(
     .phrase;
 }
 
-/** Every template is singular, so one member stands for a plural: "the head raccoon". */
-export function formatDefinite(phrase: NounPhrase): string {
-  if (phrase.isName) return phrase.noun;
-  if (!phrase.isPlural) return `the ${phrase.noun}`;
-  return `the ${phrase.kind === 'character' ? 'senior' : 'largest'} ${phrase.lemma}`;
-}
-
 function createActionSlots(random: RandomSource, sentences: readonly AnalyzedSentence[]): Slots {
   const actions = sentences.flatMap(({ tokens, predicates }) =>
     predicates.filter((predicate) => isAction(tokens, predicate)),
@@ -105,9 +100,10 @@ export function createStorySlots(random: RandomSource, options: StorySlotOptions
   return {
     hero: hero && formatDefinite(hero),
     heroNoun: hero?.noun,
+    heroName: hero?.isName ? hero.noun : undefined,
     other: other && formatDefinite(other),
     object: object && formatDefinite(object),
-    objectNoun: object?.noun.split(' ').length === 2 ? object.lemma : object?.noun,
+    objectNoun: object?.noun,
     prop: prop && formatDefinite(prop),
     place,
     placeNoun: location?.noun,

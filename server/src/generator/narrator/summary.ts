@@ -2,7 +2,7 @@ import { countCodePoints } from '../../text/sentence.js';
 import type { Mood, Summary } from '../generator.js';
 import { createWordSet } from '../names/wordSet.js';
 import type { RandomSource } from '../random.js';
-import { analyzeSentence } from './analysis/story.js';
+import { analyzeStory } from './analysis/story.js';
 import { writeRecap } from './recap.js';
 import { classifyMood } from './scoring/mood.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
@@ -11,14 +11,16 @@ import { GENERIC_TITLES, MOOD_TITLES, TITLES } from './templates/titles.js';
 
 const MAX_TITLE_CODE_POINTS = 44;
 /** A title and a verdict name only entities with at least this share of the top salience. */
-const MIN_SALIENCE_SHARE = 0.5;
+const MIN_SALIENCE_SHARE = 0.3;
 const MINOR_WORDS = createWordSet('a an the and but or at by for from in into of on to with');
 
 function convertToTitleCase(text: string): string {
   return text
     .split(' ')
     .map((word, index, words) =>
-      MINOR_WORDS.has(word) && index < words.length - 1 ? word : capitalizeText(word),
+      MINOR_WORDS.has(word) && index < words.length - 1 && !words[index - 1]?.endsWith(':')
+        ? word
+        : capitalizeText(word),
     )
     .join(' ');
 }
@@ -37,7 +39,7 @@ export function writeSummary(
   sentences: readonly string[],
   writerCount?: number,
 ): Summary {
-  const story = sentences.map(analyzeSentence);
+  const story = analyzeStory(sentences);
   const mood = classifyMood(story);
   const allEntities = collectEntities(story);
   const minSalience = MIN_SALIENCE_SHARE * Math.max(...allEntities.map(({ salience }) => salience));

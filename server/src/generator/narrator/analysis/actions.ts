@@ -4,15 +4,14 @@ import { conjugateVerb } from './inflection.js';
 import { IGNORED_VERBS } from './lexicon.js';
 import { isSensitiveWord } from './nounKinds.js';
 import { isDeterminer, isVerb, type NounPhrase } from './nounPhrases.js';
-import { joinTokens } from './words.js';
+import { isGerund, joinTokens } from './words.js';
 
 /** A verb with the words that complete it, which can be quoted outside its sentence. */
 export interface Predicate {
   verbIndex: number;
   verb: Token;
   /** Empty for an intransitive verb. */
-  complement: string;
-  complementWordCount: number;
+  complement: Token[];
   /** The noun phrases inside `complement`. */
   phrases: NounPhrase[];
 }
@@ -50,7 +49,7 @@ function findComplementEnd(
 }
 
 /** A possessive or demonstrative would lose its referent, so it becomes "the". */
-export function detachPhrase(tokens: readonly Token[]): string {
+function detachPhrase(tokens: readonly Token[]): string {
   return joinTokens(
     tokens.map((token) =>
       POSSESSIVE_PATTERN.test(token.normal) ? { ...token, text: 'the' } : token,
@@ -59,7 +58,9 @@ export function detachPhrase(tokens: readonly Token[]): string {
 }
 
 function isUnusableWord({ normal, lemma }: Token): boolean {
-  return /^(?:someone|own|here|there|now|that|no|other)$/.test(normal) || isSensitiveWord(lemma);
+  return (
+    /^(?:someone|own|here|there|now|that|no|other|such)$/.test(normal) || isSensitiveWord(lemma)
+  );
 }
 
 function readPredicate(
@@ -81,11 +82,10 @@ function readPredicate(
   const isBeforeStop = /^[.!]*$/.test(tokens[endIndex]?.text ?? '');
   const isComplete =
     phrases.at(-1)?.endIndex === endIndex ||
-    PARTICLE_PATTERN.test(lastWord?.normal ?? '') ||
+    (PARTICLE_PATTERN.test(lastWord?.normal ?? '') && tokens[endIndex]?.normal !== 'then') ||
     (isBeforeStop && ['ADJ', 'ADV', 'VERB'].includes((lastWord ?? verb).partOfSpeech));
   if (!isComplete) return undefined;
-  const complement = detachPhrase(words);
-  return { verbIndex, verb, complement, complementWordCount: words.length, phrases };
+  return { verbIndex, verb, complement: words, phrases };
 }
 
 export function findPredicates(
@@ -95,29 +95,30 @@ export function findPredicates(
   return tokens.flatMap((_, index) => readPredicate(tokens, index, phrases) ?? []);
 }
 
-/** Returns `true` for a short, active, affirmative deed that involves a usable noun. */
+/** Returns `true` for a short, active, affirmative deed that involves a concrete noun. */
 export function isAction(tokens: readonly Token[], predicate: Predicate): boolean {
-  const { verb, verbIndex, phrases, complementWordCount } = predicate;
+  const { verb, verbIndex, phrases, complement } = predicate;
   const precedingTokens = tokens.slice(Math.max(0, verbIndex - 3), verbIndex);
   const isNegated = precedingTokens.some(({ normal }) => /^(?:not|never|nobody)$/.test(normal));
   const isPassive =
-    !verb.normal.endsWith('ing') &&
+    !isGerund(verb) &&
     (precedingTokens.some(({ lemma }) => lemma === 'be' || lemma === 'get') ||
-      /^(?:by|of) /.test(predicate.complement));
+      /^(?:by|of)$/.test(complement[0]?.normal ?? ''));
   return (
     verb.partOfSpeech === 'VERB' &&
     !IGNORED_VERBS.has(verb.lemma) &&
     !isNegated &&
     !isPassive &&
-    complementWordCount <= MAX_ACTION_WORD_COUNT &&
-    phrases.some((phrase) => phrase.kind !== undefined)
+    complement.length <= MAX_ACTION_WORD_COUNT &&
+    !isVerb(complement[1]) &&
+    phrases.some(({ kind, isName }) => kind !== undefined && kind !== 'concept' && !isName)
   );
 }
 
 export function formatInfinitive({ verb, complement }: Predicate): string {
-  return `${verb.lemma} ${complement}`;
+  return `${verb.lemma} ${detachPhrase(complement)}`;
 }
 
 export function formatGerund({ verb, complement }: Predicate): string {
-  return `${conjugateVerb(verb.lemma).Gerund} ${complement}`;
+  return `${conjugateVerb(verb.lemma).Gerund} ${detachPhrase(complement)}`;
 }

@@ -1,14 +1,15 @@
 /** Restates the main clause of a sentence in the past tense, for recaps. */
 import type { Token } from '../../language/tokens.js';
-import { detachPhrase, type Predicate } from './actions.js';
+import type { Predicate } from './actions.js';
 import { conjugateVerb } from './inflection.js';
+import { formatDefinite } from './nounPhrases.js';
 import type { AnalyzedSentence } from './story.js';
+import { isGerund, joinTokens } from './words.js';
 
 const PRONOUN_SUBJECTS: Record<string, string> = {
   i: 'our hero',
   you: 'our hero',
-  he: 'someone',
-  she: 'someone',
+
   we: 'the group',
   they: 'the group',
   everyone: 'everyone',
@@ -17,7 +18,14 @@ const PRONOUN_SUBJECTS: Record<string, string> = {
   someone: 'someone',
 };
 const CLAUSE_START_PATTERN = /^(?:,|but|so|then|suddenly|finally|meanwhile|eventually|now)$/;
-const SPEECH_VERB_PATTERN = /^(?:say|ask|reply|answer|think|know|shout|whisper|yell|mutter|do)$/;
+const UNEVENTFUL_VERB_PATTERN =
+  /^(?:say|reply|answer|think|know|shout|whisper|yell|mutter|do|seem|like|swear|sigh|nod|look)$/;
+
+/** The recap is not spoken by a character, so these words need another form. */
+const REPORTED_WORDS = new Map([
+  ...['my', 'your', 'our', 'this', 'these', 'those'].map((word) => [word, 'the'] as const),
+  ['now', 'promptly'],
+]);
 
 interface Subject {
   text: string;
@@ -25,9 +33,18 @@ interface Subject {
   isPlural: boolean;
 }
 
+function reportPhrase(tokens: readonly Token[]): string {
+  return joinTokens(
+    tokens.map((token) => ({ ...token, text: REPORTED_WORDS.get(token.normal) ?? token.text })),
+  );
+}
+
 function findSubject(sentence: AnalyzedSentence, endIndex: number): Subject | undefined {
   const { tokens, phrases } = sentence;
   const pronoun = tokens[endIndex - 1]?.normal ?? '';
+  if (sentence.antecedent !== undefined && /^s?he$/.test(pronoun)) {
+    return { text: formatDefinite(sentence.antecedent), startIndex: endIndex - 1, isPlural: false };
+  }
   if (Object.hasOwn(PRONOUN_SUBJECTS, pronoun)) {
     return { text: PRONOUN_SUBJECTS[pronoun]!, startIndex: endIndex - 1, isPlural: false };
   }
@@ -39,7 +56,7 @@ function findSubject(sentence: AnalyzedSentence, endIndex: number): Subject | un
     .slice(startIndex, endIndex)
     .map((token, index) => (index === 0 ? { ...token, text: token.text.toLowerCase() } : token));
   const isBareSingular = !phrase.hasDeterminer && !isPlural;
-  return { text: `${isBareSingular ? 'the ' : ''}${detachPhrase(words)}`, startIndex, isPlural };
+  return { text: `${isBareSingular ? 'the ' : ''}${reportPhrase(words)}`, startIndex, isPlural };
 }
 
 function isMainClauseStart(tokens: readonly Token[], index: number): boolean {
@@ -52,10 +69,15 @@ function isMainClauseStart(tokens: readonly Token[], index: number): boolean {
   );
 }
 
+function formatPastTense({ normal, lemma }: Token, subject: Subject): string {
+  if (lemma === 'be') return subject.isPlural ? 'were' : 'was';
+  return normal === lemma || normal.endsWith('s') ? conjugateVerb(lemma).PastTense : normal;
+}
+
 function formatEvent(sentence: AnalyzedSentence, predicate: Predicate): string | undefined {
   const { tokens } = sentence;
   const { verb, verbIndex, complement } = predicate;
-  if (verb.normal.endsWith('ing') || SPEECH_VERB_PATTERN.test(verb.lemma)) return undefined;
+  if (isGerund(verb) || UNEVENTFUL_VERB_PATTERN.test(verb.lemma)) return undefined;
   const adverb = tokens[verbIndex - 1]?.partOfSpeech === 'ADV' ? tokens[verbIndex - 1] : undefined;
   const subject = findSubject(sentence, verbIndex - (adverb ? 1 : 0));
   if (subject === undefined || !isMainClauseStart(tokens, subject.startIndex)) return undefined;
@@ -63,12 +85,13 @@ function formatEvent(sentence: AnalyzedSentence, predicate: Predicate): string |
     ({ kind, startIndex }) =>
       kind === undefined ||
       startIndex < subject.startIndex ||
-      startIndex > verbIndex + predicate.complementWordCount,
+      startIndex > verbIndex + complement.length,
   );
   if (isVague || verb.precedingSpaces === '') return undefined;
-  const pastOfBe = subject.isPlural ? 'were' : 'was';
-  const pastVerb = verb.lemma === 'be' ? pastOfBe : conjugateVerb(verb.lemma).PastTense;
-  return [subject.text, adverb?.normal, pastVerb, complement].filter(Boolean).join(' ');
+  const pastVerb = formatPastTense(verb, subject);
+  return [subject.text, adverb && reportPhrase([adverb]), pastVerb, reportPhrase(complement)]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns a clause such as "the penguin stole the moon", if the sentence states one plainly. */

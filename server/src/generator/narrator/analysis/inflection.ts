@@ -18,12 +18,22 @@ const getCompromise = createLazyLoader((): typeof compromise =>
 /** Bounded, because only dictionary verbs are conjugated. */
 const formsByLemma = new Map<string, VerbForms>();
 
+/** compromise misses some doubled consonants ("siped"), so the vocabulary checks its result. */
+function selectAttestedForm(form: string | undefined, lemma: string, suffix: string): string {
+  const candidates = [form ?? lemma + suffix, lemma + lemma.slice(-1) + suffix, lemma + suffix];
+  return candidates.find((word) => getWordRank(word) !== undefined) ?? candidates[0]!;
+}
+
 export function conjugateVerb(lemma: string): VerbForms {
   let forms = formsByLemma.get(lemma);
   if (forms === undefined) {
-    const verbs = getCompromise()(lemma).tag('Infinitive').verbs();
-    const [conjugation] = verbs.conjugate() as Partial<VerbForms>[];
-    forms = { PastTense: `${lemma}ed`, Gerund: `${lemma}ing`, ...conjugation };
+    const document = getCompromise()(lemma);
+    document.tag('Infinitive');
+    const [conjugation] = document.verbs().conjugate() as Partial<VerbForms>[];
+    forms = {
+      PastTense: selectAttestedForm(conjugation?.PastTense, lemma, 'ed'),
+      Gerund: selectAttestedForm(conjugation?.Gerund, lemma, 'ing'),
+    };
     formsByLemma.set(lemma, forms);
   }
   return forms;

@@ -44,12 +44,24 @@ export const IGNORED_NOUNS = createWordSet(`
   people person someone somebody something anyone anything everyone everything nobody nothing
   self being human individual life world earth ground floor air body head face eye hand arm leg
   foot feet mind heart voice look sight while today tomorrow yesterday tonight last first center
-  corner surface direction distance inside outside form course use need turn right left need
+  corner surface direction distance inside outside form course use need turn right left
   fuck shit hell damn lol omg idea problem question answer name word home work light sound
-  rape rapist victim abuse abuser suicide genocide massacre holocaust terrorist terrorism terror
-  slave slavery pedophile molester shooting shooter gunman murder killing death cancer abortion
-  sex assault harassment racism racist nazi supremacist hostage bombing attack violence overdose
-  black white male female
+  victim murder killing death attack violence immigration discrimination religion race black white
+  male female member story guy best worst little
+`);
+
+/** Subjects that the narrator does not joke about. */
+export const GRAVE_WORDS = createWordSet(`
+  rape rapist abuse abuser suicide genocide massacre holocaust terrorist terrorism slave slavery
+  pedophile molest molester gunman cancer abortion miscarriage sex sexual harassment racism racist
+  nazi supremacist bombing overdose prostitute prostitution trafficking torture lynching
+`);
+
+export const MASS_NOUNS = createWordSet(`
+  cheese soup glitter spaghetti lasagna pizza cake bread toast butter milk coffee tea juice wine
+  beer water rice pasta bacon ham custard chocolate candy cereal garlic broccoli mayonnaise ketchup
+  gravy jam honey sushi popcorn cream money gold treasure homework laundry furniture luggage
+  garbage trash sand snow ice mud slime soap paint confetti fire music magic
 `);
 
 /** Adjectives that make no sense once their noun is taken out of its sentence. */
@@ -62,11 +74,12 @@ export const IGNORED_MODIFIERS = createWordSet(`
 export const IGNORED_VERBS = createWordSet(`
   be have do seem appear know think believe mean want need like wish hope suppose guess let say
   tell ask reply remain contain include belong consist happen matter depend exist cost owe lack
-  wonder feel sound become begin start continue use keep go come get try rape molest
+  wonder feel sound become begin start continue use keep go come get try name call swear
 `);
 
 export const PLURAL_ONLY_NOUNS = createWordSet(`
   pants trousers jeans shorts scissors glasses sunglasses goggles binoculars pajamas pliers tongs
+  skis
 `);
 
 /** Capitalised words that the tagger takes for names. */

@@ -4,11 +4,19 @@ import { createLazyLoader } from '../../language/lazy.js';
 import {
   getHypernyms,
   getNounSenses,
+  isDictionaryWord,
   type NounCategory,
   type NounSense,
 } from '../../language/wordNet.js';
 import { AMBIGUOUS_SLURS, IDENTITY_TERMS, SLURS } from '../../moderation/groupTerms.js';
-import { CHARACTER_NOUNS, IGNORED_NOUNS, LOCATION_NOUNS, OBJECT_NOUNS } from './lexicon.js';
+import { isCountableNoun } from './inflection.js';
+import {
+  CHARACTER_NOUNS,
+  GRAVE_WORDS,
+  IGNORED_NOUNS,
+  LOCATION_NOUNS,
+  OBJECT_NOUNS,
+} from './lexicon.js';
 
 export type NounKind = 'character' | 'object' | 'location' | 'concept';
 
@@ -27,6 +35,8 @@ const KINDS_BY_CATEGORY: Partial<Record<NounCategory, NounKind>> = {
   substance: 'concept',
   group: 'concept',
 };
+/** WordNet files body parts under "animal" too. */
+const CHARACTER_HYPERNYMS = new Set(['organism', 'imaginary being', 'spiritual being']);
 const LOCATION_HYPERNYMS = new Set(['building', 'room', 'housing', 'place of business']);
 
 const getProfanityMatcher = createLazyLoader(() => {
@@ -37,7 +47,7 @@ const getProfanityMatcher = createLazyLoader(() => {
 /** Returns `true` for a word that the narrator must not put into one of its own jokes. */
 export function isSensitiveWord(lemma: string): boolean {
   return (
-    [IDENTITY_TERMS, SLURS, AMBIGUOUS_SLURS].some((terms) => terms.has(lemma)) ||
+    [GRAVE_WORDS, IDENTITY_TERMS, SLURS, AMBIGUOUS_SLURS].some((terms) => terms.has(lemma)) ||
     getProfanityMatcher().hasMatch(lemma)
   );
 }
@@ -46,19 +56,35 @@ export function findLocationPreposition(lemma: string): string | undefined {
   return Object.entries(LOCATION_NOUNS).find(([, nouns]) => nouns.has(lemma))?.[0];
 }
 
-function classifySense(sense: NounSense): NounKind | undefined {
-  const isLocation =
-    sense.category === 'artifact' &&
-    getHypernyms(sense).some((hypernym) => LOCATION_HYPERNYMS.has(hypernym.words[0]!));
-  return isLocation ? 'location' : KINDS_BY_CATEGORY[sense.category];
+function hasHypernym(sense: NounSense, hypernymWords: ReadonlySet<string>): boolean {
+  return getHypernyms(sense).some((hypernym) => hypernymWords.has(hypernym.words[0]!));
 }
 
-/** Returns `undefined` for a noun that the narrator does not use. */
-export function classifyNoun(lemma: string): NounKind | undefined {
+function classifyByDictionary(lemma: string): NounKind | undefined {
+  const sense = getNounSenses(lemma).find(({ words }) => words.includes(lemma));
+  if (sense === undefined) return undefined;
+  const kind = KINDS_BY_CATEGORY[sense.category];
+  if (kind === 'character' && !hasHypernym(sense, CHARACTER_HYPERNYMS)) return undefined;
+  return kind === 'object' && hasHypernym(sense, LOCATION_HYPERNYMS) ? 'location' : kind;
+}
+
+/** "The empty", "the scraping" and "the clothes" make poor singular nouns. */
+function isDoubtfulNoun(lemma: string): boolean {
+  if (lemma.length < 3 || /[^siu]s$/.test(lemma)) return true;
+  return (lemma.endsWith('ing') || isDictionaryWord(lemma, 'adj')) && !isCountableNoun(lemma);
+}
+
+/**
+ * Returns `undefined` for a noun that the narrator does not use. A dictionary compound of
+ * `modifier` and `lemma`, such as "news anchor", decides the kind.
+ */
+export function classifyNoun(lemma: string, modifier?: string): NounKind | undefined {
+  if (isSensitiveWord(lemma)) return undefined;
+  const compoundKind = modifier && classifyByDictionary(`${modifier} ${lemma}`);
+  if (compoundKind) return compoundKind;
   if (CHARACTER_NOUNS.has(lemma)) return 'character';
   if (OBJECT_NOUNS.has(lemma)) return 'object';
   if (findLocationPreposition(lemma) !== undefined) return 'location';
-  if (lemma.length < 3 || IGNORED_NOUNS.has(lemma) || isSensitiveWord(lemma)) return undefined;
-  const commonSense = getNounSenses(lemma).find((sense) => sense.words.includes(lemma));
-  return commonSense && classifySense(commonSense);
+  if (IGNORED_NOUNS.has(lemma) || isDoubtfulNoun(lemma)) return undefined;
+  return classifyByDictionary(lemma);
 }

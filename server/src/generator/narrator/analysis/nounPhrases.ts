@@ -1,6 +1,6 @@
 import type { Token } from '../../language/tokens.js';
 import { getNounSenses, isDictionaryWord } from '../../language/wordNet.js';
-import { isGivenName } from '../../names/wordKinds.js';
+import { classifyWord, isGivenName } from '../../names/wordKinds.js';
 import { capitalizeText } from '../template.js';
 import { IGNORED_MODIFIERS, NON_NAMES, PLURAL_ONLY_NOUNS } from './lexicon.js';
 import { classifyNoun, isSensitiveWord, type NounKind } from './nounKinds.js';
@@ -13,7 +13,7 @@ export interface NounPhrase {
   kind: NounKind | undefined;
   /** The lower-case singular head, which identifies the referent across sentences. */
   lemma: string;
-  /** The name, or the singular head with at most one modifier: "rubber duck". */
+  /** The name, or the singular head with its nearest modifier: "rubber duck". */
   noun: string;
   /** `noun` in the number that the writer used. */
   writtenNoun: string;
@@ -28,6 +28,7 @@ const PLAIN_WORD_PATTERN = /^\p{L}[\p{L}-]{1,19}$/u;
 const FAMILY_NAME_PATTERN = /^(?:grandma|grandpa|granny|mom|mum|dad|nana)$/;
 const TITLE_PATTERN = /^(?:Mr|Mrs|Ms|Dr)\.?$/;
 const MAX_NAME_WORD_COUNT = 3;
+const CHARACTER_SELECTORS = ['tallest', 'senior', 'loudest'];
 
 /** Rejects words inside markup, handles and similar, such as `#name#` or `{{name}}`. */
 function isPlainWord(tokens: readonly Token[], index: number): boolean {
@@ -54,7 +55,8 @@ function isNameWord(tokens: readonly Token[], index: number): boolean {
   const isMidSentence = tokens[index - 1]?.isWord === true;
   const isProper = token.partOfSpeech === 'PROPN';
   if (isProper && (isMidSentence || tokens[index + 1]?.partOfSpeech === 'PROPN')) return true;
-  return isCommonWord(token) ? isProper && isGivenName(token.normal) : true;
+  if (!isCommonWord(token)) return true;
+  return classifyWord(token.normal) !== 'common' && isVerb(tokens[index + 1]);
 }
 
 function classifyName(tokens: readonly Token[], start: number, end: number): NounKind | undefined {
@@ -127,6 +129,14 @@ function isUsableModifier({ normal, text }: Token): boolean {
   );
 }
 
+/** Keeps the modifier next to the head, or both words of a compound such as "health care". */
+function selectModifiers(words: readonly Token[]): Token[] {
+  const lastTwoWords = words.slice(-2);
+  const isCompound = isDictionaryWord(lastTwoWords.map(({ normal }) => normal).join(' '), 'noun');
+  const modifiers = isCompound ? lastTwoWords : words.slice(-1);
+  return modifiers.every(isUsableModifier) ? modifiers : [];
+}
+
 function readCommonPhrase(tokens: readonly Token[], startIndex: number): NounPhrase | undefined {
   const firstToken = tokens[startIndex]!;
   const hasDeterminer = isDeterminer(firstToken) || firstToken.partOfSpeech === 'NUM';
@@ -134,17 +144,15 @@ function readCommonPhrase(tokens: readonly Token[], startIndex: number): NounPhr
   const headIndex = findHeadIndex(tokens, firstWordIndex);
   if (headIndex === undefined) return undefined;
   const head = tokens[headIndex]!;
-  const modifier = headIndex > firstWordIndex ? tokens[headIndex - 1] : undefined;
-  const prefix = modifier && isUsableModifier(modifier) ? `${modifier.normal} ` : '';
+  const modifiers = selectModifiers(tokens.slice(firstWordIndex, headIndex));
+  const prefix = modifiers.map(({ normal }) => `${normal} `).join('');
   const isPluralOnly = PLURAL_ONLY_NOUNS.has(head.normal);
-  const isUnknownPlural =
-    head.lemma.endsWith('s') && isDictionaryWord(head.lemma.slice(0, -1), 'noun');
-  const kind = isUnknownPlural && !head.lemma.endsWith('ss') ? undefined : classifyNoun(head.lemma);
+  const kind = classifyNoun(head.lemma, modifiers.at(-1)?.normal);
   return {
     startIndex,
     endIndex: headIndex + 1,
     kind: isPluralOnly ? 'object' : kind,
-    lemma: head.lemma,
+    lemma: isPluralOnly ? head.normal : head.lemma,
     noun: isPluralOnly ? `pair of ${head.normal}` : prefix + head.lemma,
     writtenNoun: prefix + head.normal,
     isName: false,
@@ -163,4 +171,13 @@ export function findNounPhrases(tokens: readonly Token[]): NounPhrase[] {
     index = phrase?.endIndex ?? index + 1;
   }
   return phrases;
+}
+
+/** Every template is singular, so one member stands for a plural: "the senior raccoon". */
+export function formatDefinite(phrase: NounPhrase): string {
+  const { noun, writtenNoun, lemma, kind, isName, isPlural } = phrase;
+  if (isName) return noun;
+  if (!isPlural) return `the ${noun}`;
+  if (kind !== 'character') return `one of the ${writtenNoun}`;
+  return `the ${CHARACTER_SELECTORS[lemma.length % CHARACTER_SELECTORS.length]} ${lemma}`;
 }

@@ -2,6 +2,7 @@ import type { Token } from '../../language/tokens.js';
 import { findPredicates, type Predicate } from './actions.js';
 import { findNarratorWording } from './narratorWording.js';
 import { findNounPhrases, type NounPhrase } from './nounPhrases.js';
+import { findAntecedent } from './pronouns.js';
 import { isEnglish, readTokens } from './words.js';
 
 export interface AnalyzedSentence {
@@ -12,6 +13,8 @@ export interface AnalyzedSentence {
   predicates: Predicate[];
   /** `true` if the sentence came from one of the narrator's templates. */
   isNarrated: boolean;
+  /** The character that the first "he" or "she" refers to. */
+  antecedent?: NounPhrase;
 }
 
 export function analyzeSentence(text: string): AnalyzedSentence {
@@ -27,4 +30,12 @@ export function analyzeSentence(text: string): AnalyzedSentence {
       !narratorWords?.has(predicate.verb.normal) && predicate.phrases.every(isOwnPhrase),
   );
   return { text, tokens, phrases: phrases.filter(isOwnPhrase), predicates, isNarrated };
+}
+
+export function analyzeStory(texts: readonly string[]): AnalyzedSentence[] {
+  return texts.map(analyzeSentence).map((sentence, index, story) => {
+    const pronoun = sentence.tokens.find(({ normal }) => normal === 'he' || normal === 'she');
+    const antecedent = pronoun && findAntecedent(pronoun.normal, story.slice(0, index));
+    return { ...sentence, antecedent };
+  });
 }

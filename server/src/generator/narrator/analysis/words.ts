@@ -1,8 +1,10 @@
 import { tokenizeText, type Token } from '../../language/tokens.js';
 import { getNounSenses, isDictionaryWord } from '../../language/wordNet.js';
+import { classifyWord } from '../../names/wordKinds.js';
 import { capitalizeText } from '../template.js';
+import { repairTags } from './tagRepair.js';
 
-const MIN_ENGLISH_SHARE = 0.5;
+const MAX_UNKNOWN_SHARE = 0.34;
 const MIN_CAPITALIZED_SHARE = 0.75;
 const MIN_TITLE_WORD_COUNT = 3;
 
@@ -22,9 +24,19 @@ export function isCommonWord({ isStopWord, lemma, normal }: Token): boolean {
   );
 }
 
+export function isGerund({ normal, lemma }: Token): boolean {
+  return normal.endsWith('ing') && !lemma.endsWith('ing');
+}
+
 export function isEnglish(tokens: readonly Token[]): boolean {
-  const words = tokens.filter((token) => token.isWord && token.partOfSpeech !== 'PROPN');
-  return words.filter(isCommonWord).length > MIN_ENGLISH_SHARE * words.length;
+  const words = tokens.filter((token) => token.isWord);
+  const unknownWords = words.filter(
+    (word) =>
+      !/^[A-Z]/.test(word.text) && !isCommonWord(word) && !isDictionaryWord(word.lemma, 'noun'),
+  );
+  const hasStopWord = words.some((word) => word.isStopWord && word.text.length > 1);
+  const maxUnknownShare = hasStopWord ? MAX_UNKNOWN_SHARE : MAX_UNKNOWN_SHARE / 2;
+  return words.length > 0 && unknownWords.length <= maxUnknownShare * words.length;
 }
 
 export function joinTokens(tokens: readonly Pick<Token, 'text' | 'precedingSpaces'>[]): string {
@@ -62,7 +74,9 @@ function mergeHyphenatedWords(tokens: Token[]): Token[] {
 }
 
 function hasUninformativeCase(tokens: Token[]): boolean {
-  const words = tokens.filter((token) => token.isWord && token.text.length > 3);
+  const words = tokens.filter(
+    (token) => token.isWord && token.text.length > 3 && token.text !== 'someone',
+  );
   const capitalizedWords = words.filter((word) => isCapitalized(word.text));
   const isShouted = words.length > 0 && words.every((word) => !/\p{Ll}/u.test(word.text));
   return (
@@ -78,10 +92,20 @@ function restoreCase(token: Token): Token {
   return { ...token, text: isCommonWord(token) || text.length < 2 ? text : capitalizeText(text) };
 }
 
+/** The tagger takes a capitalised first word, such as "Cheese", for a name. */
+function isFalseName([first, second]: Token[]): boolean {
+  return (
+    first?.partOfSpeech === 'PROPN' &&
+    !isCapitalized(second?.text ?? '') &&
+    classifyWord(first.normal) === 'common'
+  );
+}
+
 /** Tokenizes `text`, first converting Title Case and capitals to the case that the tagger needs. */
 export function readTokens(text: string): Token[] {
-  const tokens = tokenizeText(text);
-  return mergeHyphenatedWords(
-    hasUninformativeCase(tokens) ? tokenizeText(joinTokens(tokens.map(restoreCase))) : tokens,
-  );
+  let tokens = tokenizeText(text);
+  if (hasUninformativeCase(tokens)) tokens = tokenizeText(joinTokens(tokens.map(restoreCase)));
+  else if (isFalseName(tokens))
+    tokens = tokenizeText(joinTokens(tokens.with(0, restoreCase(tokens[0]!))));
+  return repairTags(mergeHyphenatedWords(tokens));
 }

@@ -1,11 +1,14 @@
 import type { Opener } from '../../generator.js';
 import { redactPersonNames } from '../../names/redactPersonNames.js';
+import { classifyWord } from '../../names/wordKinds.js';
 import { pickItem, type RandomSource } from '../../random.js';
 import { formatGerund, formatInfinitive, isAction } from '../analysis/actions.js';
 import { addArticle } from '../analysis/inflection.js';
+import { GRAVE_WORDS } from '../analysis/lexicon.js';
 import type { NounPhrase } from '../analysis/nounPhrases.js';
-import { analyzeSentence, type AnalyzedSentence } from '../analysis/story.js';
+import { analyzeSentence } from '../analysis/story.js';
 import { isCapitalized } from '../analysis/words.js';
+import { getWordWeight } from '../scoring/terms.js';
 import { fillFillers, hasSlot, renderTemplate, type Slots } from '../template.js';
 import {
   GENERIC_NEWS_OPENERS,
@@ -14,29 +17,31 @@ import {
   NEWS_REALMS,
   NEWS_SEED_LINES,
 } from '../templates/openers.js';
-import { addDeterminer } from './premise.js';
 
 const URL_PATTERN = /\S+\.[a-z]{2,}(?:\/\S*)?(?!\S)/gi;
 
-function isCommonPhrase({ tokens }: AnalyzedSentence, phrase: NounPhrase): boolean {
-  const head = tokens[phrase.endIndex - 1]!;
-  const isCommonHead = !isCapitalized(head.text) || phrase.endIndex === 1;
-  return phrase.kind !== undefined && !phrase.isName && isCommonHead;
+/** A second check after redaction, which also drops places and any word that could be a name. */
+function isCommonPhrase({ kind, isName, writtenNoun }: NounPhrase): boolean {
+  const words = writtenNoun.split(/[ -]/);
+  return kind !== undefined && !isName && words.every((word) => classifyWord(word) === 'common');
 }
 
 function formatSubject(phrase: NounPhrase | undefined): string | undefined {
-  return phrase && addDeterminer(phrase.writtenNoun, { ...phrase, hasDeterminer: false });
+  return phrase && `the ${phrase.writtenNoun}`;
 }
 
 function createNewsSlots(newsText: string): Slots {
   const sentence = analyzeSentence(redactPersonNames(newsText.replace(URL_PATTERN, ' ')));
-  const phrases = sentence.phrases.filter((phrase) => isCommonPhrase(sentence, phrase));
+  if (sentence.tokens.some(({ lemma }) => GRAVE_WORDS.has(lemma))) return {};
+  const phrases = sentence.phrases.filter(isCommonPhrase);
   const hero = phrases.find(({ kind }) => kind === 'character');
-  const [subject, ...otherSubjects] = phrases.filter(({ lemma }) => lemma !== hero?.lemma);
+  const [subject, ...otherSubjects] = phrases
+    .filter(({ lemma }) => lemma !== hero?.lemma)
+    .sort((first, second) => getWordWeight(second.lemma) - getWordWeight(first.lemma));
   const action = sentence.predicates.find(
     (predicate) =>
       isAction(sentence.tokens, predicate) &&
-      !/\p{Lu}/u.test(predicate.complement) &&
+      !predicate.complement.some(({ text }) => isCapitalized(text)) &&
       predicate.phrases.every((phrase) => phrases.includes(phrase) && phrase !== hero),
   );
   return {
@@ -66,6 +71,13 @@ export function writeNewsOpener(random: RandomSource, newsText: string): Opener 
       tiers: [detailedOpeners, NEWS_OPENERS, GENERIC_NEWS_OPENERS],
       slots,
     }),
-    seedLine: renderTemplate(random, { tiers: [NEWS_SEED_LINES, GENERIC_NEWS_SEED_LINES], slots }),
+    seedLine: renderTemplate(random, {
+      tiers: [
+        NEWS_SEED_LINES.filter((template) => hasSlot(template, 'subject')),
+        NEWS_SEED_LINES,
+        GENERIC_NEWS_SEED_LINES,
+      ],
+      slots,
+    }),
   };
 }

@@ -1,9 +1,10 @@
 /** Works out what kind of text a creator's prompt is, so that the opener can embed it. */
 import type { Token } from '../../language/tokens.js';
 import { addArticle, isCountableNoun } from '../analysis/inflection.js';
+import { MASS_NOUNS, PLURAL_ONLY_NOUNS } from '../analysis/lexicon.js';
 import { classifyNoun } from '../analysis/nounKinds.js';
 import { findNounPhrases, isDeterminer, isVerb, type NounPhrase } from '../analysis/nounPhrases.js';
-import { isCommonWord, isEnglish, joinTokens, readTokens } from '../analysis/words.js';
+import { isCommonWord, isEnglish, isGerund, joinTokens, readTokens } from '../analysis/words.js';
 import { capitalizeText } from '../template.js';
 
 export type Premise =
@@ -22,7 +23,12 @@ const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when|to)$/;
 const CLAUSE_BOUNDARY_PATTERN = /^(?:[;—–]|and|but|because|so|until|while|which|where|who)$/;
 const PRESENT_AUXILIARY_PATTERN =
   /^(?:is|are|am|has|have|do|does|can|will|must|may|['’](?:s|re|m|ve))$/;
+const SUBORDINATOR_PATTERN = /^(?:when|if|because|while|after|before|until|where)$/;
 const SUBJECT_PRONOUN_PATTERN = /^(?:i|you|we|they|he|she|it|there|everyone|nobody|someone)$/;
+
+function isSentenceEnd({ text }: Token): boolean {
+  return /^[.!?]+$/.test(text);
+}
 
 function countWords(tokens: readonly Token[]): number {
   return joinTokens(tokens).split(' ').length;
@@ -30,7 +36,8 @@ function countWords(tokens: readonly Token[]): number {
 
 /** Returns the finite verb of the main clause, if there is one. */
 function findMainVerb(tokens: readonly Token[]): Token | undefined {
-  if (tokens[0]?.partOfSpeech === 'VERB' && tokens[0].normal === tokens[0].lemma) return undefined;
+  const isImperative = tokens[0]?.partOfSpeech === 'VERB' && tokens[0].normal === tokens[0].lemma;
+  if (isImperative) return undefined;
   let isInsideRelativeClause = false;
   for (const [index, token] of tokens.entries()) {
     const previous = tokens[index - 1];
@@ -38,7 +45,7 @@ function findMainVerb(tokens: readonly Token[]): Token | undefined {
     if (token.text === ',') isInsideRelativeClause = false;
     if (previous === undefined || isInsideRelativeClause || !isVerb(token)) continue;
     const isParticiple =
-      token.normal.endsWith('ing') ||
+      isGerund(token) ||
       (isDeterminer(previous) && previous.partOfSpeech !== 'PRON') ||
       /^(?:named|called|made|filled|covered|trapped|stuck)$/.test(token.normal) ||
       tokens[index + 1]?.normal === 'by';
@@ -60,8 +67,7 @@ function shortenClause(tokens: Token[]): Token[] | undefined {
       .flatMap((token, index) => (isBoundary(token, index) ? [tokens.slice(0, index)] : []))
       .findLast((prefix) => countWords(prefix) <= MAX_CLAUSE_WORD_COUNT && findMainVerb(prefix));
   return (
-    findPrefix(({ text }) => /^[.!]+$/.test(text)) ??
-    findPrefix(({ normal }) => CLAUSE_BOUNDARY_PATTERN.test(normal))
+    findPrefix(isSentenceEnd) ?? findPrefix(({ normal }) => CLAUSE_BOUNDARY_PATTERN.test(normal))
   );
 }
 
@@ -77,27 +83,35 @@ function formatInline(tokens: readonly Token[], phrases: readonly NounPhrase[]):
   return joinTokens(inlineTokens).replace(/[\s.!,;:…]+$/, '');
 }
 
-export function addDeterminer(text: string, phrase: NounPhrase): string {
+function addDeterminer(text: string, phrase: NounPhrase): string {
   if (phrase.hasDeterminer || phrase.isName || phrase.isPlural) return text;
+  if (MASS_NOUNS.has(phrase.lemma) || PLURAL_ONLY_NOUNS.has(phrase.lemma)) return text;
   const kind = classifyNoun(phrase.lemma);
-  if (kind === 'character' || kind === 'location') return addArticle(text);
-  if (isCountableNoun(phrase.lemma)) return addArticle(text);
-  return kind === 'object' ? `the ${text}` : text;
+  const isConcrete = kind !== undefined && kind !== 'concept';
+  return isConcrete || isCountableNoun(phrase.lemma) ? addArticle(text) : text;
+}
+
+function isSubordinateClause(tokens: readonly Token[]): boolean {
+  return SUBORDINATOR_PATTERN.test(tokens[0]?.normal ?? '') && tokens.filter(isVerb).length < 2;
 }
 
 function parseStatement(tokens: Token[]): Premise {
+  if (isSubordinateClause(tokens)) return { form: 'other' };
   const phrases = findNounPhrases(tokens);
   const mainVerb = findMainVerb(tokens);
   const clause = mainVerb && shortenClause(tokens);
   if (mainVerb && clause) {
     const text = formatInline(clause, phrases);
-    return { form: 'clause', text, isPresentTense: isPresentVerb(mainVerb) };
+    const lastSentenceIndex = clause.slice(0, -1).findLastIndex(isSentenceEnd) + 1;
+    const lastVerb = findMainVerb(clause.slice(lastSentenceIndex)) ?? mainVerb;
+    return { form: 'clause', text, isPresentTense: isPresentVerb(lastVerb) };
   }
   const [firstPhrase] = phrases;
   const isNounPhrase =
     firstPhrase !== undefined &&
     (firstPhrase.startIndex === 0 || isDeterminer(tokens[0])) &&
     !SUBJECT_PRONOUN_PATTERN.test(tokens[0]!.normal) &&
+    !tokens.slice(0, -1).some(isSentenceEnd) &&
     countWords(tokens) <= MAX_PHRASE_WORD_COUNT;
   if (!isNounPhrase) return { form: 'other' };
   const text = formatInline(tokens, phrases);
@@ -110,15 +124,18 @@ function parseStatement(tokens: Token[]): Premise {
 export function parsePremise(prompt: string): Premise {
   const text = prompt
     .replace(/^["“]([^"“”]*)["”]$/, '$1')
+    .replace(/[\s,]+(?:lol|lmao|haha+)$/i, '')
+    .replace(/^\[ ?[A-Z]{2} ?\] /, '')
     .replace(INSTRUCTION_PATTERN, '')
     .replace(WHAT_IF_PATTERN, '$1');
   const tokens = readTokens(text);
-  const isQuestion = /^[^.!"“”]+\?$/.test(text);
+  const isQuestion = /^[^.!]+\?$/.test(text);
   if (isQuestion) return { form: 'question', text: capitalizeText(text) };
   if (!isEnglish(tokens)) return { form: 'other' };
   if (QUESTION_START_PATTERN.test(text) && /^[^.!?"“”]+$/.test(text)) {
     return { form: 'question', text: `${capitalizeText(text)}?` };
   }
-  const finalQuestionIndex = tokens.findLastIndex(({ text: mark }) => /^[.!]$/.test(mark));
-  return parseStatement(text.endsWith('?') ? tokens.slice(0, finalQuestionIndex + 1) : tokens);
+  // A closing question, such as "What do you do?", is left out.
+  const statementLength = tokens.slice(0, -1).findLastIndex(isSentenceEnd) + 1;
+  return parseStatement(text.endsWith('?') ? tokens.slice(0, statementLength) : tokens);
 }

@@ -1,7 +1,8 @@
+import { MAX_SENTENCE_WORDS } from '../../../text/sentence.js';
 import type { Opener } from '../../generator.js';
 import { pickItem, type RandomSource } from '../../random.js';
 import { formatQuotation } from '../quotation.js';
-import { renderTemplate, tryRenderTemplate } from '../template.js';
+import { getSlotNames, hasSlot, renderTemplate, tryRenderTemplate } from '../template.js';
 import {
   PREMISE_LEADS,
   PREMISE_OPENERS,
@@ -23,7 +24,9 @@ function embedPremise(random: RandomSource, premise: Premise): string | undefine
   switch (premise.form) {
     case 'clause': {
       const lead = pickItem(random, PREMISE_LEADS);
-      const ledTemplates = PREMISE_OPENERS.map((template) => `${lead} ${template}`);
+      const ledTemplates = PREMISE_OPENERS.filter((template) =>
+        getSlotNames(lead).every((name) => !hasSlot(template, name)),
+      ).map((template) => `${lead} ${template}`);
       return tryRenderTemplate(random, {
         tiers: random() < LEAD_PROBABILITY ? [ledTemplates, PREMISE_OPENERS] : [PREMISE_OPENERS],
         slots: { premise: premise.text },
@@ -38,7 +41,7 @@ function embedPremise(random: RandomSource, premise: Premise): string | undefine
     case 'question':
       return tryRenderTemplate(random, {
         tiers: [QUESTION_OPENERS],
-        slots: { question: premise.text },
+        slots: { question: formatQuotation(premise.text, MAX_SENTENCE_WORDS) },
       });
     case 'other':
       return undefined;

@@ -70,6 +70,28 @@ export const CHARACTER_CONTINUATIONS: readonly string[] = [
   'Nobody {inPlace} would meet {hero}’s eye, except the {animal}.',
 ];
 
+/** `{hero}` is the one who performs the action. */
+export const ACTOR_CONTINUATIONS: readonly string[] = [
+  '{hero} had expected {doing} to fill the void, and for about {count} minutes it did.',
+  '{hero} had promised a judge never to {do} again, and the judge was just parking.',
+  'Nobody had asked {hero} to {do}, but now there was a waiting list.',
+  '{hero} had learned to {do} from a {official}, who would be wanting a cut.',
+  '{doing} was only step one of {hero}’s plan, and step two needed a {animal}.',
+  '{hero} added “{doing}” to a résumé and was headhunted within the hour.',
+  '{hero} came from a long line of ancestors who had tried to {do}, and a short line of survivors.',
+  'It was the third time that week {hero} had tried to {do}, and the neighbors had started bringing chairs.',
+  '{hero} assumed that {doing} had gone unnoticed, until the fan mail started.',
+  'After {doing}, {hero} felt ready for anything, except what was standing in the doorway.',
+  '{hero} had been paid {count} dollars to {do}, and was starting to wonder by whom.',
+  '{hero} crossed “{do}” off the list, which left only “apologize to {town}.”',
+  'A horoscope had told {hero} to {do}, and the next line just said “duck.”',
+  '{doing} made {hero} briefly famous, mainly among people with badges.',
+  '{hero} had dreamed of {doing} since {year}, and had not planned a single second beyond it.',
+  '{hero} would later claim that {doing} had been {stranger}’s idea.',
+  'Only after {doing} did {hero} notice the school tour.',
+  '{hero} had only meant to {do} a little, but these things have a momentum.',
+];
+
 export const OBJECT_CONTINUATIONS: readonly string[] = [
   '{object} said nothing, but in a pointed way.',
   '{object} came with instructions, and step one was “run.”',
