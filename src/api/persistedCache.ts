@@ -5,7 +5,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 /** Change this when a cached response changes shape: a cache of another version is discarded. */
 const CACHE_VERSION = '1';

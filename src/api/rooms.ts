@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -23,15 +24,18 @@ function removeHiddenContext(room: Room): Room {
   return room.status === 'revealed' ? room : { ...room, sentences: [] };
 }
 
-/** `sentences` is empty until the room is revealed. */
-export function useRoomQuery(roomId: string): UseQueryResult<Room> {
+/** `sentences` is empty until the room is revealed. Without `roomId`, nothing is fetched. */
+export function useRoomQuery(roomId: string | undefined): UseQueryResult<Room> {
   const api = useApi();
+
+  async function fetchRoom(id: string): Promise<Room> {
+    const room = await unwrapResponse(api.GET('/rooms/{id}', { params: { path: { id } } }));
+    return removeHiddenContext(room);
+  }
+
   return useQuery({
-    queryKey: createQueryKey('room', roomId),
-    queryFn: async () =>
-      removeHiddenContext(
-        await unwrapResponse(api.GET('/rooms/{id}', { params: { path: { id: roomId } } })),
-      ),
+    queryKey: createQueryKey('room', roomId ?? null),
+    queryFn: roomId ? () => fetchRoom(roomId) : skipToken,
     refetchInterval: ({ state }) =>
       state.data?.status === 'generating' && GENERATING_POLL_INTERVAL_MS,
   });
@@ -59,8 +63,22 @@ export function useOpenRoomsQuery(isVisible: boolean): UseInfiniteQueryResult<Op
   });
 }
 
-/** A mutation that adds the user to a room, which it caches for the next screen. */
-function useEnterRoomMutation<Variables>(
+/** Resolves to `null` if there is no prompt of the day. */
+export function useDailyRoomQuery(isVisible: boolean): UseQueryResult<Room | null> {
+  const api = useApi();
+  return useQuery({
+    queryKey: createQueryKey('rooms', 'daily'),
+    async queryFn() {
+      const { room } = await unwrapResponse(api.GET('/rooms/daily'));
+      return room && removeHiddenContext(room);
+    },
+    subscribed: isVisible,
+    refetchInterval: OPEN_ROOMS_POLL_INTERVAL_MS,
+  });
+}
+
+/** A mutation that answers with a room, which it caches. */
+export function useRoomMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<Room>,
 ): UseMutationResult<Room, Error, Variables> {
   const queryClient = useQueryClient();
@@ -80,19 +98,19 @@ interface CreateRoomVariables {
 
 export function useCreateRoomMutation(): UseMutationResult<Room, Error, CreateRoomVariables> {
   const api = useApi();
-  return useEnterRoomMutation(({ body, idempotencyKey }: CreateRoomVariables) =>
+  return useRoomMutation(({ body, idempotencyKey }: CreateRoomVariables) =>
     unwrapResponse(api.POST('/rooms', { body, headers: { 'Idempotency-Key': idempotencyKey } })),
   );
 }
 
 export function useCreateSoloRoomMutation(): UseMutationResult<Room, Error, void> {
   const api = useApi();
-  return useEnterRoomMutation<void>(() => unwrapResponse(api.POST('/rooms/solo')));
+  return useRoomMutation<void>(() => unwrapResponse(api.POST('/rooms/solo')));
 }
 
 export function useJoinRoomMutation(): UseMutationResult<Room, Error, string> {
   const api = useApi();
-  return useEnterRoomMutation((code: string) =>
+  return useRoomMutation((code: string) =>
     unwrapResponse(api.POST('/rooms/join', { body: { code } })),
   );
 }

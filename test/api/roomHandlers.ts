@@ -25,6 +25,11 @@ export const roomHandlers = [
     return { items, nextCursor: null, waitingCount: items.filter(isWaitingForUser).length };
   }),
 
+  defineHandler('get', '/rooms/daily', ({ server, user }) => {
+    const room = [...server.rooms.values()].find(({ kind }) => kind === 'daily');
+    return { room: room ? presentRoom(room, user) : null };
+  }),
+
   defineHandler('get', '/rooms/{id}', ({ server, user, params }) =>
     presentRoom(server.getRoom(params.id), user),
   ),
@@ -46,4 +51,34 @@ export const roomHandlers = [
     if (!room.participantIds.includes(user.id)) room.participantIds.push(user.id);
     return presentRoom(room, user);
   }),
+
+  defineHandler('get', '/rooms/{id}/participants', ({ server, user, params }) => {
+    const room = server.getRoom(params.id);
+    const items = room.participantIds.map((id) => ({
+      id,
+      displayName: server.users.get(id)?.displayName ?? 'a stranger',
+      isCurrentUser: id === user.id,
+      isCreator: id === room.creatorId,
+      hasWritten: room.sentences.some(({ authorId }) => authorId === id),
+    }));
+    return { items, nextCursor: null };
+  }),
+
+  defineHandler(
+    'delete',
+    '/rooms/{id}/participants/{participantId}',
+    ({ server, user, params }) => {
+      const room = server.getRoom(params.id);
+      room.participantIds = room.participantIds.filter((id) => id !== params.participantId);
+      room.code = 'N3WC0D';
+      return presentRoom(room, user);
+    },
+  ),
+
+  defineHandler('get', '/prompts/random', () => ({ text: 'A goose files a complaint.' })),
+
+  defineHandler('get', '/headlines', () => ({
+    items: ['Town elects a goose to the harbour board', 'Moon asks for a day off'],
+    nextCursor: null,
+  })),
 ];

@@ -1,1 +1,46 @@
-export const write = {} as const;
+export const write = {
+  title: 'Write',
+  joinByCode: 'Join by code',
+  writeNext: 'Write next',
+  createRoom: 'Create room',
+  writeWithNarrator: 'Write with the narrator',
+  hero: {
+    eyebrow: 'One sentence, then pass it on',
+    unknown: 'Somewhere, a story is waiting for a stranger.',
+    none: 'Nobody needs you yet. The narrator is free.',
+    waiting_one: 'One story is waiting for a stranger.',
+    waiting_other: '{{count}} stories are waiting for a stranger.',
+    many: 'Over 99 stories are waiting for a stranger.',
+  },
+  howItWorks: {
+    title: 'How it works',
+    dismiss: 'Dismiss how it works',
+    read: 'Read only the last lines',
+    write: 'Add one sentence',
+    reveal: 'Hear it all as a song',
+  },
+  openStories: 'Open stories',
+  empty: {
+    title: 'No open stories, start one.',
+    message: 'Or trade sentences with the narrator, who has nowhere else to be.',
+  },
+  seed: {
+    prompt: 'Prompt',
+    photo: 'From a photo',
+    news: 'From the news',
+    daily: 'Prompt of the day',
+    solo: 'With the narrator',
+    photoLabel: 'The photo that started this story',
+  },
+  someoneWriting: "Someone's writing",
+  youWroteLast: 'You wrote last',
+  noWriters: 'No writers yet',
+  cardHint: 'Takes a turn in this story',
+  timeAgo: {
+    now: 'Just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: '{{count}} day ago',
+    days_other: '{{count}} days ago',
+  },
+} as const;

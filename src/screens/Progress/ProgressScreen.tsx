@@ -1,5 +1,93 @@
-import { Screen, StackHeader } from '@/components';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 
-export function ProgressScreen() {
-  return <Screen header={<StackHeader title="Progress" />} />;
+import { getErrorCode } from '@/api/failure';
+import { useRoomQuery } from '@/api/rooms';
+import { Button, EmptyState, ErrorState, IconButton, Screen, StackHeader } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/i18n';
+import { canTakeTurn, isStoryFinished } from '@/lib/roomStatus';
+import type { RootScreenProps } from '@/navigation/routes';
+import { InviteSheet } from '@/screens/Invite/InviteSheet';
+
+import { ProgressDetails } from './ProgressDetails';
+import { ProgressSkeleton } from './ProgressSkeleton';
+
+export function ProgressScreen({ navigation, route }: RootScreenProps<'Progress'>): ReactNode {
+  const { t } = useTranslation();
+  const { roomId } = route.params;
+  const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
+  const query = useRoomQuery(roomId);
+  const [isInviteOpen, setIsInviteOpen] = useState(route.params.isInviteOpen ?? false);
+
+  const isGone = getErrorCode(query.error) === 'NOT_FOUND';
+  const hasFailed = query.data?.status === 'failed';
+  const room = isGone || hasFailed ? undefined : query.data;
+  const isFinished = room !== undefined && isStoryFinished(room);
+
+  useEffect(() => {
+    if (isFinished && isFocused) navigation.replace('Reveal', { roomId });
+  }, [isFinished, isFocused, navigation, roomId]);
+
+  function renderContent(): ReactNode {
+    if (room) return <ProgressDetails room={room} />;
+    if (isGone || hasFailed) {
+      const reason = isGone ? 'gone' : 'failed';
+      return (
+        <EmptyState
+          icon="book-outline"
+          title={t(`progress.${reason}.title`)}
+          message={t(`progress.${reason}.message`)}
+          action={{ label: t('write.createRoom'), onPress: () => navigation.replace('CreateRoom') }}
+        />
+      );
+    }
+    if (query.isError || isOffline) return <ErrorState onRetry={() => void query.refetch()} />;
+    return <ProgressSkeleton />;
+  }
+
+  return (
+    <Screen
+      testID="progress-screen"
+      header={
+        <StackHeader
+          title={t('progress.title')}
+          eyebrow={t('progress.eyebrow')}
+          trailing={
+            room?.code && (
+              <IconButton
+                icon="share-outline"
+                accessibilityLabel={t('invite.title')}
+                onPress={() => setIsInviteOpen(true)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        room && (
+          <Button
+            icon={canTakeTurn(room) ? 'create-outline' : 'hourglass-outline'}
+            variant={canTakeTurn(room) ? 'primary' : 'secondary'}
+            label={t(canTakeTurn(room) ? 'turn.takeTurn' : 'progress.waiting')}
+            isDisabled={isOffline || !canTakeTurn(room)}
+            onPress={() => navigation.navigate('Turn', { roomId })}
+          />
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      {renderContent()}
+      {room?.code && room.inviteUrl && (
+        <InviteSheet
+          isOpen={isInviteOpen}
+          onClose={() => setIsInviteOpen(false)}
+          code={room.code}
+          inviteUrl={room.inviteUrl}
+          visibility={room.visibility}
+        />
+      )}
+    </Screen>
+  );
 }

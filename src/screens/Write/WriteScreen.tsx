@@ -1,5 +1,78 @@
-import { Screen, TabHeader } from '@/components';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
-export function WriteScreen() {
-  return <Screen header={<TabHeader title="Write" />} />;
+import { useDailyRoomQuery, useOpenRoomsQuery } from '@/api/rooms';
+import type { RoomSummary } from '@/api/types';
+import { Button, EmptyState, ListScreen, SectionHeader, TabHeader } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/i18n';
+import { isStoryFinished } from '@/lib/roomStatus';
+
+import { HowItWorksCard } from './HowItWorksCard';
+import { OpenRoomCard, OpenRoomCardSkeleton } from './OpenRoomCard';
+import { SoloRoomButton } from './SoloRoomButton';
+import { WriteHero } from './WriteHero';
+
+function pinDailyRoom(rooms: RoomSummary[], dailyRoom: RoomSummary | null | undefined) {
+  if (!dailyRoom || isStoryFinished(dailyRoom)) return rooms;
+  return [dailyRoom, ...rooms.filter(({ id }) => id !== dailyRoom.id)];
+}
+
+export function WriteScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
+  const query = useOpenRoomsQuery(isFocused);
+  const dailyQuery = useDailyRoomQuery(isFocused);
+  const rooms = query.data && pinDailyRoom(query.data.rooms, dailyQuery.data);
+  const waitingCount = query.data?.waitingCount;
+  const openTurn = (roomId: string) => navigation.navigate('Turn', { roomId });
+
+  return (
+    <ListScreen
+      testID="write-screen"
+      header={
+        <TabHeader
+          title={t('write.title')}
+          trailing={
+            <Button
+              variant="secondary"
+              size="small"
+              icon="keypad"
+              label={t('write.joinByCode')}
+              isDisabled={isOffline}
+              onPress={() => navigation.navigate('JoinRoom')}
+            />
+          }
+        />
+      }
+      listHeader={
+        <>
+          <WriteHero waitingCount={waitingCount}>
+            {waitingCount === 0 && rooms?.length !== 0 && (
+              <SoloRoomButton variant="secondary" onOpen={openTurn} />
+            )}
+          </WriteHero>
+          <HowItWorksCard />
+          <SectionHeader title={t('write.openStories')} />
+        </>
+      }
+      query={query}
+      onRefresh={() => Promise.all([query.refetch(), dailyQuery.refetch()])}
+      items={rooms}
+      keyExtractor={(room) => room.id}
+      renderItem={({ item }) => <OpenRoomCard room={item} />}
+      skeletonRow={<OpenRoomCardSkeleton />}
+      emptyState={
+        <EmptyState
+          icon="create-outline"
+          title={t('write.empty.title')}
+          message={t('write.empty.message')}
+        >
+          <SoloRoomButton onOpen={openTurn} />
+        </EmptyState>
+      }
+    />
+  );
 }

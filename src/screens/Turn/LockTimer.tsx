@@ -1,0 +1,42 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { announceMessage, ProgressRing, Text } from '@/components';
+import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/i18n';
+import { MIN_TOUCH_TARGET } from '@/theme';
+
+const LOCK_DURATION_SECONDS = 180;
+const WARNING_SECONDS = 30;
+const TICK_INTERVAL_MS = 1000;
+
+export function LockTimer({ deadlineMs }: { deadlineMs: number }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(TICK_INTERVAL_MS);
+  const unclampedSeconds = Math.round((deadlineMs - now) / 1000);
+  const seconds = Math.min(LOCK_DURATION_SECONDS, Math.max(0, unclampedSeconds));
+  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const isUrgent = seconds <= WARNING_SECONDS;
+
+  useEffect(() => {
+    if (isUrgent) announceMessage(t('turn.timeWarning', { count: WARNING_SECONDS }));
+  }, [isUrgent, t]);
+
+  return (
+    <ProgressRing
+      progress={seconds / LOCK_DURATION_SECONDS}
+      size={MIN_TOUCH_TARGET}
+      strokeWidth={3}
+      color={isUrgent ? 'error' : 'accentFill'}
+      accessibilityLabel={t('turn.timeLeft', { time })}
+    >
+      <Text
+        variant="micro"
+        color={isUrgent ? 'error' : 'text'}
+        maxFontSizeMultiplier={1.2}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {time}
+      </Text>
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Icon, IconButton, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { createStylesHook, radii, spacing } from '@/theme';
+
+const DISMISSED_KEY = 'balladry.howItWorksDismissed.v1';
+
+const STEPS = [
+  { id: 'read', icon: 'eye-off-outline' },
+  { id: 'write', icon: 'create-outline' },
+  { id: 'reveal', icon: 'musical-notes-outline' },
+] as const;
+
+export function HowItWorksCard(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    void AsyncStorage.getItem(DISMISSED_KEY).then((value) => setIsVisible(value === null));
+  }, []);
+
+  function dismissCard(): void {
+    setIsVisible(false);
+    void AsyncStorage.setItem(DISMISSED_KEY, 'true');
+  }
+
+  if (!isVisible) return null;
+  return (
+    <Card style={styles.card}>
+      <Text variant="eyebrow" color="primaryText" role="heading">
+        {t('write.howItWorks.title')}
+      </Text>
+      <View style={styles.steps}>
+        {STEPS.map(({ id, icon }) => (
+          <View key={id} style={styles.step}>
+            <View style={styles.iconFrame}>
+              <Icon name={icon} size={20} color="primaryText" />
+            </View>
+            <Text variant="label" align="center">
+              {t(`write.howItWorks.${id}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <IconButton
+        variant="plain"
+        icon="close"
+        iconSize={18}
+        color="textSecondary"
+        accessibilityLabel={t('write.howItWorks.dismiss')}
+        onPress={dismissCard}
+        style={styles.dismiss}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { gap: spacing.md },
+  steps: { flexDirection: 'row', gap: spacing.lg },
+  step: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  iconFrame: { padding: 10, borderRadius: radii.full, backgroundColor: colors.track },
+  dismiss: { position: 'absolute', top: 2, right: 2 },
+}));

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { showErrorToast } from '@/api/errorMessage';
+import { useCreateSoloRoomMutation } from '@/api/rooms';
+import { Button } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOpenerResult } from '@/hooks/useOpenerResult';
+import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
+
+interface SoloRoomButtonProps {
+  variant?: 'primary' | 'secondary';
+  /** Called once the new room has its opener. */
+  onOpen: (roomId: string) => void;
+}
+
+export function SoloRoomButton({ variant = 'primary', onOpen }: SoloRoomButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const creation = useCreateSoloRoomMutation();
+
+  useOpenerResult(creation.data?.id, {
+    onOpen(roomId) {
+      creation.reset();
+      onOpen(roomId);
+    },
+    onFailure: creation.reset,
+  });
+
+  return (
+    <Button
+      variant={variant}
+      icon="sparkles"
+      label={t('write.writeWithNarrator')}
+      isDisabled={isOffline}
+      isLoading={creation.isPending || creation.isSuccess}
+      onPress={() => creation.mutate(undefined, { onError: showErrorToast })}
+      style={variant === 'primary' && { marginTop: spacing.md }}
+    />
+  );
+}
