@@ -9,9 +9,11 @@ import { sendAuthorized, sendRequest } from './transport';
 
 export type ApiClient = Client<paths>;
 
-type ApiResult<Data> =
-  | { data: Data; error?: never; response: Response }
-  | { data?: never; error: unknown; response: Response };
+interface ApiResult<Data> {
+  data?: Data;
+  error?: unknown;
+  response: Response;
+}
 
 /** Without `session`, the client sends no token. */
 export function createApiClient({ apiUrl, network }: Services, session?: Session): ApiClient {
