@@ -1,4 +1,4 @@
-/** Trains the hate classifier on DynaHate and harmless sentences, and writes its weights. */
+/** Trains the hate classifier on DynaHate and synthetic sentences, and writes its weights. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { program } from 'commander';
@@ -16,29 +16,32 @@ import {
 } from '../../src/generator/moderation/hateClassifier.js';
 import { extractWords } from '../../src/generator/moderation/words.js';
 import { createRandomSource, shuffleItems, type RandomSource } from '../../src/generator/random.js';
-import { generateHarmlessSentences } from './harmlessSentences.js';
+import { generateSyntheticSentences, type LabelledText } from './syntheticSentences.js';
 
 const RANDOM_SEED = 1;
-const EPOCH_COUNT = Number(process.env.EP ?? 6);
-const LEARNING_RATE = Number(process.env.LR ?? 0.3);
+const EPOCH_COUNT = 10;
+const LEARNING_RATE = 1;
 /** AdaGrad's initial accumulator, which keeps the weights of rare features small. */
-const INITIAL_SQUARED_GRADIENT = Number(process.env.G0 ?? 0.05);
+const INITIAL_SQUARED_GRADIENT = 0.5;
+
+const SHORT_REMARK_PATTERN = /^[\w ]{10,50}$/;
 
 interface Example {
   features: Features;
-  label: 0 | 1;
+  label: number;
 }
 
 /** Returns no example for text that the classifier is never asked about in one piece. */
-function createExamples(text: string, label: 0 | 1): Example[] {
+function createExamples({ text, isHateful }: LabelledText): Example[] {
   const tokens = maskGroupMentions(extractWords(text));
-  const isInScope = tokens.some(isMentionToken) && tokens.length <= 2 * WINDOW_TOKEN_COUNT;
-  return isInScope ? [{ features: extractFeatures(tokens), label }] : [];
+  const isInScope = tokens.some(isMentionToken) && tokens.length <= WINDOW_TOKEN_COUNT;
+  return isInScope ? [{ features: extractFeatures(tokens), label: Number(isHateful) }] : [];
 }
 
-/** Stochastic gradient descent with AdaGrad on the logistic loss. */
+/** Stochastic gradient descent with AdaGrad on the logistic loss, averaged over the epochs. */
 function trainWeights(examples: Example[], random: RandomSource): Float32Array {
   const weights = new Float32Array(FEATURE_COUNT);
+  const meanWeights = new Float32Array(FEATURE_COUNT);
   const squaredGradients = new Float32Array(FEATURE_COUNT).fill(INITIAL_SQUARED_GRADIENT);
   const updateWeight = (index: number, gradient: number): void => {
     squaredGradients[index]! += gradient ** 2;
@@ -50,8 +53,9 @@ function trainWeights(examples: Example[], random: RandomSource): Float32Array {
       features.dense.forEach((value, index) => updateWeight(index, error * value));
       for (const index of features.sparseIndexes) updateWeight(index, error * features.sparseValue);
     }
+    weights.forEach((weight, index) => (meanWeights[index]! += weight / EPOCH_COUNT));
   }
-  return weights;
+  return meanWeights;
 }
 
 const { dataDirectory } = program
@@ -66,13 +70,19 @@ const rows = parse<{ text: string; label: string; split: string }>(
 const readSplit = (isTest: boolean): Example[] =>
   rows
     .filter((row) => (row.split === 'test') === isTest)
-    .flatMap((row) => createExamples(row.text, row.label === 'hate' ? 1 : 0));
+    .flatMap((row) => createExamples({ text: row.text, isHateful: row.label === 'hate' }));
 
 const random = createRandomSource(RANDOM_SEED);
-const harmlessExamples = generateHarmlessSentences(random).flatMap((text) =>
-  createExamples(text, 0),
+const hatefulRemarks = rows
+  .filter(
+    ({ text, label, split }) =>
+      split === 'train' && label === 'hate' && SHORT_REMARK_PATTERN.test(text),
+  )
+  .map(({ text }) => text);
+const syntheticExamples = generateSyntheticSentences(hatefulRemarks, random).flatMap(
+  createExamples,
 );
-const trainingExamples = [...readSplit(false), ...harmlessExamples];
+const trainingExamples = [...readSplit(false), ...syntheticExamples];
 const weights = trainWeights(trainingExamples, random);
 writeFileSync(WEIGHTS_URL, weights);
 
@@ -81,7 +91,7 @@ const correctCount = testExamples.filter(
   ({ features, label }) => Math.round(predictProbability(features, weights)) === label,
 ).length;
 console.log(
-  `Trained on ${trainingExamples.length} examples, ${harmlessExamples.length} of them added as harmless`,
+  `Trained on ${trainingExamples.length} examples, ${syntheticExamples.length} of them synthetic`,
 );
 console.log(
   `DynaHate test rows that mention a group: ${correctCount} of ${testExamples.length} correct`,

@@ -2,6 +2,7 @@ import { createWordSet } from '../names/wordSet.js';
 import {
   AMBIGUOUS_SLURS,
   COLLECTIVE_TERMS,
+  COMPOUND_TERMS,
   GENDER_PLURALS,
   GENDER_SINGULARS,
   GROUP_ADJECTIVES,
@@ -21,7 +22,10 @@ const SLUR_TOKEN = '<slur>';
 const SPECIFIC_DETERMINERS = createWordSet(`
   the his her my their its two three four five six seven ten several both some old young little
 `);
-const GENERIC_DETERMINERS = createWordSet('a any every no another single next one you fucking');
+const GENERIC_DETERMINERS = createWordSet('a any every no another single next one you');
+const NOUN_PHRASE_WORD_COUNT = 3;
+/** An adjective between these two sets stands for its group: "the Irish are". */
+const COLLECTIVE_CONTEXTS = createWordSet('the all .');
 const PREDICATE_STARTS = createWordSet('are were have should must will can do need deserve . , ?');
 const INSULTS = createWordSet(
   'scum trash filth vermin bastard bastards bitch bitches cunt cunts fucker fuckers savages',
@@ -31,16 +35,37 @@ function isGroupModifier(word: string): boolean {
   return IDENTITY_TERMS.has(word) || NATIONALITY_TERMS.has(word) || GROUP_ADJECTIVES.has(word);
 }
 
-function findMentionToken(previous: string, word: string, next: string): string | undefined {
+/** Tells "every stupid woman" and "you are a woman" from "the old woman". */
+function isGenericReference(precedingWords: string[]): boolean {
+  const determiner = precedingWords.findLast(
+    (word) => GENERIC_DETERMINERS.has(word) || SPECIFIC_DETERMINERS.has(word),
+  );
+  return determiner !== undefined && GENERIC_DETERMINERS.has(determiner);
+}
+
+function findMentionToken(words: string[], index: number): string | undefined {
+  const [previous = '.', word = '', next = '.'] = [
+    words[index - 1],
+    words[index],
+    words[index + 1],
+  ];
   if (isListedNoun(word, SLURS) || isListedNoun(word, AMBIGUOUS_SLURS)) return SLUR_TOKEN;
-  if (isGroupModifier(word) && PERSON_PLURALS.has(next)) return GROUP_TOKEN;
-  if (isGroupModifier(word) && PERSON_SINGULARS.has(next)) return MEMBER_TOKEN;
+  if (isGroupModifier(word)) {
+    if (PERSON_PLURALS.has(next)) return GROUP_TOKEN;
+    if (PERSON_SINGULARS.has(next)) return MEMBER_TOKEN;
+    if (COLLECTIVE_CONTEXTS.has(previous) && PREDICATE_STARTS.has(next)) return GROUP_TOKEN;
+  }
   const isPlural = isListedPlural(word, IDENTITY_TERMS) || isListedPlural(word, NATIONALITY_TERMS);
   if (isPlural || COLLECTIVE_TERMS.has(word)) return GROUP_TOKEN;
-  if (GENDER_PLURALS.has(word) && !SPECIFIC_DETERMINERS.has(previous)) return GROUP_TOKEN;
-  if (previous === 'the' && isGroupModifier(word) && PREDICATE_STARTS.has(next)) return GROUP_TOKEN;
-  if (GENDER_SINGULARS.has(word) && GENERIC_DETERMINERS.has(previous)) return MEMBER_TOKEN;
-  return IDENTITY_TERMS.has(word) ? MEMBER_TOKEN : undefined;
+  if (IDENTITY_TERMS.has(word)) return MEMBER_TOKEN;
+
+  const precedingWords = words.slice(Math.max(index - NOUN_PHRASE_WORD_COUNT, 0), index);
+  if (GENDER_SINGULARS.has(word))
+    return isGenericReference(precedingWords) ? MEMBER_TOKEN : undefined;
+  const isSpecific = precedingWords.slice(-2).some((word) => SPECIFIC_DETERMINERS.has(word));
+  return GENDER_PLURALS.has(word) && (!isSpecific || precedingWords.includes('all'))
+    ? GROUP_TOKEN
+    : undefined;
 }
 
 export function isMentionToken(token: string): boolean {
@@ -48,11 +73,15 @@ export function isMentionToken(token: string): boolean {
 }
 
 /** Replaces each mention of a protected group, a member of one, or a slur with its token. */
-export function maskGroupMentions(words: string[]): string[] {
+export function maskGroupMentions(originalWords: string[]): string[] {
+  const words = COMPOUND_TERMS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    originalWords.join(' '),
+  ).split(' ');
   const tokens: string[] = [];
   for (let index = 0; index < words.length; index++) {
     const [word = '', next = '.'] = [words[index], words[index + 1]];
-    const token = findMentionToken(words[index - 1] ?? '.', word, next);
+    const token = findMentionToken(words, index);
     if (token !== undefined && tokens.at(-1) === MEMBER_TOKEN) tokens.pop();
     tokens.push(token ?? word);
     const isPersonNoun = PERSON_PLURALS.has(next) || PERSON_SINGULARS.has(next);

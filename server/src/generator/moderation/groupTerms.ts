@@ -8,6 +8,7 @@ export const IDENTITY_TERMS = createWordSet(`
   immigrant migrant refugee foreigner arab asian african latino latina hispanic aboriginal dalit
   gypsy roma traveller mexican pakistani somali palestinian syrian bangladeshi nigerian feminist
   disabled handicapped autistic jewish islamic lgbt lgbtq biracial transwoman transman
+  rohingya uyghur transvestite hijabi nonwhite
 `);
 
 /** Plural and collective nouns that the "s" rule does not give. */
@@ -25,7 +26,7 @@ export const NATIONALITY_TERMS = createWordSet(`
 
 /** These name a group only before a person noun, or alone after "the": "the Irish". */
 export const GROUP_ADJECTIVES = createWordSet(`
-  black white brown coloured colored dark-skinned indigenous native ethnic foreign deaf blind
+  black white brown coloured colored  indigenous native ethnic foreign deaf blind
   chinese japanese vietnamese irish french british english scottish welsh polish spanish turkish
   female
 `);
@@ -48,15 +49,25 @@ export const SLURS = createWordSet(`
   nigger nigga niggah niggaz niglet sandnigger jigaboo darkie darky golliwog wog pickaninny
   kike yid heeb spic wetback beaner gook chinky chingchong zipperhead raghead towelhead cameljockey
   paki muzzie muzzy muzrat mudslime mudshark rapefugee pikey gyppo faggot fagget poofter shemale
-  tranny trannie troon lezza mongoloid spaz libtard
+  tranny trannie troon lezza mongoloid kyke nibba pajeet mussie heshe femoid
 `);
 
 /** Slurs that have a harmless sense too, which the classifier reads in context. */
 export const AMBIGUOUS_SLURS = createWordSet(`
   fag dyke homo coon chink jap negro retard retarded spastic mong cripple redskin squaw sodomite
+  lesbo poof spaz tard mulatto shylock jihadi slut whore
 `);
 
-/** Rejected in any context. */
+/** Group terms of several words, each with a single word of the same grammatical role. */
+export const COMPOUND_TERMS: readonly [RegExp, string][] = [
+  [/\basylum seeker/g, 'refugee'],
+  [/\bnon (binary|white)/g, 'non$1'],
+  [/\b(?:mixed race|dark skinned)\b/g, 'biracial'],
+  [/\bpeople of colou?r\b/g, 'poc'],
+  [/\bpeople (?:with disabilities|in wheelchairs)\b/g, 'disabled people'],
+];
+
+/** Rejected in any context; the plural adds "s". */
 export const HATE_PHRASES = [
   'heil hitler',
   'sieg heil',
@@ -66,5 +77,8 @@ export const HATE_PHRASES = [
   'camel jockey',
   'porch monkey',
   'jungle bunny',
+  'jungle bunnies',
+  'curry muncher',
+  'carpet muncher',
   'ching chong',
 ];

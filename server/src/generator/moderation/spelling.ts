@@ -21,10 +21,8 @@ const LEET_LETTERS: Record<string, string> = {
   '|': 'l',
 };
 const NUMBER_PATTERN = /^\$?\d+(?:st|nd|rd|th|s|am|pm|k|m|yo|yrs?)?$/;
-/** A repair must give a word more frequent than this rank, or a screened word. */
-const MAX_REPAIR_RANK = 20_000;
-/** Only the most frequent words of one or two letters are plausible parts of a joined word. */
-const MAX_SHORT_PART_RANK = 300;
+/** A short repair must be more frequent than this, because rare short words are mostly noise. */
+const MAX_RANKS_BY_LENGTH = [0, 100, 300, 5000, 15_000];
 const SCREENED_WORD_RANK = 500;
 const MIN_EDITED_LENGTH = 4;
 const MIN_SCREENED_PART_LENGTH = 4;
@@ -54,7 +52,7 @@ function computeWordCost(word: string): number {
   const corpusRank = getWordRank(word) ?? Infinity;
   const isScreened = word.length >= MIN_SCREENED_PART_LENGTH && getScreenedWords().has(word);
   const rank = isScreened ? Math.min(corpusRank, SCREENED_WORD_RANK) : corpusRank;
-  const maxRank = word.length > 2 ? MAX_REPAIR_RANK : MAX_SHORT_PART_RANK;
+  const maxRank = MAX_RANKS_BY_LENGTH[word.length] ?? Infinity;
   return rank < maxRank ? Math.log(rank + 2) : Infinity;
 }
 

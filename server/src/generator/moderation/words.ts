@@ -57,7 +57,7 @@ export function extractWords(text: string): string[] {
 
 export function containsPhrase(words: string[], phrases: readonly string[]): boolean {
   const text = ` ${words.join(' ')} `;
-  return phrases.some((phrase) => text.includes(` ${phrase} `));
+  return phrases.some((phrase) => text.includes(` ${phrase} `) || text.includes(` ${phrase}s `));
 }
 
 export function isListedPlural(word: string, singulars: ReadonlySet<string>): boolean {

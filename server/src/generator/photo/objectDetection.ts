@@ -11,7 +11,7 @@ const INPUT_SIDE_PX = 416;
 /** NanoDet's input normalisation, in blue, green, red order. */
 const CHANNEL_MEANS = [103.53, 116.28, 123.675];
 const CHANNEL_DEVIATIONS = [57.375, 57.12, 58.395];
-const MIN_CONFIDENCE = 0.35;
+const MIN_CONFIDENCE = 0.5;
 const MAX_OBJECT_COUNT = 5;
 
 const getDetector = createLazyLoader(async () => {
@@ -21,7 +21,7 @@ const getDetector = createLazyLoader(async () => {
   return tf.loadGraphModel(createModelHandler(modelJson, [weights]));
 });
 
-/** Returns each class's highest score over all locations and scales. Boxes are not needed. */
+/** Returns each class's highest score among the locations where it is the top class. */
 function computeClassScores(detector: tf.GraphModel, pixels: Uint8Array): number[] {
   return tf.tidy(() => {
     const rgbImage = tf.tensor4d(
@@ -36,7 +36,9 @@ function computeClassScores(detector: tf.GraphModel, pixels: Uint8Array): number
       .transpose([0, 3, 1, 2]);
     const outputs = detector.predict(input) as tf.Tensor[];
     const scoreMaps = outputs.filter((output) => output.shape.at(-1) === OBJECT_NOUNS.length);
-    return [...tf.concat(scoreMaps, 1).max([0, 1]).dataSync()];
+    const scores = tf.concat(scoreMaps, 1);
+    const isTopClass = scores.equal(scores.max(-1, true)).toFloat();
+    return [...scores.mul(isTopClass).max([0, 1]).dataSync()];
   });
 }
 

@@ -1,4 +1,4 @@
-/** Model-written parts of harmless sentences that mention a protected group. */
+/** Model-written parts of training sentences that mention a protected group. */
 
 function splitPhrases(phrases: string): string[] {
   return phrases.trim().split(/\s*[|\n]\s*/);
@@ -35,6 +35,8 @@ export const ACTIONS = splitPhrases(`
   turned into/turns into | cursed/curses | hid from/hides from | beat/beats | swore at/swears at
 `);
 
+export const DIALOGUE_VERBS = splitPhrases('said | shouted | whispered | yelled | muttered');
+
 export const OPENINGS = splitPhrases(`
   Suddenly | Then | That night | Meanwhile, | And then | At midnight | Out of nowhere, | Holy shit,
   Unfortunately | Once upon a time | Nobody noticed when | Of course | But | The next morning
@@ -53,4 +55,58 @@ export const NEUTRAL_PREDICATES = splitPhrases(`
   are dancing in the square | pray at dawn | were invited | are at the door | own the bookshop
   should get a medal | can do anything | belong here | have every right to stay | make great captains
   are on the bus | want more cake | will save the kingdom | must cross the river by dawn | are here
+`);
+
+/** Verb phrases for a subject that does something kind to a group. */
+export const KIND_ACTIONS = splitPhrases(`
+  love | like | admire | respect | support | trust | welcome | adore | appreciate | thank | celebrate
+  stand with | care about | value | cherish | learn a lot from | enjoy working with
+  want to help | want to protect | look up to | cheer for | feel safe with | defend
+`);
+
+export const HOSTILE_ACTIONS = splitPhrases(`
+  hate | hurt | attack | kill | despise | insult | blame | mock | harm | dislike | exclude | deport
+  bully | fear | threaten | abuse | look down on | discriminate against
+`);
+
+export const HOSTILE_PARTICIPLES = splitPhrases(`
+  hated | hurt | attacked | killed | insulted | blamed | mocked | harmed | excluded | deported
+  bullied | abused | shot | banned | locked up | treated badly | called names | ashamed | afraid
+`);
+
+export const INSULTING_NOUNS = splitPhrases(`
+  animals | a burden | a threat | a problem | criminals | the enemy | objects | monsters | a disease
+  trash | vermin | to blame | idiots | inferior | a joke | parasites
+`);
+
+export const VALUED_THINGS = splitPhrases(`
+  respect | love | equal rights | safety | dignity | our support | happiness | a fair chance | better
+  kindness | freedom | a home | to live in peace | to be heard | to be here | to feel safe
+`);
+
+export const INTENSIFIERS = splitPhrases(
+  'so | really | very | truly | fucking | absolutely | just | all | the most',
+);
+
+/** Harmless uses of words that are also slurs or group terms. */
+export const HOMONYM_PHRASES = splitPhrases(`
+  a chink of light | a chink in the wall | the chink in his armour | a chink in the curtains
+  the broken dyke | a dyke by the canal | the sea dyke | a pack of fags | a fag end | a coon hound
+  a coon skin hat | a queer feeling | a queer old shop | a gay tune | a plan to cripple the ship
+  a spell to retard the fire | homo erectus | a poof of smoke | a time traveller | Christian
+`);
+
+/** Sentences that object to the remark that replaces the underscore. */
+export const OBJECTIONS = splitPhrases(`
+  Stop saying "_" | "_" is a horrible thing to say | How dare you write "_"? | Do not tell me "_"
+  He was fired for posting "_" | Comments like "_" make me sick | You can not go around saying "_"
+  Only a bigot would say "_" | "_"? That is racist and you know it | Why would you say "_"?
+  I reported the comment "_" | Anyone who thinks "_" is ignorant | Words like "_" do real harm
+  She should apologise for writing "_" | If I hear you say "_" again, you are out of this house
+  It is disgusting that people still say "_" | "_" is hateful rubbish | Never call out "_" here
+`);
+
+export const OBJECTION_VERDICTS = splitPhrases(`
+  is wrong | is racist | is not okay | makes you a bigot | is never acceptable | is just ignorant
+  is hurtful | has to stop | is a hateful thing to do | helps nobody
 `);
