@@ -62,6 +62,7 @@ export function buildStoryTrack(
     durationSec: 92,
     mood: 'absurd',
     plays: 0,
+    trendScore: 0,
     writerCount: 4,
     coverUrl: '/media/cover.jpg',
     thumbnailUrl: '/media/thumbnail.jpg',

@@ -1,3 +1,12 @@
 import type { Job } from '../jobs/job.js';
+import { refreshTrendScores } from './trends.js';
 
-export const radioJobs: Job[] = [];
+const refreshTrendScoresJob: Job = {
+  name: 'refreshTrendScores',
+  lane: 'default',
+  maxAttempts: 1,
+  schedule: '*/5 * * * *',
+  run: ({ database }) => refreshTrendScores(database),
+};
+
+export const radioJobs: Job[] = [refreshTrendScoresJob];

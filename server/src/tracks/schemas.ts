@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SONG_SECTIONS } from '../generator/generator.js';
 import { moodSchema } from '../rooms/schemas.js';
 
 export const trackSchema = z
@@ -12,6 +13,7 @@ export const trackSchema = z
     durationSec: z.int(),
     mood: moodSchema,
     plays: z.int(),
+    trendScore: z.number(),
     writerCount: z.int().describe("0 for one of the narrator's starter stories."),
     coverUrl: z.string().nullable(),
     thumbnailUrl: z.string().nullable(),
@@ -22,4 +24,24 @@ export const trackSchema = z
   })
   .meta({ id: 'Track' });
 
+const timedTextSchema = z.object({ text: z.string(), startMs: z.number(), endMs: z.number() });
+
+const lyricLineSchema = z
+  .object({
+    ...timedTextSchema.shape,
+    section: z.enum(SONG_SECTIONS),
+    wordTimings: z.array(timedTextSchema),
+  })
+  .meta({ id: 'LyricLine' });
+
+export const trackDetailSchema = z
+  .object({
+    ...trackSchema.shape,
+    lyrics: z.array(lyricLineSchema),
+    isFavorite: z.boolean(),
+    versions: z.array(trackSchema).describe('Every track of the story, the original first.'),
+  })
+  .meta({ id: 'TrackDetail' });
+
+export type TrackDetail = z.infer<typeof trackDetailSchema>;
 export type Track = z.infer<typeof trackSchema>;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -13,6 +14,9 @@ import { createCreatedAtColumn, createIdColumn } from '../db/columns.js';
 import type { LyricLine } from '../generator/generator.js';
 import { mood, reveals } from '../reveals/tables.js';
 import { users } from '../users/tables.js';
+
+/** Queries repeat this condition to use the partial indexes. */
+export const isRadioTrack = sql`tracks.is_on_radio`;
 
 export const tracks = pgTable(
   'tracks',
@@ -30,6 +34,9 @@ export const tracks = pgTable(
     lyrics: jsonb().$type<LyricLine[]>().notNull(),
     waveformPeaks: jsonb().$type<number[]>().notNull(),
     plays: integer().notNull().default(0),
+    /** Derived from `play_events` in radio/trends.ts, as is `trendScore`. */
+    recentPlayCount: integer().notNull().default(0),
+    trendScore: doublePrecision().notNull().default(0),
     /** Derived from the room by `updateRadioListing`, so that radio queries need no join. */
     isOnRadio: boolean().notNull().default(false),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -41,5 +48,14 @@ export const tracks = pgTable(
     uniqueIndex('tracks_one_original_index')
       .on(table.roomId)
       .where(sql`style = 'original'`),
+    index('tracks_newest_index').on(table.createdAt, table.id).where(isRadioTrack),
+    index('tracks_newest_by_mood_index')
+      .on(table.mood, table.createdAt, table.id)
+      .where(isRadioTrack),
+    index('tracks_trending_index').on(table.trendScore, table.id).where(isRadioTrack),
+    index('tracks_trending_by_mood_index')
+      .on(table.mood, table.trendScore, table.id)
+      .where(isRadioTrack),
+    index('tracks_sampling_index').on(table.mood, table.id).where(isRadioTrack),
   ],
 );
