@@ -60,6 +60,34 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "favorites" (
+	"user_id" uuid NOT NULL,
+	"track_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "favorites_user_id_track_id_pk" PRIMARY KEY("user_id","track_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listening_histories" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"track_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "play_events" (
+	"user_id" uuid NOT NULL,
+	"track_id" uuid NOT NULL,
+	"hour_start_at" timestamp (3) with time zone DEFAULT date_trunc('hour', now(), 'UTC') NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "play_events_user_id_track_id_hour_start_at_pk" PRIMARY KEY("user_id","track_id","hour_start_at")
+);
+--> statement-breakpoint
+CREATE TABLE "taste_weights" (
+	"user_id" uuid NOT NULL,
+	"mood" "mood" NOT NULL,
+	"weight" numeric(2, 1) NOT NULL,
+	CONSTRAINT "taste_weights_user_id_mood_pk" PRIMARY KEY("user_id","mood"),
+	CONSTRAINT "taste_weights_in_range" CHECK (weight between 0.1 and 3)
+);
+--> statement-breakpoint
 CREATE TABLE "audit_records" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator" text NOT NULL,
@@ -191,6 +219,8 @@ CREATE TABLE "tracks" (
 	"lyrics" jsonb NOT NULL,
 	"waveform_peaks" jsonb NOT NULL,
 	"plays" integer DEFAULT 0 NOT NULL,
+	"recent_play_count" integer DEFAULT 0 NOT NULL,
+	"trend_score" double precision DEFAULT 0 NOT NULL,
 	"is_on_radio" boolean DEFAULT false NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
@@ -229,6 +259,12 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_requested_by_users_id_fk" FOREIGN KE
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listening_histories" ADD CONSTRAINT "listening_histories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "play_events" ADD CONSTRAINT "play_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "play_events" ADD CONSTRAINT "play_events_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taste_weights" ADD CONSTRAINT "taste_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +291,9 @@ CREATE INDEX "credit_ledger_user_id_created_at_id_index" ON "credit_ledger" USIN
 CREATE UNIQUE INDEX "credit_ledger_asset_id_reason_index" ON "credit_ledger" USING btree ("asset_id","reason");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "favorites_user_id_created_at_track_id_index" ON "favorites" USING btree ("user_id","created_at","track_id");--> statement-breakpoint
+CREATE INDEX "favorites_track_id_index" ON "favorites" USING btree ("track_id");--> statement-breakpoint
+CREATE INDEX "play_events_track_id_created_at_index" ON "play_events" USING btree ("track_id","created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_reporter_id_target_type_target_id_index" ON "reports" USING btree ("reporter_id","target_type","target_id");--> statement-breakpoint
 CREATE INDEX "reports_room_id_index" ON "reports" USING btree ("room_id") WHERE resolved_at is null;--> statement-breakpoint
@@ -275,4 +314,9 @@ CREATE INDEX "sentences_author_id_index" ON "sentences" USING btree ("author_id"
 CREATE INDEX "tracks_room_id_index" ON "tracks" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "tracks_created_by_index" ON "tracks" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "tracks_one_original_index" ON "tracks" USING btree ("room_id") WHERE style = 'original';--> statement-breakpoint
+CREATE INDEX "tracks_newest_index" ON "tracks" USING btree ("created_at","id") WHERE tracks.is_on_radio;--> statement-breakpoint
+CREATE INDEX "tracks_newest_by_mood_index" ON "tracks" USING btree ("mood","created_at","id") WHERE tracks.is_on_radio;--> statement-breakpoint
+CREATE INDEX "tracks_trending_index" ON "tracks" USING btree ("trend_score","id") WHERE tracks.is_on_radio;--> statement-breakpoint
+CREATE INDEX "tracks_trending_by_mood_index" ON "tracks" USING btree ("mood","trend_score","id") WHERE tracks.is_on_radio;--> statement-breakpoint
+CREATE INDEX "tracks_sampling_index" ON "tracks" USING btree ("mood","id") WHERE tracks.is_on_radio;--> statement-breakpoint
 CREATE INDEX "abandoned_locks_user_id_room_id_index" ON "abandoned_locks" USING btree ("user_id","room_id");
