@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Animated, Easing, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
@@ -17,6 +18,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
+const SLIDE_DISTANCE = 280;
+const SLIDE_DURATION_MS = 280;
+
 interface BottomSheetProps {
   isOpen: boolean;
   /** Asks the owner to set `isOpen` to false: after a drag, Android back, or a tap outside. */
@@ -28,6 +32,27 @@ interface BottomSheetProps {
   children?: ReactNode;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
+}
+
+/** RBSheet's container is a core `Animated.View` whose transform the drag owns, so this moves `top`. */
+function useSlideOffset(isOpen: boolean): Animated.Value | 0 {
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+  useEffect(() => {
+    if (!isOpen) return;
+    offset.setValue(SLIDE_DISTANCE);
+    const slide = Animated.timing(offset, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    slide.start();
+    return () => slide.stop();
+  }, [isOpen, offset]);
+
+  return isMotionReduced ? 0 : offset;
 }
 
 /** A sheet as tall as its content, which scrolls once it would fill the screen. */
@@ -44,6 +69,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const slideOffset = useSlideOffset(isOpen);
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const isPresentedRef = useRef(false);
 
@@ -88,6 +114,7 @@ export function BottomSheet({
         container: [
           styles.sheet,
           {
+            top: slideOffset,
             maxHeight: windowHeight - insets.top - spacing.xl,
             paddingBottom: insets.bottom + spacing.lg,
           },

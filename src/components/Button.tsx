@@ -41,13 +41,20 @@ interface ButtonProps {
   testID?: string;
 }
 
-function useButtonAppearance(variant: ButtonVariant): ButtonAppearance {
+function useButtonAppearance(variant: ButtonVariant, isDisabled: boolean): ButtonAppearance {
   const { colors } = useTheme();
   const createTintedFrame = (color: string): ViewStyle => ({
     borderWidth: 1,
     borderColor: applyOpacity(color, 0.2),
     backgroundColor: applyOpacity(color, 0.08),
   });
+
+  // A faded gradient looks muddy, so a disabled button loses it.
+  if (isDisabled && (variant === 'primary' || variant === 'pro'))
+    return {
+      contentColor: colors.text,
+      frame: { backgroundColor: applyOpacity(colors.primaryText, 0.28) },
+    };
 
   switch (variant) {
     case 'primary':
@@ -75,7 +82,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { contentColor, gradient, frame } = useButtonAppearance(variant);
+  const { contentColor, gradient, frame } = useButtonAppearance(variant, props.isDisabled ?? false);
   const iconSize = size === 'small' ? 16 : 18;
 
   return (

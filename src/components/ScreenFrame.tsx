@@ -9,8 +9,9 @@ import { AreaContext, SCREEN_GUTTER, spacing, useTheme, type Area } from '@/them
 
 import { OfflineBanner } from './OfflineBanner';
 
-const BACKDROP_START = { x: 0.85, y: 0 };
-const BACKDROP_END = { x: 0.5, y: 0.5 };
+const BACKDROP_START = { x: 1, y: 0 };
+const BACKDROP_END = { x: 0, y: 1 };
+const BACKDROP_STOPS = [0, 0.45] as const;
 
 export interface ScreenFrameProps {
   /** Selects the accent and backdrop of everything inside. */
@@ -71,6 +72,7 @@ export function ScreenFrame({
         {backdrop ?? (
           <LinearGradient
             colors={[colors.backdrop, colors.background]}
+            locations={BACKDROP_STOPS}
             start={BACKDROP_START}
             end={BACKDROP_END}
             style={StyleSheet.absoluteFill}

@@ -18,6 +18,6 @@ export const report = {
   send: 'Send report',
   sent: 'Reported. Thank you.',
   block: 'Block {{name}}',
-  blockHint: 'Hides their sentences and rooms. Undo it in Profile.',
-  blocked: '{{name}} is blocked.',
+  blockHint: 'Hides their sentences and rooms',
+  blocked: '{{name}} is blocked. You can undo it in Profile.',
 } as const;

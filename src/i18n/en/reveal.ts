@@ -45,7 +45,7 @@ export const reveal = {
     title: 'Make more of it',
     actionLabel: '{{action}}, {{cost}}',
     needsSong: 'That needs the song first.',
-    balance: 'You have {{credits}}. If it fails, you get them back.',
+    balance: 'You have {{credits}}. Failures are refunded.',
     insufficient: 'You have {{credits}}, which isn’t enough. More arrive on {{date}}.',
     stylesLabel: 'Style',
     remix: {

@@ -116,6 +116,19 @@ describe('unread reveals', () => {
     expect(screen.getByRole('tab', { name: 'My Stories, 1 new' })).toBeOnTheScreen();
   });
 
+  it('returns to the Revealed list when a story was revealed meanwhile', async () => {
+    const room = addCompleteRoom(server);
+    await openMyStories();
+    await pressControl('Write', 'tab');
+    revealStory(room);
+    room.hasUnreadReveal = true;
+    await deliverEvent(server, { type: 'room.revealed', roomId: room.id });
+
+    await pressControl(/^My Stories/, 'tab');
+
+    expect(screen.getByRole('radio', { name: 'Revealed · 1 new' })).toBeChecked();
+  });
+
   it('clears the badge once the story has been opened', async () => {
     addRevealedStory(server, { room: { hasUnreadReveal: true } });
     await openMyStories();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,12 +11,23 @@ import { InProgressStoryCard } from './InProgressStoryCard';
 import { RevealedStoryCard } from './RevealedStoryCard';
 import { StoryCardSkeleton } from './StoryCardSkeleton';
 
+/** A new reveal selects the list that the tab's badge points to, unless the user is looking. */
+function useSelectedStatus(unreadCount: number) {
+  const isFocused = useIsFocused();
+  const [status, setStatus] = useState<OwnRoomStatus>(unreadCount > 0 ? 'revealed' : 'inProgress');
+  const [previousUnreadCount, setPreviousUnreadCount] = useState(unreadCount);
+  if (unreadCount !== previousUnreadCount) {
+    setPreviousUnreadCount(unreadCount);
+    if (unreadCount > previousUnreadCount && !isFocused) setStatus('revealed');
+  }
+  return [status, setStatus] as const;
+}
+
 export function MyStoriesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadCount = useUnreadRevealCount();
-  // Opens on the list that the tab's badge points to.
-  const [status, setStatus] = useState<OwnRoomStatus>(unreadCount > 0 ? 'revealed' : 'inProgress');
+  const [status, setStatus] = useSelectedStatus(unreadCount);
   const query = useOwnRoomsQuery(status);
   const StoryCard = status === 'revealed' ? RevealedStoryCard : InProgressStoryCard;
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessage';
 import { useBlockWriterMutation, useCreateReportMutation, type ReportReason } from '@/api/reports';
-import { BottomSheet, Button, ListRow, RadioOption, RowGroup, showToast } from '@/components';
+import { BottomSheet, Button, RadioOption, showToast } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -68,12 +68,24 @@ export function ReportSheet({ target, onClose, onBlocked }: ReportSheetProps): R
       title={t(`report.titles.${shownTarget.type}`)}
       subtitle={t('report.subtitle')}
       footer={
-        <Button
-          label={t('report.send')}
-          isDisabled={!reason}
-          isLoading={createReport.isPending}
-          onPress={sendReport}
-        />
+        <>
+          <Button
+            label={t('report.send')}
+            isDisabled={!reason}
+            isLoading={createReport.isPending}
+            onPress={sendReport}
+          />
+          {shownTarget.type === 'sentence' && shownTarget.canBlock && (
+            <Button
+              variant="danger"
+              icon="ban-outline"
+              label={t('report.block', { name: shownTarget.authorName })}
+              accessibilityHint={t('report.blockHint')}
+              isLoading={blockWriter.isPending}
+              onPress={() => blockAuthor(shownTarget.sentenceId, shownTarget.authorName)}
+            />
+          )}
+        </>
       }
     >
       <View role="radiogroup" accessibilityLabel={t('report.reasonsLabel')} style={styles.reasons}>
@@ -86,19 +98,6 @@ export function ReportSheet({ target, onClose, onBlocked }: ReportSheetProps): R
           />
         ))}
       </View>
-      {shownTarget.type === 'sentence' && shownTarget.canBlock && (
-        <RowGroup>
-          <ListRow
-            isDestructive
-            icon="ban-outline"
-            title={t('report.block', { name: shownTarget.authorName })}
-            subtitle={t('report.blockHint')}
-            trailing={null}
-            isDisabled={blockWriter.isPending}
-            onPress={() => blockAuthor(shownTarget.sentenceId, shownTarget.authorName)}
-          />
-        </RowGroup>
-      )}
     </BottomSheet>
   );
 }

@@ -6,7 +6,8 @@ import { applyOpacity, createStylesHook, SCREEN_GUTTER, spacing, useTheme } from
 
 import { TITLE_OVERLAP, useArtworkHeight } from './layout';
 
-const FADE_HEIGHT = 150;
+/** A long fade to a light background would bleach the artwork. */
+const FADE_HEIGHTS = { dark: 150, light: 84 };
 
 /** The full-bleed top of the Reveal, which fades into the background behind the title. */
 export function ArtworkFrame({ children }: { children?: ReactNode }): ReactNode {
@@ -26,13 +27,13 @@ export function ArtworkFrame({ children }: { children?: ReactNode }): ReactNode 
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -spacing.xs,
     marginHorizontal: -SCREEN_GUTTER,
-    marginBottom: -TITLE_OVERLAP,
+    marginBottom: isDark ? -TITLE_OVERLAP : -spacing.xl,
     backgroundColor: colors.surfaceRaised,
   },
   fade: {
@@ -40,7 +41,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: -1,
-    height: FADE_HEIGHT,
+    height: isDark ? FADE_HEIGHTS.dark : FADE_HEIGHTS.light,
     pointerEvents: 'none',
   },
 }));

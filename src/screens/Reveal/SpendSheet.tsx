@@ -1,21 +1,14 @@
 import { format } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCreditCatalogQuery, useSpendCreditsMutation, type AssetKind } from '@/api/assets';
 import { showErrorToast } from '@/api/errorMessage';
 import type { User } from '@/api/types';
-import {
-  BottomSheet,
-  Button,
-  ErrorState,
-  RadioOption,
-  Skeleton,
-  SkeletonGroup,
-  Text,
-} from '@/components';
+import { BottomSheet, Button, ErrorState, Skeleton, SkeletonGroup, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { radii, spacing } from '@/theme';
+import { radii } from '@/theme';
+
+import { StylePicker } from './StylePicker';
 
 interface SpendSheetProps {
   isOpen: boolean;
@@ -81,26 +74,12 @@ export function SpendSheet({ isOpen, onClose, kind, roomId, user }: SpendSheetPr
   return (
     <BottomSheet {...sheetProps} footer={footer}>
       {kind === 'remix' && (
-        <View
-          role="radiogroup"
-          accessibilityLabel={t('reveal.pro.stylesLabel')}
-          style={styles.options}
-        >
-          {catalog.remixStyles.map(({ id, name, description }) => (
-            <RadioOption
-              key={id}
-              title={name}
-              description={description}
-              isSelected={id === style}
-              onSelect={() => setSelectedStyle(id)}
-            />
-          ))}
-        </View>
+        <StylePicker
+          remixStyles={catalog.remixStyles}
+          selectedId={style}
+          onSelect={setSelectedStyle}
+        />
       )}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
-});

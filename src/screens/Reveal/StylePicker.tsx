@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Icon, PressableScale, Text, type IconName } from '@/components';
+import { useTranslation } from '@/i18n';
+import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
+
+/** The server lists the styles; one that this release does not know gets `DEFAULT_ICON`. */
+const ICONS: Record<string, IconName> = {
+  chiptune: 'game-controller',
+  country: 'bonfire',
+  jazz: 'wine',
+  lofi: 'cafe',
+  metal: 'skull',
+  orchestral: 'musical-notes',
+  reggae: 'sunny',
+  synthwave: 'car-sport',
+};
+const DEFAULT_ICON = 'disc';
+
+interface StylePickerProps {
+  remixStyles: Schemas['CreditCatalog']['remixStyles'];
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
+}
+
+export function StylePicker({ remixStyles, selectedId, onSelect }: StylePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <View role="radiogroup" accessibilityLabel={t('reveal.pro.stylesLabel')} style={styles.grid}>
+        {remixStyles.map(({ id, name, description }, index) => {
+          const isSelected = id === selectedId;
+          const backgroundColor = fixedColors.avatars[index % fixedColors.avatars.length];
+          return (
+            <PressableScale
+              key={id}
+              role="radio"
+              aria-checked={isSelected}
+              accessibilityLabel={name}
+              accessibilityHint={description}
+              onPress={() => onSelect(id)}
+              style={[styles.tile, isSelected && styles.selected]}
+            >
+              <View style={[styles.iconFrame, { backgroundColor }]}>
+                <Icon
+                  name={isSelected ? 'checkmark' : (ICONS[id] ?? DEFAULT_ICON)}
+                  size={18}
+                  tint={fixedColors.ink}
+                />
+              </View>
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'accent' : 'text'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.name}
+              >
+                {name}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </View>
+      <Text variant="narratorSmall" align="center" style={styles.description}>
+        {remixStyles.find(({ id }) => id === selectedId)?.description}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  iconFrame: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+  },
+  name: { flex: 1 },
+  // Two lines, so that the sheet keeps its height when the selection changes.
+  description: { minHeight: 44 },
+}));
