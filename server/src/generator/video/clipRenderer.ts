@@ -49,7 +49,12 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
     const startMs = index === 0 ? 0 : shotStartsMs[index]! - IRIS_DURATION_MS;
     const durationSec = (shotEndsMs[index]! - startMs) / 1000;
     const getShot = createLazyLoader(() =>
-      createShot({ scene, randomSeed: story.randomSeed ^ (index + 1), durationSec }),
+      createShot({
+        scene,
+        randomSeed: story.randomSeed ^ (index + 1),
+        durationSec,
+        hasEntrance: index > 0,
+      }),
     );
     return {
       startMs,

@@ -2,9 +2,11 @@ import {
   BufferSource,
   BufferTarget,
   EncodedAudioPacketSource,
+  type EncodedPacket,
   EncodedPacketSink,
   EncodedVideoPacketSource,
   Input,
+  type InputTrack,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -27,20 +29,32 @@ export async function readDurationMs(audio: Uint8Array): Promise<number> {
   return 1000 * (await openMp4(audio).computeDuration());
 }
 
+async function readTrack<Track extends InputTrack>(
+  track: Track | null,
+): Promise<{ track: Track; packets: EncodedPacket[] }> {
+  if (track === null) throw new Error('MP4 input lacks the expected audio or video track');
+  const packets: EncodedPacket[] = [];
+  for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
+  return { track, packets };
+}
+
+/** Returns the byte count of each frame after the opening key frame. */
+export async function readDeltaFrameSizes(video: Uint8Array): Promise<number[]> {
+  const { packets } = await readTrack(await openMp4(video).getPrimaryVideoTrack());
+  return packets.slice(1).map(({ byteLength }) => byteLength);
+}
+
 async function copyVideoPackets(
   segments: Uint8Array[],
   destination: EncodedVideoPacketSource,
 ): Promise<void> {
   let frameIndex = 0;
   for (const segment of segments) {
-    const track = await openMp4(segment).getPrimaryVideoTrack();
-    const decoderConfig = await track?.getDecoderConfig();
-    if (!track || !decoderConfig) throw new Error('segment has no H.264 track');
-    for await (const packet of new EncodedPacketSink(track).packets()) {
+    const { track, packets } = await readTrack(await openMp4(segment).getPrimaryVideoTrack());
+    const decoderConfig = { ...(await track.getDecoderConfig())!, colorSpace: COLOR_SPACE };
+    for (const packet of packets) {
       const timing = { timestamp: frameIndex / FRAMES_PER_SECOND, duration: 1 / FRAMES_PER_SECOND };
-      await destination.add(packet.clone(timing), {
-        decoderConfig: { ...decoderConfig, colorSpace: COLOR_SPACE },
-      });
+      await destination.add(packet.clone(timing), { decoderConfig });
       frameIndex += 1;
     }
   }
@@ -51,14 +65,13 @@ async function copyAudioPackets(
   { songOffsetMs, frameCount }: Timeline,
   destination: EncodedAudioPacketSource,
 ): Promise<void> {
-  const track = await openMp4(audio).getPrimaryAudioTrack();
-  const decoderConfig = await track?.getDecoderConfig();
-  if (!track || !decoderConfig) throw new Error('song.audio has no AAC track');
-  let firstTimestamp: number | undefined;
-  for await (const packet of new EncodedPacketSink(track).packets()) {
-    if (packet.timestamp + packet.duration / 2 < songOffsetMs / 1000) continue;
-    firstTimestamp ??= packet.timestamp;
-    const timestamp = packet.timestamp - firstTimestamp;
+  const { track, packets } = await readTrack(await openMp4(audio).getPrimaryAudioTrack());
+  const decoderConfig = (await track.getDecoderConfig())!;
+  const excerpt = packets.filter(
+    ({ timestamp, duration }) => timestamp + duration / 2 >= songOffsetMs / 1000,
+  );
+  for (const packet of excerpt) {
+    const timestamp = packet.timestamp - excerpt[0]!.timestamp;
     if (timestamp >= frameCount / FRAMES_PER_SECOND) break;
     await destination.add(packet.clone({ timestamp }), { decoderConfig });
   }

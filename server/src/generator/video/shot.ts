@@ -11,6 +11,7 @@ export interface ShotPlan {
   scene: Scene;
   randomSeed: number;
   durationSec: number;
+  hasEntrance: boolean;
 }
 
 export interface Shot {
@@ -23,8 +24,10 @@ export interface Shot {
 const GROUND_Y = 1170;
 /** Below this level every landscape is plain foreground. */
 const LANDSCAPE_HEIGHT = 1340;
-const PAN_DISTANCE = 30;
-const ZOOM_RATIO = 0.07;
+const ORBIT_DISTANCE = 84;
+/** When a shot opens, its layers rise into place like the pages of a pop-up book. */
+const ENTRANCE_DURATION_SEC = 1.1;
+const ENTRANCE_DISTANCE = 260;
 
 function prerenderLayer(layer: Layer): Layer {
   if (layer.isAnimated) return layer;
@@ -33,8 +36,11 @@ function prerenderLayer(layer: Layer): Layer {
   return { ...layer, draw: (context) => drawSprite(context, sprite) };
 }
 
-/** A multiplane camera: it pans and pushes in, and each layer moves in proportion to its depth. */
-export function createShot({ scene, randomSeed, durationSec }: ShotPlan): Shot {
+/**
+ * A multiplane camera that orbits the subject: the foreground and the sky hold still, which keeps
+ * the bit rate low, while the layers between them slide.
+ */
+export function createShot({ scene, randomSeed, durationSec, hasEntrance }: ShotPlan): Shot {
   const random = createRandomSource(randomSeed);
   const palette = pickPalette(random, scene);
   const panDirection = pickItem(random, [-1, 1]);
@@ -55,16 +61,13 @@ export function createShot({ scene, randomSeed, durationSec }: ShotPlan): Shot {
     palette,
     focus: { x: subjectX, y: GROUND_Y - 320 },
     draw(context, timeSec) {
-      const progress = timeSec / durationSec;
+      const orbitOffset = panDirection * ORBIT_DISTANCE * (1 - (2 * timeSec) / durationSec);
+      const entranceOffset = hasEntrance
+        ? ENTRANCE_DISTANCE * Math.max(0, 1 - timeSec / ENTRANCE_DURATION_SEC) ** 3
+        : 0;
       for (const { depth, draw } of layers) {
         drawIsolated(context, () => {
-          const zoom = 1 + ZOOM_RATIO * depth * progress;
-          context.translate(
-            subjectX + panDirection * PAN_DISTANCE * depth * (1 - 2 * progress),
-            GROUND_Y,
-          );
-          context.scale(zoom, zoom);
-          context.translate(-subjectX, -GROUND_Y);
+          if (depth > 0) context.translate(orbitOffset * (1 - depth), entranceOffset * depth);
           draw(context, timeSec);
         });
       }

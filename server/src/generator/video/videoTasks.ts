@@ -3,7 +3,7 @@ import { encodeJpeg } from '../image/drawing/raster.js';
 import { type ClipPlan, createClipRenderer } from './clipRenderer.js';
 
 export { muxClip, readDurationMs } from './container.js';
-export { encodeSegment } from './encoding.js';
+export { encodeSegment, estimateQuantizer } from './encoding.js';
 
 /** Returns a JPEG of the moment at which the first line reaches its last word. */
 export function renderPoster(plan: ClipPlan): Uint8Array {

@@ -1,6 +1,5 @@
 import type { Mood } from '../../generator.js';
-import type { Box } from '../drawing/geometry.js';
-import { FRAME_WIDTH } from '../drawing/geometry.js';
+import { type Box, FRAME_WIDTH } from '../drawing/geometry.js';
 import { drawIcon, fitIcon, type IconStyle } from '../drawing/icons.js';
 import type { Context } from '../drawing/shapes.js';
 import type { TextStyle } from '../drawing/text.js';
@@ -10,6 +9,8 @@ import type { Scene, Subject } from '../scene/scene.js';
 export const COVER_BOX: Box = { x: 0, y: 0, width: FRAME_WIDTH, height: FRAME_WIDTH };
 /** The app fades out the bottom fifth of the artwork, so most compositions put the title there. */
 export const BOTTOM_TITLE_BOX: Box = { x: 56, y: 826, width: 912, height: 172 };
+
+export const TOP_TITLE_BOX: Box = { x: 56, y: 44, width: 912, height: 252 };
 
 export interface DrawnSubject {
   subject: Subject;

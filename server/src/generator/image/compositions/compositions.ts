@@ -1,4 +1,5 @@
 import type { Composition } from './composition.js';
+import { DOUBLE_EXPOSURE, ECHO, LONG_SHADOW } from './graphic.js';
 import { PAPER_CUT, POP_GRID, TILES, WALLPAPER, WAVEFORMS } from './patterned.js';
 import { NEON_GRID, OVERPRINT, RAINBOW, SPOTLIGHT, SUNBURST } from './poster.js';
 import { HORIZON, VISTA, WINDOW } from './scenic.js';
@@ -17,4 +18,7 @@ export const COMPOSITIONS: readonly Composition[] = [
   WALLPAPER,
   TILES,
   WAVEFORMS,
+  LONG_SHADOW,
+  ECHO,
+  DOUBLE_EXPOSURE,
 ];

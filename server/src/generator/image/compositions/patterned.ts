@@ -10,6 +10,7 @@ import {
   getCenter,
 } from '../drawing/geometry.js';
 import { drawIcon } from '../drawing/icons.js';
+import { getPaperColor } from '../drawing/palettes.js';
 import {
   type Context,
   drawIsolated,
@@ -38,10 +39,7 @@ export const POP_GRID: Composition = {
   weights: { happy: 1.5, dark: 0.5, absurd: 2.5, tender: 0.5, epic: 0.2, chill: 0.7 },
   isSuitable: hasSubject,
   draw(context, { random, palette, scene }) {
-    const colors = shuffleItems(random, [
-      ...palette.accents,
-      mixColors(palette.light, palette.sky[2], 0.4),
-    ]);
+    const colors = shuffleItems(random, [...palette.accents, getPaperColor(palette)]);
     const panelHeight = 408;
     const subjects = colors.flatMap((color, index) => {
       const panel = {

@@ -2,6 +2,7 @@ import { pickItem, pickNumber, shuffleItems } from '../../random.js';
 import { applyOpacity, mixColors } from '../drawing/color.js';
 import { computeSmoothstep, createRange, createSquare, FRAME_WIDTH } from '../drawing/geometry.js';
 import { drawIcon, fitIcon } from '../drawing/icons.js';
+import { getPaperColor } from '../drawing/palettes.js';
 import {
   createGlow,
   createVerticalGradient,
@@ -194,7 +195,7 @@ export const RAINBOW: Composition = {
   isSuitable: () => true,
   draw(context, { random, palette, scene }) {
     const isOnPaper = scene.timeOfDay === 'day';
-    const backgroundColor = isOnPaper ? mixColors(palette.light, palette.sky[2], 0.4) : palette.ink;
+    const backgroundColor = isOnPaper ? getPaperColor(palette) : palette.ink;
     const bandColors = [
       palette.sky[2],
       palette.accents[1],

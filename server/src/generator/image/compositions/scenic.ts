@@ -1,10 +1,17 @@
 import { pickItem, pickNumber } from '../../random.js';
 import { applyOpacity, mixColors, selectContrastingColor } from '../drawing/color.js';
 import { type Box, FRAME_WIDTH } from '../drawing/geometry.js';
+import { getPaperColor } from '../drawing/palettes.js';
 import { fillBox, fillStar } from '../drawing/shapes.js';
 import { drawLandscape } from '../landscape/landscape.js';
 import { SETTING_RECIPES } from '../landscape/settings.js';
-import { BOTTOM_TITLE_BOX, type Composition, COVER_BOX, hasSubject } from './composition.js';
+import {
+  BOTTOM_TITLE_BOX,
+  type Composition,
+  COVER_BOX,
+  hasSubject,
+  TOP_TITLE_BOX,
+} from './composition.js';
 
 /** A full-bleed landscape with the title on the ground. */
 export const HORIZON: Composition = {
@@ -51,7 +58,7 @@ export const VISTA: Composition = {
     });
     const skyColor = mixColors(palette.sky[0], palette.sky[1], 0.4);
     const titleColor = selectContrastingColor(skyColor, [palette.light, palette.ink]);
-    return { subjects, titleBox: { x: 64, y: 48, width: 896, height: 250 }, titleColor };
+    return { subjects, titleBox: TOP_TITLE_BOX, titleColor };
   },
 };
 
@@ -70,7 +77,7 @@ export const WINDOW: Composition = {
     const { random, palette } = direction;
     const { box, radii } = pickItem(random, WINDOW_SHAPES);
     const paperColor = pickItem(random, [
-      mixColors(palette.light, palette.sky[2], 0.25),
+      getPaperColor(palette),
       mixColors(palette.accents[0], palette.light, 0.15),
     ]);
     fillBox(context, COVER_BOX, paperColor);

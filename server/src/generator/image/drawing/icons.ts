@@ -86,7 +86,7 @@ function drawBacking(context: Context, path: Path2D, color: string, borderWidth:
   context.strokeStyle = color;
   context.lineWidth = 2 * borderWidth;
   context.lineJoin = 'round';
-  context.stroke(path);
+  if (borderWidth > 0) context.stroke(path);
   for (const contour of path.toSVGString().split(/(?=M)/)) context.fill(new Path2D(contour));
 }
 

@@ -1,6 +1,7 @@
 import type { Mood } from '../../generator.js';
 import { pickItem, type RandomSource } from '../../random.js';
 import type { Scene, TimeOfDay } from '../scene/scene.js';
+import { mixColors } from './color.js';
 
 export interface Palette {
   timeOfDay: TimeOfDay;
@@ -17,6 +18,8 @@ export interface Palette {
   /** Poster colours, on each of which `ink` is legible. */
   accents: readonly [string, string, string];
 }
+
+const PAPER_COLOR = '#FBF1DF';
 
 export const PALETTES: Record<Mood, readonly Palette[]> = {
   happy: [
@@ -248,6 +251,10 @@ export const PALETTES: Record<Mood, readonly Palette[]> = {
     },
   ],
 };
+
+export function getPaperColor({ light }: Palette): string {
+  return mixColors(light, PAPER_COLOR, 0.7);
+}
 
 export function pickPalette(random: RandomSource, { mood, timeOfDay }: Scene): Palette {
   return pickItem(

@@ -135,7 +135,7 @@ export function fillRays(context: Context, center: Point, rayCount: number, fill
   const rayAngle = Math.PI / rayCount;
   for (const index of createRange(0, rayCount - 1)) {
     const edges = [2 * index, 2 * index + 1].map((edge) =>
-      getPolarPoint(center, RAY_LENGTH, edge * rayAngle),
+      getPolarPoint(center, RAY_LENGTH, (edge + 0.5) * rayAngle),
     );
     fillPolygon(context, [center, ...edges], fill);
   }

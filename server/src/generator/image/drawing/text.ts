@@ -157,11 +157,12 @@ export function locateWords(context: Context, block: TextBlock, words: string[])
       const line = lines[lineIndex];
       const unitOffset = line?.text.indexOf(unit, offset) ?? -1;
       if (line === undefined || unitOffset === -1) return [];
-      const start = context.measureText(line.text.slice(0, offset)).width;
+      const start =
+        offset === 0 ? -overhang : context.measureText(line.text.slice(0, offset)).width;
       offset = unitOffset + unit.length;
-      const end = context.measureText(line.text.slice(0, offset)).width;
-      const x = line.x + (isRightToLeft ? line.width - end : start) - overhang;
-      return { x, y: line.baselineY - 0.75 * height, width: end - start + 2 * overhang, height };
+      const end = context.measureText(line.text.slice(0, offset)).width + overhang / 2;
+      const x = line.x + (isRightToLeft ? line.width - end : start);
+      return { x, y: line.baselineY - 0.75 * height, width: end - start, height };
     }),
   );
 }

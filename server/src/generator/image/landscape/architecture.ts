@@ -1,6 +1,12 @@
 import { pickItem, pickNumber } from '../../random.js';
 import { applyOpacity, mixColors } from '../drawing/color.js';
-import { type Box, computeSmoothstep, createRange } from '../drawing/geometry.js';
+import {
+  type Box,
+  computeSmoothstep,
+  createRange,
+  createSquare,
+  FRAME_WIDTH,
+} from '../drawing/geometry.js';
 import {
   type Context,
   createGlow,
@@ -126,11 +132,39 @@ export const drawHeadstone: PropPainter = (context, { x, y }, height, color, { r
   });
 };
 
-export const drawRailing: StagePainter = (context, { getGroundY, palette }) => {
-  const posts = createRange(LEFT_EDGE, RIGHT_EDGE, 26).map((x) => ({ x, y: getGroundY(x) - 30 }));
-  strokePolyline(context, posts, palette.ink, 5);
-  for (const { x, y } of posts)
-    fillBox(context, { x: x - 2, y, width: 4, height: 34 }, palette.ink);
+export const drawStreetLamp: PropPainter = (context, { x, y }, height, color, { palette }) => {
+  const bulb = { x, y: y - height, radius: 9 };
+  const glow = { ...bulb, radius: 60 };
+  fillCircle(context, glow, createGlow(context, glow, palette.light, 0.6));
+  fillSpike(context, { x, y }, 11, height * 1.6, color);
+  fillCircle(context, bulb, palette.light);
+  fillSpike(context, { x, y: bulb.y - 5 }, 30, 14, color);
+};
+
+/** A pendant lamp and a pair of pictures, on the stretches of wall beside the window. */
+export const drawWallDecor: StagePainter = (context, { backlight, palette, ceilingY }) => {
+  const side = backlight.x > FRAME_WIDTH / 2 ? -1 : 1;
+  const offset = backlight.radius + 165;
+  const shade = { x: backlight.x + side * offset, y: ceilingY + 110, radius: 150 };
+  fillCircle(context, shade, createGlow(context, shade, palette.light, 0.55));
+  fillBox(context, { x: shade.x - 2, y: 0, width: 4, height: shade.y - 40 }, palette.ink);
+  fillCircle(context, { ...shade, radius: 17 }, palette.light);
+  fillRoundedBox(
+    context,
+    { x: shade.x - 54, y: shade.y - 54, width: 108, height: 54 },
+    [54, 54, 0, 0],
+    palette.ink,
+  );
+  palette.accents.slice(1).forEach((color, index) => {
+    const center = {
+      x: backlight.x - side * (offset + 16 * index),
+      y: backlight.y - 20 + 116 * index,
+    };
+    fillBox(context, createSquare(center, 96), palette.ink);
+    fillBox(context, createSquare(center, 82), palette.light);
+    if (index === 0) fillCircle(context, { ...center, radius: 26 }, color);
+    else fillSpike(context, { x: center.x, y: center.y + 26 }, 60, 52, color);
+  });
 };
 
 function drawCurtain(context: Context, { palette }: Stage, window: Box, side: number): void {

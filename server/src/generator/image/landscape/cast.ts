@@ -1,5 +1,5 @@
 import { pickItem, pickNumber } from '../../random.js';
-import { applyOpacity } from '../drawing/color.js';
+import { applyOpacity, mixColors } from '../drawing/color.js';
 import { type Box, createSquare, FRAME_WIDTH } from '../drawing/geometry.js';
 import { drawIcon, fitIcon } from '../drawing/icons.js';
 import { type Context, drawIsolated, fillCircle } from '../drawing/shapes.js';
@@ -13,6 +13,8 @@ export interface PlacedSubject {
   box: Box;
   support: 'ground' | 'water' | 'none';
   isMirrored: boolean;
+  /** Outlined with light, to part it from the scenery that it overlaps. */
+  hasRimLight?: boolean;
   /** Shown inside a floating disc, like a thought. */
   isInBubble?: boolean;
 }
@@ -24,6 +26,7 @@ const SUPPORTING_SIZE_RATIOS: Record<Scale, number> = { small: 0.23, medium: 0.3
 const FOOTING_DEPTH = 3;
 /** The part of a floating subject's height that is under water. */
 const DRAFT_RATIO = 0.06;
+const RIM_LIGHT_WIDTH = 2;
 const SLOT_MARGIN = 26;
 const MIN_SLOT_WIDTH = 110;
 
@@ -89,7 +92,7 @@ function placeSupportingSubject(
 
   const isInBubble = subject.placement === 'emblem';
   const hoverSize = isInBubble ? stage.subjectSize * 0.17 : size * 0.85;
-  const y = Math.max(ceilingY + hoverSize, stage.backlight.y - pickNumber(random, 60, 170));
+  const y = Math.max(ceilingY + hoverSize, stage.backlight.y - pickNumber(random, 170, 250));
   return {
     subject,
     isMirrored: false,
@@ -108,7 +111,7 @@ export function placeSubjects(stage: Stage): PlacedSubject[] {
   for (const subject of otherSubjects) {
     const placed = slots[0] && placeSupportingSubject(stage, subject, slots[0]);
     if (placed === undefined) continue;
-    placedSubjects.push(placed);
+    placedSubjects.push({ ...placed, hasRimLight: !placed.isInBubble });
     slots.shift();
   }
   return placedSubjects;
@@ -127,7 +130,7 @@ export function placeOnlooker(stage: Stage, placedSubjects: PlacedSubject[]): Pl
     stage.subjectX - stage.subjectSize * 0.5,
     stage.subjectSize * 0.27,
   );
-  return [{ subject, box, support: 'ground', isMirrored: false }];
+  return [{ subject, box, support: 'ground', isMirrored: false, hasRimLight: true }];
 }
 
 function drawReflection(
@@ -156,17 +159,17 @@ function drawPlacedSubject(
 ): void {
   const { subject, box, support, isMirrored } = placed;
   const swell = Math.sin(phase);
+  const backing = {
+    color: mixColors(palette.light, palette.far, placed.hasRimLight ? 0.3 : 0),
+    borderWidth: placed.hasRimLight ? RIM_LIGHT_WIDTH : 0,
+  };
+  const style = { fill: palette.ink, isMirrored, backing };
   if (support === 'ground') {
     const stretch = subject.scale === 'large' ? 0 : 0.014 * Math.sin(2 * phase);
     drawIsolated(context, () => {
       context.translate(box.x, box.y + box.height);
       context.transform(1, 0, subject.scale === 'large' ? 0 : 0.025 * swell, 1 + stretch, 0, 0);
-      drawIcon(
-        context,
-        subject,
-        { ...box, x: 0, y: -box.height },
-        { fill: palette.ink, isMirrored },
-      );
+      drawIcon(context, subject, { ...box, x: 0, y: -box.height }, style);
     });
     return;
   }
@@ -186,8 +189,7 @@ function drawPlacedSubject(
     fillCircle(context, bubble, palette.light);
   }
   drawIcon(context, subject, movedBox, {
-    fill: palette.ink,
-    isMirrored,
+    ...style,
     rotation: 0.04 * Math.sin(0.7 * phase),
   });
 }

@@ -9,7 +9,7 @@ import {
   type Point,
 } from '../drawing/geometry.js';
 import { createVerticalGradient, fillBox, fillPolygon } from '../drawing/shapes.js';
-import { drawBacklight } from './sky.js';
+import { drawHaze } from './sky.js';
 import { scatterPositions, type StagePainter } from './stage.js';
 
 /** Returns a closed outline around `circle`, displaced by noise of the given relative `amplitude`. */
@@ -87,5 +87,5 @@ export const drawDeepWater: StagePainter = (context, stage) => {
       applyOpacity(palette.light, 0.28),
     );
   }
-  drawBacklight(context, { ...stage, scene: { ...stage.scene, timeOfDay: 'day' } });
+  drawHaze(context, stage);
 };

@@ -70,15 +70,16 @@ export function createLandscape(direction: ArtDirection, framing: Framing): Land
   const recipe = SETTING_RECIPES[setting];
   const placedSubjects = placeSubjects(stage);
   const layers = [
-    ...createStaticLayers(stage, recipe.hasOpenSky ? 0.1 : 0.5, [
+    ...createStaticLayers(stage, 0, [
       recipe.backdrop,
       ...(weather === 'storm' ? [drawLightning] : []),
     ]),
     ...(recipe.hasOpenSky ? [createCloudLayer(stage)] : []),
     ...createStaticLayers(stage, 0.35, recipe.far),
     ...createStaticLayers(stage, 0.65, [...recipe.middle, ...(weather === 'fog' ? [drawFog] : [])]),
-    ...createStaticLayers(stage, 1, [drawGround, ...recipe.groundCover]),
+
     createCastLayer(stage, [...placedSubjects, ...placeOnlooker(stage, placedSubjects)]),
+    ...createStaticLayers(stage, 1, [drawGround, ...recipe.groundCover]),
     createParticleLayer(stage),
   ];
   return { layers, placedSubjects };

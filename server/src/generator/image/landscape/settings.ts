@@ -3,7 +3,8 @@ import {
   drawCottage,
   drawFloorLight,
   drawHeadstone,
-  drawRailing,
+  drawStreetLamp,
+  drawWallDecor,
   drawRoom,
   drawSkyline,
 } from './architecture.js';
@@ -160,7 +161,7 @@ export const SETTING_RECIPES: Record<Setting, SettingRecipe> = {
     ...OUTDOORS,
     far: [createSkylinePainter(0.1, 450)],
     middle: [createSkylinePainter(0.85, 330)],
-    groundCover: [drawRailing],
+    groundCover: [createGroundPropPainter(drawStreetLamp, 170, 300)],
     moundHeight: 0,
   },
   village: {
@@ -181,7 +182,7 @@ export const SETTING_RECIPES: Record<Setting, SettingRecipe> = {
   interior: {
     backdrop: drawRoom,
     far: [],
-    middle: [],
+    middle: [drawWallDecor],
     groundCover: [drawFloorLight],
     moundHeight: 0,
     hasOpenSky: false,

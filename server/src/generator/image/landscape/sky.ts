@@ -19,6 +19,7 @@ import {
   fillStar,
   strokeCircle,
 } from '../drawing/shapes.js';
+import type { Scene } from '../scene/scene.js';
 import {
   createNoiseProfile,
   type Layer,
@@ -79,7 +80,7 @@ const drawOrbitLines: StagePainter = (context, { backlight, palette }) => {
   }
 };
 
-export const drawBacklight: StagePainter = (context, { backlight, palette, scene }) => {
+const drawBacklight: StagePainter = (context, { backlight, palette, scene }) => {
   const { x, y, radius } = backlight;
   const glowCircle = { x, y, radius: radius * 1.9 };
   fillCircle(context, glowCircle, createGlow(context, glowCircle, palette.light, 0.5));
@@ -100,30 +101,58 @@ export const drawBacklight: StagePainter = (context, { backlight, palette, scene
   }
 };
 
-export const drawSkyGradient: StagePainter = (
-  context,
-  { bounds, horizonY, palette, random, scene },
-) => {
+const drawSkyGradient: StagePainter = (context, { bounds, horizonY, palette, random, scene }) => {
   fillBox(context, bounds, createVerticalGradient(context, 0, horizonY, palette.sky));
   if (scene.timeOfDay === 'night')
     drawStars(context, random, { ...bounds, height: horizonY }, palette.light);
 };
 
+/** A soft brightness behind the main subject, in place of a disc. */
+export const drawHaze: StagePainter = (context, { backlight, palette }) => {
+  for (const ratio of [2.6, 1.6]) {
+    const haze = { ...backlight, radius: backlight.radius * ratio };
+    fillCircle(context, haze, createGlow(context, haze, palette.light, 0.85));
+  }
+};
+
+const drawRainbow: StagePainter = (context, { backlight, horizonY, palette }) => {
+  [...palette.accents, palette.light].forEach((color, index) => {
+    const arc = {
+      x: backlight.x,
+      y: horizonY,
+      radius: horizonY - backlight.y + backlight.radius + 70 - 24 * index,
+    };
+    strokeCircle(context, arc, applyOpacity(color, 0.8), 24);
+  });
+};
+
+function listSkyStyles({ timeOfDay, weather, mood }: Scene): StagePainter[][] {
+  const discStyles = [
+    [drawHalo, drawBacklight],
+    [drawOrbitLines, drawBacklight],
+  ];
+  if (timeOfDay === 'night') return discStyles;
+  if (weather === 'rain' || weather === 'storm') return [[drawHaze]];
+  const isCheerful = timeOfDay === 'day' && (mood === 'happy' || mood === 'absurd');
+  return [
+    ...discStyles,
+    [drawRays, drawBacklight],
+    [drawRays, drawHaze],
+    isCheerful ? [drawHaze, drawRainbow] : [drawHaze],
+  ];
+}
+
 export const drawOpenSky: StagePainter = (context, stage) => {
   drawSkyGradient(context, stage);
-  const ornaments =
-    stage.scene.timeOfDay === 'night'
-      ? [drawHalo, drawHalo, drawOrbitLines]
-      : [drawHalo, drawRays, drawRays, drawOrbitLines];
-  pickItem(stage.random, ornaments)(context, stage);
-  drawBacklight(context, stage);
+  for (const paint of pickItem(stage.random, listSkyStyles(stage.scene))) paint(context, stage);
 };
 
 export const drawAuroraSky: StagePainter = (context, stage) => {
   const { random, palette, horizonY } = stage;
   const stripWidth = 8;
   drawSkyGradient(context, stage);
-  palette.accents.slice(0, 2).forEach((color, index) => {
+  const auroraColors = stage.scene.timeOfDay === 'day' ? [] : palette.accents.slice(0, 2);
+  auroraColors.forEach((color, index) => {
     const getBottomY = createNoiseProfile(random, horizonY * (0.42 + 0.22 * index), 110, 620);
     const getLength = createNoiseProfile(random, 220, 70, 70);
     const colors = [applyOpacity(color, 0), applyOpacity(color, 0.14), applyOpacity(color, 0.55)];
@@ -179,13 +208,14 @@ export const drawOuterSpace: StagePainter = (context, stage) => {
   drawStars(context, random, bounds, palette.light);
   drawOrbitLines(context, stage);
   drawBacklight(context, stage);
+
   const planetCenter = getPolarPoint(
     backlight,
     backlight.radius + 130,
-    pickNumber(random, -0.9, -0.5),
+    pickNumber(random, -2.2, -2.05),
   );
   drawRingedPlanet(context, { ...planetCenter, radius: 44 }, palette.accents[0], palette.light);
-  const moonCenter = getPolarPoint(backlight, backlight.radius + 90, pickNumber(random, 3.1, 3.6));
+  const moonCenter = getPolarPoint(backlight, backlight.radius + 90, pickNumber(random, 0, 0.3));
   fillCircle(context, { ...moonCenter, radius: 22 }, palette.accents[1]);
 };
 

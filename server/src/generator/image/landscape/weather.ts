@@ -144,10 +144,18 @@ export const drawLightning: StagePainter = (
   { random, palette, subjectX, ceilingY, horizonY },
 ) => {
   const startX = subjectX > 512 ? pickNumber(random, 90, 170) : pickNumber(random, 860, 940);
-  const bolt = createRange(ceilingY - 60, horizonY + 40, 52).map((y, index) => ({
-    x: startX + (index % 2 === 0 ? 1 : -1) * pickNumber(random, 4, 34),
-    y,
-  }));
-  strokePolyline(context, bolt, applyOpacity(palette.light, 0.2), 22);
-  strokePolyline(context, bolt, palette.light, 6);
+  let x = startX;
+  const bolt = createRange(ceilingY, horizonY + 40, 34).map((y) => {
+    x += pickNumber(random, -26, 26) + (startX - x) * 0.2;
+    return { x, y: y + pickNumber(random, -14, 14) };
+  });
+  const fading = createVerticalGradient(context, ceilingY, ceilingY + 140, [
+    applyOpacity(palette.light, 0),
+    palette.light,
+  ]);
+  strokePolyline(context, bolt, fading, 5);
+  const fork = bolt
+    .slice(4, 9)
+    .map((point, index) => ({ x: point.x + 20 * index, y: point.y - 6 * index }));
+  strokePolyline(context, fork, fading, 2.5);
 };
