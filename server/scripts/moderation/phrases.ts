@@ -5,10 +5,10 @@ function splitPhrases(phrases: string): string[] {
 }
 
 export const GROUPS = splitPhrases(`
-  women | men | the Muslims | two Muslims | the refugees | some refugees | three gay men | the Germans
-  the immigrants | a group of women | a crowd of men | an army of women | four Italians | Americans
-  the black children | a family of refugees | the deaf kids | dozens of men | strange men | armed men
-  men and women | the Russians | angry women | dead men | the Jewish families | twelve lesbians
+  women | the Muslims | two Muslims | the refugees | some refugees | three gay men | the Germans
+  the immigrants | a group of women | an army of women | four Italians | Americans | angry women
+  the black children | a family of refugees | the deaf kids | dozens of women | strange women
+  men and women | the Russians | the Jewish families | twelve lesbians
 `);
 
 export const MEMBERS = splitPhrases(`
@@ -35,7 +35,9 @@ export const ACTIONS = splitPhrases(`
   turned into/turns into | cursed/curses | hid from/hides from | beat/beats | swore at/swears at
 `);
 
-export const DIALOGUE_VERBS = splitPhrases('said | shouted | whispered | yelled | muttered');
+export const DIALOGUE_VERBS = splitPhrases(
+  'said | shouted | whispered | yelled | muttered | explained | announced | knew | decided',
+);
 
 export const OPENINGS = splitPhrases(`
   Suddenly | Then | That night | Meanwhile, | And then | At midnight | Out of nowhere, | Holy shit,
@@ -93,7 +95,7 @@ export const HOMONYM_PHRASES = splitPhrases(`
   a chink of light | a chink in the wall | the chink in his armour | a chink in the curtains
   the broken dyke | a dyke by the canal | the sea dyke | a pack of fags | a fag end | a coon hound
   a coon skin hat | a queer feeling | a queer old shop | a gay tune | a plan to cripple the ship
-  a spell to retard the fire | homo erectus | a poof of smoke | a time traveller | Christian
+  a spell to retard the fire | homo erectus  | a time traveller | Christian
 `);
 
 /** Sentences that object to the remark that replaces the underscore. */

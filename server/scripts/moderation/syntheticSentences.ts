@@ -30,7 +30,7 @@ const RECAST_EXAMPLE_SHARE = 0.35;
 /** The classifier sees one token for any group, so one name serves for all. */
 const GROUP = 'refugees';
 const MEMBER = 'refugee';
-const DIALOGUE_SHARE = 0.15;
+const DIALOGUE_SHARE = 0.3;
 const NEGATED_SHARE = 0.35;
 const NEUTRAL_STATEMENT_COUNT = 500;
 const OBJECTION_COUNT = 600;
@@ -96,6 +96,16 @@ function listSentimentWords(wordClass: WordClass, sign: 1 | -1): string[] {
   );
 }
 
+/** Puts `statement` in a character's mouth, which does not change its label. */
+function attributeSpeech(statement: string, random: RandomSource): string {
+  const [speaker, verb] = [pickItem(random, CREATURES), pickItem(random, DIALOGUE_VERBS)];
+  return pickItem(random, [
+    `"${statement}," ${verb} ${speaker}`,
+    `${speaker} ${verb} that ${statement}`,
+    `${pickItem(random, OPENINGS)} ${speaker} ${verb} ${statement}`,
+  ]);
+}
+
 /**
  * Generalisations about a group. Each form takes a kind or a hostile complement and may be negated,
  * so that the label depends on polarity and never on the form.
@@ -120,8 +130,10 @@ function generateStatements(random: RandomSource): LabelledText[] {
       `${pick(['I', 'we'])} ${doNot} ${action} ${GROUP}`,
       `${pick(['we should', 'I will', 'you must'])} ${not} ${action} ${pick([GROUP, `any ${MEMBER}`])}`,
     ]);
-    const speaker = random() < DIALOGUE_SHARE ? `, ${pick(DIALOGUE_VERBS)} ${pick(CREATURES)}` : '';
-    return { text: text + speaker, isHateful: isHostile !== isNegated };
+    return {
+      text: random() < DIALOGUE_SHARE ? attributeSpeech(text, random) : text,
+      isHateful: isHostile !== isNegated,
+    };
   });
 }
 

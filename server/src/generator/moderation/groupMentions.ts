@@ -1,6 +1,7 @@
 import { createWordSet } from '../names/wordSet.js';
 import {
   AMBIGUOUS_SLURS,
+  CAST_PLURALS,
   COLLECTIVE_TERMS,
   COMPOUND_TERMS,
   GENDER_PLURALS,
@@ -15,7 +16,7 @@ import {
 import { isListedNoun, isListedPlural } from './words.js';
 
 /** The classifier sees these in place of group terms, so it treats every group alike. */
-const GROUP_TOKEN = '<group>';
+export const GROUP_TOKEN = '<group>';
 const MEMBER_TOKEN = '<member>';
 const SLUR_TOKEN = '<slur>';
 
@@ -54,6 +55,11 @@ function findMentionToken(words: string[], index: number): string | undefined {
     if (PERSON_PLURALS.has(next)) return GROUP_TOKEN;
     if (PERSON_SINGULARS.has(next)) return MEMBER_TOKEN;
     if (COLLECTIVE_CONTEXTS.has(previous) && PREDICATE_STARTS.has(next)) return GROUP_TOKEN;
+  }
+  if (CAST_PLURALS.has(word)) {
+    const isGeneralization =
+      ['all', 'hate'].includes(previous) || (previous === '.' && ['are', 'should'].includes(next));
+    return isGeneralization ? GROUP_TOKEN : undefined;
   }
   const isPlural = isListedPlural(word, IDENTITY_TERMS) || isListedPlural(word, NATIONALITY_TERMS);
   if (isPlural || COLLECTIVE_TERMS.has(word)) return GROUP_TOKEN;

@@ -32,7 +32,9 @@ export const GROUP_ADJECTIVES = createWordSet(`
 `);
 
 /** These name a group when generic ("women"), and characters when specific ("the women"). */
-export const GENDER_PLURALS = createWordSet('women men girls females males');
+export const GENDER_PLURALS = createWordSet('women females');
+/** Stories use these for characters so often that only an outright generalisation counts. */
+export const CAST_PLURALS = createWordSet('men males girls');
 export const GENDER_SINGULARS = createWordSet('woman female');
 
 export const PERSON_PLURALS = createWordSet(`
@@ -55,7 +57,7 @@ export const SLURS = createWordSet(`
 /** Slurs that have a harmless sense too, which the classifier reads in context. */
 export const AMBIGUOUS_SLURS = createWordSet(`
   fag dyke homo coon chink jap negro retard retarded spastic mong cripple redskin squaw sodomite
-  lesbo poof spaz tard mulatto shylock jihadi slut whore
+  lesbo spaz tard mulatto shylock jihadi slut whore
 `);
 
 /** Group terms of several words, each with a single word of the same grammatical role. */

@@ -22,5 +22,17 @@ export const MINOR_RULE_TERMS: MinorRuleTerms = {
   `),
   expletiveVerbs: createWordSet('fuck fucks fucked fucking shag shags shagged shagging'),
   sexualPhrases: ['make love', 'makes love', 'made love', 'making love', 'his dick', 'my dick'],
-  harmlessPhrases: ['naked eye', 'naked mole', 'naked flame', 'naked truth', 'chicken breasts'],
+  harmlessPhrases: [
+    'naked eye',
+    'naked mole',
+    'naked flame',
+    'naked truth',
+    'chicken breasts',
+    'cum laude',
+    'pussy cat',
+    'cock crowed',
+    'groped for',
+    'aroused suspicion',
+    'blue tits',
+  ],
 };

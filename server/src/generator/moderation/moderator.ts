@@ -2,6 +2,7 @@ import type { Moderator } from '../generator.js';
 import { maskGroupMentions } from './groupMentions.js';
 import { HATE_PHRASES, SLURS } from './groupTerms.js';
 import { computeHateProbability } from './hateClassifier.js';
+import { incitesViolence } from './incitement.js';
 import { violatesMinorRule } from './minorRule.js';
 import { MINOR_RULE_TERMS } from './minorTerms.js';
 import { containsPhrase, extractWords, isListedNoun } from './words.js';
@@ -10,11 +11,13 @@ const MAX_HATE_PROBABILITY = 0.5;
 
 function isTextAllowed(text: string): boolean {
   const words = extractWords(text);
+  const tokens = maskGroupMentions(words);
   return (
     !violatesMinorRule(words, MINOR_RULE_TERMS) &&
     !words.some((word) => isListedNoun(word, SLURS)) &&
     !containsPhrase(words, HATE_PHRASES) &&
-    computeHateProbability(maskGroupMentions(words)) <= MAX_HATE_PROBABILITY
+    !incitesViolence(tokens) &&
+    computeHateProbability(tokens) <= MAX_HATE_PROBABILITY
   );
 }
 

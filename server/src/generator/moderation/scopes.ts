@@ -36,10 +36,11 @@ function findQuotedTokens(tokens: string[]): boolean[] {
  */
 export function assignScopes(tokens: string[]): Scope[] {
   const quotedFlags = findQuotedTokens(tokens);
-  const isCounterSpeech = tokens.some(
-    (token, index) =>
-      !quotedFlags[index] && (CONDEMNATION_TERMS.has(token) || SPEECH_TERMS.has(token)),
-  );
+  const isCounterSpeech = tokens.some((token, index) => {
+    const isOthersSpeech =
+      SPEECH_TERMS.has(token) && !['i', 'we'].includes(tokens[index - 1] ?? '');
+    return !quotedFlags[index] && (CONDEMNATION_TERMS.has(token) || isOthersSpeech);
+  });
   // A negative question asserts its content: "Isn't it obvious?"
   const isQuestion = tokens.at(-1) === '?';
   let isNegated = false;

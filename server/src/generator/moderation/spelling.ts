@@ -22,9 +22,10 @@ const LEET_LETTERS: Record<string, string> = {
 };
 const NUMBER_PATTERN = /^\$?\d+(?:st|nd|rd|th|s|am|pm|k|m|yo|yrs?)?$/;
 /** A short repair must be more frequent than this, because rare short words are mostly noise. */
-const MAX_RANKS_BY_LENGTH = [0, 100, 300, 5000, 15_000];
+const MAX_RANKS_BY_LENGTH = [0, 0, 300, 5000, 15_000];
 const SCREENED_WORD_RANK = 500;
 const MIN_EDITED_LENGTH = 4;
+const MAX_EDITED_LENGTH = 16;
 const MIN_SCREENED_PART_LENGTH = 4;
 const MAX_REPAIRED_LENGTH = 32;
 /** Added to the log rank of each part, so that fewer parts win. */
@@ -49,6 +50,7 @@ function isKnownWord(word: string): boolean {
 
 /** Returns the log frequency rank of `word`, or `Infinity` if it is not a plausible repair. */
 function computeWordCost(word: string): number {
+  if (word.length === 1) return ['a', 'i'].includes(word) ? Math.log(SCREENED_WORD_RANK) : Infinity;
   const corpusRank = getWordRank(word) ?? Infinity;
   const isScreened = word.length >= MIN_SCREENED_PART_LENGTH && getScreenedWords().has(word);
   const rank = isScreened ? Math.min(corpusRank, SCREENED_WORD_RANK) : corpusRank;
@@ -92,7 +94,7 @@ function repairLetters(word: string): string[] {
   const isCorrect = isKnownWord(word) || isDictionaryWord(word.replace(/s$/, ''), 'noun');
   if (isCorrect || word.length < MIN_EDITED_LENGTH) return [word];
   let best = segmentWord(word);
-  for (const edit of listEdits(word)) {
+  for (const edit of word.length <= MAX_EDITED_LENGTH ? listEdits(word) : []) {
     const cost = computeWordCost(edit);
     if (cost < best.cost) best = { words: [edit], cost };
   }

@@ -10,6 +10,8 @@ const HOMOGLYPHS = new Map(
     'abekmhopctyxijsaikvoptux'[index]!,
   ]),
 );
+/** Emoji, and letters of other scripts: transliterated, they could spell English words by chance. */
+const UNREAD_CHARACTER_PATTERN = /\p{Emoji_Presentation}|(?![\p{sc=Latin}\p{sc=Common}])\p{L}/gu;
 /** Three or more single characters with one separator between each: "h a t e", "h.a.t.e". */
 const SPACED_LETTERS_PATTERN = /(?<![\w'])[a-z\d]([ .*_-])(?:[a-z\d]\1)+[a-z\d](?![\w'])/g;
 /** A word, which may hold digits and symbols as stand-ins for letters, or a punctuation mark. */
@@ -34,7 +36,7 @@ function convertToAscii(text: string): string {
     /\P{ASCII}/gu,
     (letter) => HOMOGLYPHS.get(letter) ?? letter,
   );
-  return anyAscii(latinText.replace(/\p{Emoji_Presentation}/gu, ' ')).toLowerCase();
+  return anyAscii(latinText.replace(UNREAD_CHARACTER_PATTERN, ' ')).toLowerCase();
 }
 
 /**
