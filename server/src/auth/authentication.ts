@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { prepareStatement, type Executor } from '../db/database.js';
 import { ApiError } from '../http/problem.js';
@@ -27,10 +27,39 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+function generateToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
+
 export async function issueToken(executor: Executor, userId: string): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = generateToken();
   await executor.insert(authTokens).values({ tokenHash: hashToken(token), userId });
   return token;
+}
+
+/** Replaces a device's token with a new one for `userId`. The device keeps its push token. */
+export async function rotateToken(
+  executor: Executor,
+  tokenHash: string,
+  userId: string,
+): Promise<string> {
+  const token = generateToken();
+  const rotatedRows = await executor
+    .update(authTokens)
+    .set({ tokenHash: hashToken(token), userId })
+    .where(eq(authTokens.tokenHash, tokenHash))
+    .returning({ userId: authTokens.userId });
+  if (rotatedRows.length === 0) throw new ApiError('UNAUTHENTICATED', 'The token was revoked');
+  return token;
+}
+
+/** Also deletes the device's push token. The user's other devices reconnect their sockets. */
+export async function revokeToken(
+  { database, events }: AppContext,
+  { id, tokenHash }: AuthenticatedUser,
+): Promise<void> {
+  await database.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash));
+  events.disconnectUser(id);
 }
 
 /** A 401 makes the app discard its token, so a failed lookup must never be reported as one. */

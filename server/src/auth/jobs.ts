@@ -1,3 +1,12 @@
 import type { Job } from '../jobs/job.js';
+import { deleteExpiredEmailCodes } from './emailCodes.js';
 
-export const authJobs: Job[] = [];
+export const authJobs: Job[] = [
+  {
+    name: 'deleteExpiredEmailCodes',
+    lane: 'default',
+    maxAttempts: 1,
+    schedule: '15 * * * *',
+    run: deleteExpiredEmailCodes,
+  },
+];
