@@ -85,7 +85,7 @@ export const legal = {
     },
     content: {
       title: 'What you add',
-      body: 'We store your sentences, prompts, news links, likes, reports and blocks. We receive only the photo that you pick, and remove its location and other metadata. Everyone who can see its room can see it until the reveal. When you paste a news link, our server opens that page to read its headline.',
+      body: 'We store your sentences, prompts, news links, likes, reports and blocks. We receive only the photo that you pick, and remove its location and other metadata. Everyone who can join its room can see it, so in an open room strangers can. When you paste a news link, our server opens that page to read its headline.',
     },
     listening: {
       title: 'What you play',

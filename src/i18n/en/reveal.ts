@@ -99,7 +99,7 @@ export const reveal = {
   publish: {
     label: 'On the radio',
     onHint: 'Anyone can read it and hear its songs',
-    offHint: 'Only this group can see it',
+    offHint: 'Only its writers can see it',
     confirmTitle: 'Publish this story?',
     confirmMessage:
       'Anyone will be able to read it, see its writers’ names and hear its songs. The invite code and photo stay private, and you can withdraw it at any time.',
@@ -108,5 +108,6 @@ export const reveal = {
     withdrawn: 'Withdrawn. It’s private again.',
   },
   requestCover: 'Request the cover again',
+  writeAnother: 'Write another story',
   playAgain: 'Play again with this group',
 } as const;

@@ -2,16 +2,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { applyOpacity, createStylesHook, SCREEN_GUTTER, spacing, useTheme } from '@/theme';
+import { applyOpacity, createStylesHook, radii, SCREEN_GUTTER, spacing, useTheme } from '@/theme';
 
 import { TITLE_OVERLAP, useArtworkHeight } from './layout';
 
-/** A long fade to a light background would bleach the artwork. */
-const FADE_HEIGHTS = { dark: 150, light: 84 };
+const FADE_HEIGHT = 150;
+const FADE_STOPS = [0, 0.68, 0.97] as const;
 
-/** The full-bleed top of the Reveal, which fades into the background behind the title. */
+/**
+ * The full-bleed top of the Reveal. It fades into a dark background behind the title. A fade to a
+ * light background would bleach it, so there the page overlaps it with a rounded edge.
+ */
 export function ArtworkFrame({ children }: { children?: ReactNode }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles();
   const height = useArtworkHeight();
   const fadeColors = [
@@ -22,26 +25,34 @@ export function ArtworkFrame({ children }: { children?: ReactNode }): ReactNode 
   return (
     <View style={[styles.frame, { height }]}>
       {children}
-      <LinearGradient colors={fadeColors} locations={[0, 0.68, 0.97]} style={styles.fade} />
+      {isDark ? (
+        <LinearGradient
+          colors={fadeColors}
+          locations={FADE_STOPS}
+          style={[styles.edge, styles.fade]}
+        />
+      ) : (
+        <View style={[styles.edge, styles.pageEdge]} />
+      )}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors, isDark }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -spacing.xs,
     marginHorizontal: -SCREEN_GUTTER,
-    marginBottom: isDark ? -TITLE_OVERLAP : -spacing.xl,
+    marginBottom: -TITLE_OVERLAP,
     backgroundColor: colors.surfaceRaised,
   },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: -1,
-    height: isDark ? FADE_HEIGHTS.dark : FADE_HEIGHTS.light,
-    pointerEvents: 'none',
+  edge: { position: 'absolute', left: 0, right: 0, bottom: -1, pointerEvents: 'none' },
+  fade: { height: FADE_HEIGHT },
+  pageEdge: {
+    height: TITLE_OVERLAP + spacing.md,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.background,
   },
 }));

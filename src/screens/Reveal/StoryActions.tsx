@@ -28,12 +28,18 @@ export function StoryActions({ room, reveal, onReport }: StoryActionsProps): Rea
 
   return (
     <View style={styles.actions}>
-      {canPlayAgain && (
+      {canPlayAgain ? (
         <Button
           icon="people"
           label={t('reveal.playAgain')}
           isDisabled={isOffline}
           onPress={() => navigation.navigate('CreateRoom', { previousRoomId: room.id })}
+        />
+      ) : (
+        <Button
+          icon="create-outline"
+          label={t('reveal.writeAnother')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Write' }, { pop: true })}
         />
       )}
       <RowGroup>

@@ -32,6 +32,8 @@ export function StoryArtwork({ reveal, title }: { reveal: Reveal; title: string 
           source={{ uri: resolveMediaUrl(reveal.artworkUrl) }}
           placeholder={reveal.placeholderHash ? { thumbhash: reveal.placeholderHash } : undefined}
           placeholderContentFit="cover"
+          // The bottom of the artwork is left empty for the title.
+          contentPosition="top"
           transition={FADE_IN_DURATION_MS}
           style={StyleSheet.absoluteFill}
         />

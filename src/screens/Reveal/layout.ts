@@ -1,11 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-const ARTWORK_ASPECT_RATIO = 0.92;
-const MAX_ARTWORK_HEIGHT_RATIO = 0.48;
+const ARTWORK_ASPECT_RATIO = 0.95;
+const MAX_ARTWORK_HEIGHT_RATIO = 0.5;
 
 export const HEADER_HEIGHT = 60;
 
-/** How far the title block reaches up into the faded bottom of the artwork. */
+/** How far the title block reaches up into the bottom of the artwork. */
 export const TITLE_OVERLAP = 52;
 
 /** The width of the sentence numbers, which the sentence text is indented by. */

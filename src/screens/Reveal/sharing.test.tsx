@@ -101,3 +101,11 @@ describe('an invite-only story', () => {
     });
   });
 });
+
+it('leads from a public story back to Write', async () => {
+  await renderReveal(server, addRevealedStory(server).room.id);
+
+  await pressControl('Write another story');
+
+  expect(navigationRef.getRootState()?.routes).toMatchObject([{ name: 'Tabs' }]);
+});
