@@ -1,6 +1,7 @@
 CREATE TYPE "public"."asset_kind" AS ENUM('remix', 'illustration', 'video');--> statement-breakpoint
 CREATE TYPE "public"."asset_status" AS ENUM('pending', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."ledger_reason" AS ENUM('monthly', 'remix', 'illustration', 'video', 'refund');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('hate', 'sexual', 'harassment', 'personalInformation', 'spam', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('sentence', 'seed', 'story', 'track');--> statement-breakpoint
 CREATE TYPE "public"."award_name" AS ENUM('gold', 'silver', 'bronze');--> statement-breakpoint
@@ -28,6 +29,15 @@ CREATE TABLE "auth_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "credit_ledger" (
@@ -58,6 +68,17 @@ CREATE TABLE "uploads" (
 	"media_id" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_token_hash" text NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	"token" text NOT NULL,
+	"notify_on_reveal" boolean DEFAULT true NOT NULL,
+	"notify_on_turn" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "push_devices_auth_token_hash_unique" UNIQUE("auth_token_hash"),
+	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "favorites" (
@@ -257,8 +278,10 @@ CREATE TABLE "users" (
 ALTER TABLE "assets" ADD CONSTRAINT "assets_room_id_reveals_room_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."reveals"("room_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_auth_token_hash_auth_tokens_token_hash_fk" FOREIGN KEY ("auth_token_hash") REFERENCES "public"."auth_tokens"("token_hash") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listening_histories" ADD CONSTRAINT "listening_histories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
