@@ -124,12 +124,9 @@ export function BottomSheet({
     >
       <View onAccessibilityEscape={onClose} style={styles.body}>
         <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text variant="headline" role="heading">
-              {title}
-            </Text>
-            {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
-          </View>
+          <Text variant="headline" role="heading" style={styles.title}>
+            {title}
+          </Text>
           <IconButton
             icon="close"
             variant="round"
@@ -144,6 +141,7 @@ export function BottomSheet({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
+          {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -165,9 +163,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.background,
   },
   handle: { width: 40, backgroundColor: applyOpacity(colors.textSecondary, 0.5) },
-  body: { flexShrink: 1, gap: spacing.md },
+  body: { flexShrink: 1, gap: spacing.sm },
   header: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
-  titles: { flex: 1, gap: spacing.xs, paddingTop: 7 },
+  title: { flex: 1, paddingTop: 7 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
-  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
 }));

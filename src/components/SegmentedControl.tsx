@@ -7,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
@@ -39,7 +41,13 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <Text variant="label" color={color} align="center" style={styles.label}>
+            <Text
+              variant="label"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </PressableScale>

@@ -3,4 +3,5 @@ export { useIsThemeHydrated, useThemeStore, type ThemePreference } from './theme
 export * from './tokens';
 export { fontFamilies, typography, type TextVariant } from './typography';
 export { useAppFonts } from './useAppFonts';
+export { useIsLargeText } from './useIsLargeText';
 export { AreaContext, createStylesHook, useTheme } from './useTheme';

@@ -6,13 +6,14 @@ import { resolveMediaUrl } from '@/api/mediaUrl';
 import type { RoomSummary } from '@/api/types';
 import { Badge, Card, CoverImage, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 export const STORY_COVER_SIZE = 96;
 
 export function RevealedStoryCard({ room }: { room: RoomSummary }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const title = room.title ?? room.seedText;
   const details = `${t('common.sentences', { count: room.sentenceCount })} · ${t('common.writers', { count: room.writerCount })}`;
@@ -27,7 +28,7 @@ export function RevealedStoryCard({ room }: { room: RoomSummary }): ReactNode {
       <CoverImage
         uri={room.thumbnailUrl && resolveMediaUrl(room.thumbnailUrl)}
         placeholderHash={room.placeholderHash}
-        size={STORY_COVER_SIZE}
+        size={isLargeText ? STORY_COVER_SIZE / 2 : STORY_COVER_SIZE}
         radius={radii.control}
       />
       <View style={styles.texts}>
@@ -39,7 +40,7 @@ export function RevealedStoryCard({ room }: { room: RoomSummary }): ReactNode {
             <Badge tone="accent" icon="sparkles" label={t('myStories.unread')} />
           )}
         </View>
-        <Text variant="storyStrong" numberOfLines={2} style={styles.title}>
+        <Text variant="storyStrong" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -17,7 +17,7 @@ import {
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { useProGate } from '@/navigation/useProGate';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { SpendSheet } from './SpendSheet';
 
@@ -30,6 +30,7 @@ const ACTIONS: { kind: AssetKind; icon: IconName; needsSong: boolean }[] = [
 export function ProActions({ reveal }: { reveal: Reveal }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const user = useCurrentUserQuery().data;
   const costs = useCreditCatalogQuery().data?.costs;
   const runProAction = useProGate(user?.pro ?? false);
@@ -57,7 +58,7 @@ export function ProActions({ reveal }: { reveal: Reveal }): ReactNode {
           )
         }
       />
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, !isLargeText && styles.row]}>
         {ACTIONS.map(({ kind, icon, needsSong }) => {
           const action = t(`reveal.pro.${kind}.action`);
           const cost = costs && t('common.credits', { count: costs[kind] });
@@ -67,7 +68,7 @@ export function ProActions({ reveal }: { reveal: Reveal }): ReactNode {
               accessibilityLabel={cost ? t('reveal.pro.actionLabel', { action, cost }) : action}
               isDisabled={isOffline || !user}
               onPress={() => startAction(kind, needsSong)}
-              style={styles.tile}
+              style={[styles.tile, !isLargeText && styles.fill]}
             >
               <Icon name={icon} size={24} color="primaryText" />
               <Text variant="bodyStrong" align="center" style={styles.action}>
@@ -97,7 +98,9 @@ export function ProActions({ reveal }: { reveal: Reveal }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 14 },
+  tiles: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  tile: { alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 14 },
   action: { marginTop: 6 },
 });

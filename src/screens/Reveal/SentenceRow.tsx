@@ -69,8 +69,8 @@ export function SentenceRow({
       <View style={styles.twist}>
         <View style={styles.footer}>
           <View style={styles.details}>
-            <Icon name="flash" size={13} color="primaryText" />
             <Text variant="eyebrow" color="primaryText">
+              <Icon name="flash" size={11} color="primaryText" />{' '}
               {t('reveal.sentence.twist', { position })}
             </Text>
             {mostLikedBadge}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Icon, PressableScale, Text, type IconName } from '@/components';
 import { useTranslation } from '@/i18n';
-import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
+import { createStylesHook, fixedColors, radii, spacing, useIsLargeText } from '@/theme';
 
 /** The server lists the styles; one that this release does not know gets `DEFAULT_ICON`. */
 const ICONS: Record<string, IconName> = {
@@ -28,6 +28,7 @@ interface StylePickerProps {
 export function StylePicker({ remixStyles, selectedId, onSelect }: StylePickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <View role="radiogroup" accessibilityLabel={t('reveal.pro.stylesLabel')} style={styles.grid}>
@@ -42,7 +43,7 @@ export function StylePicker({ remixStyles, selectedId, onSelect }: StylePickerPr
               accessibilityLabel={name}
               accessibilityHint={description}
               onPress={() => onSelect(id)}
-              style={[styles.tile, isSelected && styles.selected]}
+              style={[styles.tile, isLargeText && styles.fullWidth, isSelected && styles.selected]}
             >
               <View style={[styles.iconFrame, { backgroundColor }]}>
                 <Icon
@@ -86,6 +87,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
+  fullWidth: { flexBasis: '100%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   iconFrame: {
     width: 32,
