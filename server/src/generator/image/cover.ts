@@ -8,10 +8,13 @@ import { FRAME_WIDTH } from './drawing/geometry.js';
 import { type Palette, pickPalette } from './drawing/palettes.js';
 import { drawGrain, encodeJpeg, resizeSquare, summarizeColors } from './drawing/raster.js';
 import { drawText } from './drawing/text.js';
-import { analyzeStory, extractScene } from './scene/extractScene.js';
+import { analyzeStory, extractScene, namesSetting } from './scene/extractScene.js';
 
 const THUMBNAIL_SIZE = 384;
 const MAX_TITLE_FONT_SIZE = 132;
+
+/** Favours landscapes when the title suggests a setting. */
+const NAMED_SETTING_WEIGHT_FACTOR = 3;
 
 const TITLE_TYPEFACE_NAMES: Record<Mood, readonly (keyof typeof TYPEFACES)[]> = {
   happy: ['softSerif', 'script', 'rounded', 'heavy'],
@@ -36,8 +39,11 @@ export function drawCoverArtwork(input: SummarizedStoryInput): CoverArtwork {
   const story = analyzeStory(input);
   const scene = extractScene(story, story.title, random);
   const palette = pickPalette(random, scene);
-  const composition = pickWeightedItem(random, COMPOSITIONS, ({ isSuitable, weights }) =>
-    isSuitable(scene) ? weights[scene.mood] : 0,
+  const scenicFactor = namesSetting(story.title) ? NAMED_SETTING_WEIGHT_FACTOR : 1;
+  const composition = pickWeightedItem(
+    random,
+    COMPOSITIONS.filter(({ isSuitable }) => isSuitable(scene)),
+    ({ weights, isScenic }) => weights[scene.mood] * (isScenic ? scenicFactor : 1),
   );
   const typeface = TYPEFACES[pickItem(random, TITLE_TYPEFACE_NAMES[scene.mood])];
 

@@ -37,10 +37,11 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
       .map(({ text }) => text)
       .join('. '),
   );
+  // The clip opens on the title's subject, and then follows the lyrics.
   const panels = createStoryboard(
     analyzeStory(story),
     createRandomSource(story.randomSeed),
-    sungTexts,
+    sungTexts.with(0, story.title),
   );
   const drawLyrics = createLyricOverlay(context, lyrics);
   const titlePlate = createTitlePlate(story.title);

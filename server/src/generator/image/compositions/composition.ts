@@ -4,7 +4,7 @@ import { drawIcon, fitIcon, type IconStyle } from '../drawing/icons.js';
 import type { Context } from '../drawing/shapes.js';
 import type { TextStyle } from '../drawing/text.js';
 import type { ArtDirection } from '../landscape/stage.js';
-import type { Scene, Subject } from '../scene/scene.js';
+import { isHovering, type Scene, type Subject } from '../scene/scene.js';
 
 export const COVER_BOX: Box = { x: 0, y: 0, width: FRAME_WIDTH, height: FRAME_WIDTH };
 /** The app fades out the bottom fifth of the artwork, so most compositions put the title there. */
@@ -29,6 +29,8 @@ export interface Composition {
   name: string;
   /** The relative frequency, by mood. */
   weights: Record<Mood, number>;
+  /** Whether it shows the scene's setting. */
+  isScenic?: boolean;
   isSuitable(scene: Scene): boolean;
   /** Draws the artwork, without the title, over the whole of `COVER_BOX`. */
   draw(context: Context, direction: ArtDirection): CoverLayout;
@@ -48,4 +50,9 @@ export function drawSubject(
   if (subject === undefined) return [];
   drawIcon(context, subject, area, style);
   return [{ subject, box: fitIcon(subject, area) }];
+}
+
+/** Fits `subject` in `area`: on its bottom edge if the subject stands, and centred if it hovers. */
+export function fitSubject(subject: Subject, area: Box): Box {
+  return fitIcon(subject, area, isHovering(subject) ? 'center' : 'bottom');
 }

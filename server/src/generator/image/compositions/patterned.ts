@@ -113,7 +113,10 @@ export const PAPER_CUT: Composition = {
     const subjects = drawSubject(context, scene.subjects[0], createSquare(center, 370), {
       fill: palette.ink,
     });
-    if (subjects.length === 0) fillStar(context, { ...center, radius: 170 }, 4, 0.26, palette.near);
+    if (subjects.length === 0)
+      drawIcon(context, { iconName: 'crescent' }, createSquare(center, 300), {
+        fill: palette.near,
+      });
     return { subjects, titleBox: { ...BOTTOM_TITLE_BOX, y: 836 }, titleColor: palette.light };
   },
 };

@@ -1,7 +1,7 @@
 import { pickItem, pickNumber, shuffleItems } from '../../random.js';
 import { applyOpacity, mixColors } from '../drawing/color.js';
 import { computeSmoothstep, createRange, createSquare, FRAME_WIDTH } from '../drawing/geometry.js';
-import { drawIcon, fitIcon } from '../drawing/icons.js';
+
 import { getPaperColor } from '../drawing/palettes.js';
 import {
   createGlow,
@@ -17,11 +17,13 @@ import {
   strokeCircle,
 } from '../drawing/shapes.js';
 import { drawStars } from '../landscape/sky.js';
+import { isHovering } from '../scene/scene.js';
 import {
   BOTTOM_TITLE_BOX,
   type Composition,
   COVER_BOX,
   drawSubject,
+  fitSubject,
   hasSubject,
 } from './composition.js';
 
@@ -168,12 +170,12 @@ export const SPOTLIGHT: Composition = {
     fillEllipse(context, pool, 0.19, palette.light);
     drawStars(context, random, { x: 250, y: 60, width: 520, height: 500 }, palette.light);
 
-    const isStanding = subject.placement === 'ground' || subject.placement === 'water';
-    const box = fitIcon(
-      subject,
-      { x: 302, y: isStanding ? 290 : 240, width: 420, height: isStanding ? 446 : 420 },
-      isStanding ? 'bottom' : 'center',
-    );
+    const box = fitSubject(subject, {
+      x: 302,
+      y: isHovering(subject) ? 230 : 290,
+      width: 420,
+      height: 446,
+    });
     fillEllipse(
       context,
       { x: pool.x, y: pool.y + 6, radius: box.width * 0.55 },
@@ -233,16 +235,24 @@ export const RAINBOW: Composition = {
     fillCircle(context, disc, palette.light);
     fillBox(context, { ...COVER_BOX, y: 790 }, palette.ink);
     const subject = scene.subjects[0];
-    if (subject === undefined)
-      fillCircle(context, { ...disc, y: 500, radius: 170 }, palette.accents[0]);
+    if (subject === undefined) {
+      fillCircle(context, { ...disc, y: 520, radius: 170 }, palette.accents[0]);
+      for (const index of createRange(0, 5))
+        fillBox(
+          context,
+          {
+            x: disc.x - disc.radius,
+            y: 560 + 40 * index,
+            width: 2 * disc.radius,
+            height: 12 + 4 * index,
+          },
+          palette.near,
+        );
+    }
     const area = { x: 292, y: 270, width: 440, height: 522 };
-    const isStanding = subject?.placement === 'ground' || subject?.placement === 'water';
-    const subjects = drawSubject(
-      context,
-      subject,
-      subject && isStanding ? fitIcon(subject, area, 'bottom') : { ...area, y: 240 },
-      { fill: palette.ink },
-    );
+    const subjects = drawSubject(context, subject, subject ? fitSubject(subject, area) : area, {
+      fill: palette.ink,
+    });
     return {
       subjects,
       titleBox: { ...BOTTOM_TITLE_BOX, y: 816, height: 184 },
@@ -255,9 +265,9 @@ export const RAINBOW: Composition = {
 export const NEON_GRID: Composition = {
   name: 'neonGrid',
   weights: { happy: 0.6, dark: 1.2, absurd: 2, tender: 0.2, epic: 1.5, chill: 1.5 },
-  isSuitable: (scene) => hasSubject(scene) && scene.timeOfDay !== 'day',
+  isSuitable: (scene) => scene.timeOfDay !== 'day',
   draw(context, { random, palette, scene }) {
-    const subject = scene.subjects[0]!;
+    const subject = scene.subjects[0];
     const horizonY = 660;
     const sun = { x: 512, y: 400, radius: 310 };
     const [neonColor, sunColor] = palette.accents;
@@ -310,16 +320,14 @@ export const NEON_GRID: Composition = {
         gridFill,
       );
     }
-    const isStanding = subject.placement === 'ground' || subject.placement === 'water';
-    const box = fitIcon(
+    const area = { x: 282, y: subject && isHovering(subject) ? 180 : 260, width: 460, height: 460 };
+    const style = { fill: palette.ink, backing: { color: palette.light, borderWidth: 4 } };
+    const subjects = drawSubject(
+      context,
       subject,
-      { x: 282, y: isStanding ? 260 : 180, width: 460, height: 460 },
-      isStanding ? 'bottom' : 'center',
+      subject ? fitSubject(subject, area) : area,
+      style,
     );
-    drawIcon(context, subject, box, {
-      fill: palette.ink,
-      backing: { color: palette.light, borderWidth: 4 },
-    });
-    return { subjects: [{ subject, box }], titleBox: BOTTOM_TITLE_BOX, titleColor: palette.light };
+    return { subjects, titleBox: BOTTOM_TITLE_BOX, titleColor: palette.light };
   },
 };

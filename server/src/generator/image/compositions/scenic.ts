@@ -5,6 +5,7 @@ import { getPaperColor } from '../drawing/palettes.js';
 import { fillBox, fillStar } from '../drawing/shapes.js';
 import { drawLandscape } from '../landscape/landscape.js';
 import { SETTING_RECIPES } from '../landscape/settings.js';
+import { isHovering } from '../scene/scene.js';
 import {
   BOTTOM_TITLE_BOX,
   type Composition,
@@ -16,7 +17,8 @@ import {
 /** A full-bleed landscape with the title on the ground. */
 export const HORIZON: Composition = {
   name: 'horizon',
-  weights: { happy: 4, dark: 4, absurd: 3, tender: 4, epic: 5, chill: 4 },
+  isScenic: true,
+  weights: { happy: 6, dark: 6, absurd: 5, tender: 6, epic: 7, chill: 6 },
   isSuitable: hasSubject,
   draw(context, direction) {
     const { random, palette, scene } = direction;
@@ -40,11 +42,11 @@ export const HORIZON: Composition = {
 /** A film poster: a low horizon, and the title in the sky. */
 export const VISTA: Composition = {
   name: 'vista',
+  isScenic: true,
   weights: { happy: 2, dark: 3, absurd: 1.5, tender: 3, epic: 3, chill: 3 },
   isSuitable: (scene) =>
-    scene.subjects[0]?.placement !== 'emblem' &&
-    scene.subjects[0]?.placement !== 'air' &&
-    hasSubject(scene) &&
+    scene.subjects[0] !== undefined &&
+    !isHovering(scene.subjects[0]) &&
     SETTING_RECIPES[scene.setting].hasOpenSky,
   draw(context, direction) {
     const { random, palette } = direction;
@@ -71,8 +73,9 @@ const WINDOW_SHAPES: readonly { box: Box; radii: number[] }[] = [
 /** The landscape seen through an arch, a porthole or a frame. */
 export const WINDOW: Composition = {
   name: 'window',
+  isScenic: true,
   weights: { happy: 2, dark: 2, absurd: 1.5, tender: 4, epic: 2, chill: 3 },
-  isSuitable: hasSubject,
+  isSuitable: () => true,
   draw(context, direction) {
     const { random, palette } = direction;
     const { box, radii } = pickItem(random, WINDOW_SHAPES);

@@ -73,6 +73,7 @@ export interface RenderableText {
 }
 
 const FONT_FACE_PATTERN = /url\((.+?\.woff2)\)[^}]*?unicode-range: (.+?);/g;
+const LETTER_PATTERN = /[\p{L}\p{M}]/u;
 const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/u;
 
 const require = createRequire(import.meta.url);
@@ -110,27 +111,37 @@ function hasGlyph(subset: FontSubset, codePoint: number): boolean {
   return subset.font.hasGlyphForCodePoint(codePoint);
 }
 
-function findFamily(character: string, typeface: Typeface): string | undefined {
+function findFamily(character: string, stylesheets: readonly Stylesheet[]): string | undefined {
   const codePoint = character.codePointAt(0)!;
-  for (const stylesheet of [typeface.stylesheet, ...FALLBACK_STYLESHEETS]) {
+  for (const stylesheet of stylesheets) {
     const subset = getSubsets(stylesheet).find((candidate) => hasGlyph(candidate, codePoint));
     if (subset) return subset.family;
   }
   return undefined;
 }
 
-/** Selects the fonts for `text`, and transliterates each character that no bundled font has. */
+/**
+ * Selects the fonts for `text`, and transliterates each character that no bundled font has.
+ * `typeface` is used only if it has every letter, so that no word mixes two designs.
+ */
 export function prepareText(text: string, typeface: Typeface): RenderableText {
   const casedText = typeface.isUpperCase ? text.toUpperCase() : text;
-  const renderableText = [...casedText.normalize('NFC').replaceAll(/\s+/g, ' ').trim()]
+  const characters = [...casedText.normalize('NFC').replaceAll(/\s+/g, ' ').trim()];
+  const hasEveryLetter = characters.every(
+    (character) => !LETTER_PATTERN.test(character) || findFamily(character, [typeface.stylesheet]),
+  );
+  const stylesheets = hasEveryLetter
+    ? [typeface.stylesheet, ...FALLBACK_STYLESHEETS]
+    : FALLBACK_STYLESHEETS;
+  const renderableText = characters
     .map((character) =>
-      INVISIBLE_CHARACTER_PATTERN.test(character) || findFamily(character, typeface)
+      INVISIBLE_CHARACTER_PATTERN.test(character) || findFamily(character, stylesheets)
         ? character
         : anyAscii(character),
     )
     .join('');
   const families = [...` ${renderableText}`].flatMap(
-    (character) => findFamily(character, typeface) ?? [],
+    (character) => findFamily(character, stylesheets) ?? [],
   );
   return { text: renderableText, families: [...new Set(families)] };
 }

@@ -41,6 +41,18 @@ const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 const JOINED_SCRIPT_PATTERN = /[\p{sc=Arabic}\p{sc=Devanagari}\p{sc=Bengali}]/u;
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+const wordSegmenter = new Intl.Segmenter('th', { granularity: 'word' });
+
+function segmentText(text: string, segmenter: Intl.Segmenter): string[] {
+  return Array.from(segmenter.segment(text), ({ segment }) => segment);
+}
+
+/** Splits `text` at each point where a line may break. Thai needs a dictionary for that. */
+function splitBreakUnits(text: string): string[] {
+  return (text.match(BREAK_UNIT_PATTERN) ?? []).flatMap((unit) =>
+    /\p{sc=Thai}/u.test(unit) ? segmentText(unit, wordSegmenter) : unit,
+  );
+}
 
 function applyFont(context: Context, font: Omit<TextBlock, 'lines'>): void {
   context.font = `${font.fontSize}px ${font.families.map((family) => `"${family}"`).join(', ')}`;
@@ -73,10 +85,6 @@ function wrapBalanced(units: string[], maxWidth: number, measure: MeasureText): 
   return lines;
 }
 
-function splitGraphemes(text: string): string[] {
-  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
-}
-
 /** The last resort at the minimum size: breaks inside long words, and ends with an ellipsis. */
 function wrapTruncated(
   units: string[],
@@ -85,7 +93,7 @@ function wrapTruncated(
   measure: MeasureText,
 ): string[] {
   const narrowUnits = units.flatMap((unit) =>
-    measure(unit) > maxWidth ? splitGraphemes(unit) : unit,
+    measure(unit) > maxWidth ? segmentText(unit, graphemeSegmenter) : unit,
   );
   const lines = wrapUnits(narrowUnits, maxWidth - measure('...'), measure);
   if (lines.length <= maxLineCount) return lines;
@@ -96,7 +104,7 @@ function wrapTruncated(
 export function layOutText(context: Context, text: string, box: Box, style: TextStyle): TextBlock {
   const { typeface, horizontalAlignment = 'center', verticalAlignment = 'center' } = style;
   const { text: renderableText, families } = prepareText(text, typeface);
-  const units = renderableText.match(BREAK_UNIT_PATTERN) ?? [];
+  const units = splitBreakUnits(renderableText);
   const measure: MeasureText = (line) => context.measureText(line).width;
   const font = {
     families,
@@ -146,7 +154,7 @@ export function locateWords(context: Context, block: TextBlock, words: string[])
   let offset = 0;
   applyFont(context, block);
   return words.map((word) =>
-    (prepareText(word, typeface).text.match(BREAK_UNIT_PATTERN) ?? []).flatMap((unit) => {
+    splitBreakUnits(prepareText(word, typeface).text).flatMap((unit) => {
       if (
         lines[lineIndex]?.text.includes(unit, offset) === false &&
         lines[lineIndex + 1]?.text.includes(unit)

@@ -1,5 +1,6 @@
 import { computeSmoothstep, type Circle } from '../drawing/geometry.js';
 import type { Context } from '../drawing/shapes.js';
+import { isHovering } from '../scene/scene.js';
 import { createCastLayer, type PlacedSubject, placeOnlooker, placeSubjects } from './cast.js';
 import { SETTING_RECIPES } from './settings.js';
 import { createCloudLayer } from './sky.js';
@@ -45,8 +46,8 @@ function locateBacklight(
   { scene }: ArtDirection,
   { groundY, subjectX, subjectSize }: Framing,
 ): Circle {
-  const isHovering = !['ground', 'water'].includes(scene.subjects[0]?.placement ?? 'air');
-  const altitude = subjectSize * (isHovering ? 0.76 : 0.6);
+  const [mainSubject] = scene.subjects;
+  const altitude = subjectSize * (mainSubject && !isHovering(mainSubject) ? 0.6 : 0.76);
   return { x: subjectX, y: groundY - altitude, radius: subjectSize * BACKLIGHT_RADIUS_RATIO };
 }
 

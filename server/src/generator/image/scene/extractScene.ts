@@ -29,15 +29,17 @@ const MAX_SUBJECT_COUNT = 4;
 const FOCUS_KEYWORD_WEIGHT = 4;
 /** Large enough that a subject of the focus passage outranks any other. */
 const FOCUS_SALIENCE_WEIGHT = 100;
+/** For a word that only the title has, such as "audit" in "An Audit of the Goose". */
+const TITLE_ONLY_SALIENCE_WEIGHT = 2;
 const TIMES_OF_DAY: readonly TimeOfDay[] = ['day', 'dusk', 'night'];
 const SETTINGS_WITHOUT_WEATHER: readonly Setting[] = ['underwater', 'interior', 'cave', 'space'];
 
-export function analyzePassage(text: string, isTitle = false): Passage {
-  const tokens = tokenizeText(isTitle ? text.toLowerCase() : text);
+export function analyzePassage(text: string, isFragment = false): Passage {
+  const tokens = tokenizeText(isFragment ? text.toLowerCase() : text);
   return {
     text,
     lemmas: tokens.map(({ lemma }) => lemma.toLowerCase()),
-    mentions: findMentions(tokens, isTitle),
+    mentions: findMentions(tokens, isFragment),
   };
 }
 
@@ -62,12 +64,12 @@ function rankSubjects(story: AnalyzedStory, focus: Passage): Subject[] {
       (subject, index, subjects) =>
         subjects.findIndex(({ iconName }) => iconName === subject.iconName) === index,
     )
-    .map((subject) => ({
-      subject,
-      score:
-        FOCUS_SALIENCE_WEIGHT * sumSalience(focus.mentions, subject) +
-        sumSalience(storyMentions, subject),
-    }))
+    .map((subject) => {
+      const storySalience = sumSalience(storyMentions, subject);
+      const isTitleOnly = focus === story.title && storySalience === 0;
+      const focusWeight = isTitleOnly ? TITLE_ONLY_SALIENCE_WEIGHT : FOCUS_SALIENCE_WEIGHT;
+      return { subject, score: focusWeight * sumSalience(focus.mentions, subject) + storySalience };
+    })
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_SUBJECT_COUNT)
     .map(({ subject }) => subject);
@@ -90,6 +92,10 @@ function findBestKey<Key extends string>(
     })
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)[0]?.key;
+}
+
+export function namesSetting(passage: Passage): boolean {
+  return findBestKey(SETTING_KEYWORDS, [], passage) !== undefined;
 }
 
 /** Overrides `setting` where the main subject could not exist in it. */

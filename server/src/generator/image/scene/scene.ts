@@ -32,3 +32,7 @@ export interface Scene {
   weather: Weather;
   mood: Mood;
 }
+
+export function isHovering({ placement }: Subject): boolean {
+  return placement !== 'ground' && placement !== 'water';
+}

@@ -12,7 +12,7 @@ export const SETTING_KEYWORDS: KeywordTable<Setting> = {
   arctic: 'arctic antarctica ice glacier tundra penguin igloo iceberg polar walrus yeti snowman',
   jungle: 'jungle rainforest swamp vine tropical monkey parrot tiger gorilla dinosaur sloth',
   sea: 'sea ocean beach shore coast harbour harbor lake river boat ship sail island lighthouse pirate tide dock pier pond seagull gull ferry',
-  underwater: 'underwater reef coral seabed submarine mermaid aquarium diver trench kelp',
+  underwater: 'underwater reef seabed',
   city: 'city street downtown skyscraper traffic subway taxi alley sidewalk pavement apartment police bus rooftop elevator bank',
   village: 'village town cottage neighbourhood neighborhood suburb church bakery mayor tavern inn',
   graveyard: 'graveyard cemetery grave tomb funeral coffin ghost zombie vampire haunt crypt',

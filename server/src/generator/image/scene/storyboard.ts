@@ -41,7 +41,7 @@ export function createStoryboard(
     );
 
   return ACT_TIMES_OF_DAY.map((actTimeOfDay, actIndex) => {
-    const preferredPassage = analyzePassage(preferredTexts[actIndex] ?? '');
+    const preferredPassage = analyzePassage(preferredTexts[actIndex] ?? '', true);
     const passage =
       findNewMentions(preferredPassage).length > 0
         ? preferredPassage

@@ -1,10 +1,17 @@
 import type { Token } from '../../language/tokens.js';
-import { getHypernyms, getNounSenses, type NounCategory } from '../../language/wordNet.js';
+import {
+  getHypernyms,
+  getNounSenses,
+  isDictionaryWord,
+  type NounCategory,
+  type NounSense,
+} from '../../language/wordNet.js';
 import type { Subject } from './scene.js';
 import { SUBJECT_GROUPS, type SubjectCategory } from './subjectTable.js';
 
 export interface Mention {
   subject: Subject;
+  isPerson: boolean;
   /** How strongly one mention suggests that the picture should show the subject. */
   salience: number;
 }
@@ -28,6 +35,9 @@ const MAX_HYPERNYM_COUNTS: Partial<Record<NounCategory, number>> = {
   artifact: 1,
   person: 2,
 };
+const FEMALE_HYPERNYMS = new Set(['woman', 'female', 'mother', 'female sibling']);
+/** Shorter WordNet nouns are abbreviations: "b" is a bacillus. */
+const MIN_LOOKUP_LENGTH = 3;
 const ARTICLES = new Set(['a', 'an', 'the']);
 
 const MENTIONS_BY_NOUN = new Map<string, Mention>(
@@ -36,7 +46,14 @@ const MENTIONS_BY_NOUN = new Map<string, Mention>(
       nouns.split(' ').map((key): [string, Mention] => {
         const noun = key.replaceAll('_', ' ');
         const subject = { noun, iconName, isMedallion, placement, scale };
-        return [noun, { subject, salience: SALIENCE_BY_CATEGORY[category] }];
+        return [
+          noun,
+          {
+            subject,
+            isPerson: category === 'person' || category === 'figure',
+            salience: SALIENCE_BY_CATEGORY[category],
+          },
+        ];
       }),
     ),
   ),
@@ -49,21 +66,36 @@ export function getSubject(noun: string): Subject {
   return mention.subject;
 }
 
+/** Whether the table's entry for `word` can stand for `sense`: "tart" is food, never a person. */
+function isTableSense(word: string, sense: NounSense): boolean {
+  const isPerson = MENTIONS_BY_NOUN.get(word)?.isPerson;
+  return (
+    isPerson === (sense.category === 'person') && getNounSenses(word)[0]?.offset === sense.offset
+  );
+}
+
+function selectGenericFigure(sense: NounSense): string {
+  const words = getHypernyms(sense).flatMap((hypernym) => hypernym.words);
+  return words.some((word) => FEMALE_HYPERNYMS.has(word)) ? 'woman' : 'man';
+}
+
 /** Maps `noun` to a table entry through the synonyms and ancestors of its most frequent sense. */
 function findRelatedMention(noun: string): Mention | undefined {
   const [sense] = getNounSenses(noun);
   const maxHypernymCount = sense && MAX_HYPERNYM_COUNTS[sense.category];
   if (sense === undefined || sense.isInstance || maxHypernymCount === undefined) return undefined;
-  const relatedNoun = [sense, ...getHypernyms(sense).slice(0, maxHypernymCount)]
-    .flatMap(({ words, offset }) =>
-      words.filter(
-        (word) => MENTIONS_BY_NOUN.has(word) && getNounSenses(word)[0]?.offset === offset,
-      ),
-    )
-    .at(0);
-  const mention = MENTIONS_BY_NOUN.get(relatedNoun ?? (sense.category === 'person' ? 'man' : ''));
+  // "Great" and "white" are people in WordNet, but in a story they are mistagged adjectives.
+  if (isDictionaryWord(noun, 'adj')) return undefined;
+  const [relatedNoun = sense.category === 'person' ? selectGenericFigure(sense) : ''] = [
+    sense,
+    ...getHypernyms(sense).slice(0, maxHypernymCount),
+  ].flatMap((relatedSense) =>
+    relatedSense.words.filter((word) => isTableSense(word, relatedSense)),
+  );
+  const mention = MENTIONS_BY_NOUN.get(relatedNoun);
   return (
     mention && {
+      ...mention,
       subject: { ...mention.subject, noun },
       salience: mention.salience * HYPERNYM_SALIENCE_FACTOR,
     }
@@ -86,8 +118,8 @@ function isCommonNoun(tokens: Token[], index: number): boolean {
   );
 }
 
-/** Returns the drawable nouns of a sentence. In a title (`isTitle`), tags are too unreliable to use. */
-export function findMentions(tokens: Token[], isTitle = false): Mention[] {
+/** Returns the drawable nouns of a sentence. In a title or lyric (`isFragment`), tags are too unreliable to use. */
+export function findMentions(tokens: Token[], isFragment = false): Mention[] {
   const mentions: Mention[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
@@ -99,8 +131,8 @@ export function findMentions(tokens: Token[], isTitle = false): Mention[] {
       continue;
     }
     const isNoun = isCommonNoun(tokens, index);
-    if (!token.isWord || !(isNoun || isTitle)) continue;
-    const canGeneralize = isNoun && !token.isStopWord;
+    if (!token.isWord || !(isNoun || isFragment)) continue;
+    const canGeneralize = isNoun && !token.isStopWord && token.lemma.length >= MIN_LOOKUP_LENGTH;
     const mention =
       findTableMention(token) ?? (canGeneralize ? findRelatedMention(token.lemma) : undefined);
     if (mention) mentions.push(mention);
