@@ -6,6 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { CrashScreen } from '@/components';
 import { useRevealBanner } from '@/hooks/useRevealBanner';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { usePlayerEffects } from '@/player/usePlayerEffects';
 import { useRefundToast } from '@/screens/Reveal/useRefundToast';
 import { useServices } from '@/services/ServicesContext';
 import { useAppFonts, useIsThemeHydrated } from '@/theme';
@@ -14,6 +15,7 @@ import { useAppFonts, useIsThemeHydrated } from '@/theme';
 function AppEffects(): null {
   useRevealBanner();
   useRefundToast();
+  usePlayerEffects();
   return null;
 }
 

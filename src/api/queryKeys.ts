@@ -1,7 +1,7 @@
 type KeyPart = string | number | boolean | null;
 
 /** Socket events refresh `rooms` (every list of rooms) and `room` (everything about one room). */
-type Resource = 'me' | 'rooms' | 'room' | 'radio' | 'headlines' | 'billing' | 'blocks';
+type Resource = 'me' | 'rooms' | 'room' | 'radio' | 'track' | 'headlines' | 'billing' | 'blocks';
 
 /**
  * Builds a query key from general to specific, so that invalidating a prefix covers what follows:

@@ -10,4 +10,5 @@ export type Room = Schemas['Room'];
 export type RoomSummary = Schemas['RoomSummary'];
 export type Sentence = Schemas['Sentence'];
 export type SocketEvent = Schemas['SocketEvent'];
+export type Track = Schemas['Track'];
 export type User = Schemas['User'];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MOODS, type Mood } from '../generator/generator.js';
 import { createPageSchema } from '../http/pagination.js';
 import { moodSchema } from '../rooms/schemas.js';
 import { trackSchema } from '../tracks/schemas.js';
@@ -37,7 +38,7 @@ export const playRequestSchema = z
   .meta({ id: 'PlayRequest' });
 
 export const tasteVectorSchema = z
-  .record(moodSchema, z.number())
+  .object(Object.fromEntries(MOODS.map((mood) => [mood, z.number()])) as Record<Mood, z.ZodNumber>)
   .meta({ id: 'TasteVector', description: 'A weight from 0.1 to 3 for each mood.' });
 
 export type PlayRequest = z.infer<typeof playRequestSchema>;

@@ -1,1 +1,43 @@
-export const radio = {} as const;
+export const radio = {
+  allMoods: 'All',
+  trending: 'Trending',
+  new: 'New',
+  plays_one: '{{formattedCount}} play',
+  plays_other: '{{formattedCount}} plays',
+  starter: 'Starter story',
+  autoDj: {
+    title: 'Auto-DJ',
+    description: 'An endless mix that learns your taste',
+    playing: 'On air. Finish or skip songs to steer it.',
+    lockedHint: 'Needs Pro',
+    noSongs: 'Auto-DJ has nothing to play yet.',
+  },
+  taste: {
+    title: 'Your taste',
+    subtitle: 'Finish a song to hear more of its mood. Skip it early to hear less.',
+    share: '{{mood}}: {{percent, number}}% of your mix',
+    percent: '{{percent, number}}%',
+    reset: 'Reset my taste',
+    resetDone: 'Taste reset. Every mood gets an equal chance.',
+  },
+  empty: {
+    all: { title: 'Dead air', message: 'Every finished story becomes a song. Finish the first.' },
+    happy: { title: 'No happy songs yet', message: 'Nobody has let a story end well. You could.' },
+    dark: { title: 'No dark songs yet', message: 'Everyone has been suspiciously nice.' },
+    absurd: { title: 'No absurd songs yet', message: 'It has all made sense so far. Fix that.' },
+    tender: { title: 'No tender songs yet', message: 'Someone will have to have a feeling first.' },
+    epic: { title: 'No epic songs yet', message: 'The dragons are available and unbooked.' },
+    chill: {
+      title: 'No chill songs yet',
+      message: 'Things keep happening. Write one where they don’t.',
+    },
+    action: 'Write a sentence',
+  },
+  favorites: {
+    title: 'Favorites',
+    playAll: 'Play all',
+    emptyTitle: 'No favorites yet',
+    emptyMessage: 'Tap the heart in the player and the song will wait for you here.',
+    emptyAction: 'Find a song',
+  },
+} as const;

@@ -1,0 +1,82 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from './BackendContext';
+import { unwrapResponse, type ApiClient } from './client';
+import { createQueryKey } from './queryKeys';
+import type { Schemas, Track } from './types';
+
+export type Mood = Schemas['Mood'];
+export type TasteVector = Schemas['TasteVector'];
+type TrackPage = Schemas['TrackPage'];
+
+/** Names a paged list of tracks. A `mood` of null is every mood. */
+export type TrackListId = { kind: 'trending' | 'new'; mood: Mood | null } | { kind: 'favorites' };
+
+export interface TrackList {
+  tracks: Track[];
+  nextCursor: string | null;
+}
+
+export const FAVORITES_KEY = createQueryKey('radio', 'favorites');
+export const TASTE_KEY = createQueryKey('radio', 'taste');
+
+export function fetchTrackPage(
+  api: ApiClient,
+  listId: TrackListId,
+  cursor: string | undefined,
+): Promise<TrackPage> {
+  if (listId.kind === 'favorites') {
+    return unwrapResponse(api.GET('/me/favorites', { params: { query: { cursor } } }));
+  }
+  const query = { sort: listId.kind, mood: listId.mood ?? undefined, cursor };
+  return unwrapResponse(api.GET('/radio', { params: { query } }));
+}
+
+export async function fetchAutoDjTracks(api: ApiClient): Promise<Track[]> {
+  return (await unwrapResponse(api.GET('/radio/auto-dj'))).items;
+}
+
+/** A track whose score fell between two requests is on both pages. */
+function mergePages({ pages }: InfiniteData<TrackPage>): TrackList {
+  const tracksById = new Map(pages.flatMap((page) => page.items).map((track) => [track.id, track]));
+  return { tracks: [...tracksById.values()], nextCursor: pages.at(-1)?.nextCursor ?? null };
+}
+
+export function useTrackListQuery(listId: TrackListId): UseInfiniteQueryResult<TrackList> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey:
+      listId.kind === 'favorites'
+        ? FAVORITES_KEY
+        : createQueryKey('radio', listId.kind, listId.mood),
+    queryFn: ({ pageParam }) => fetchTrackPage(api, listId, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
+    // No track can start offline, so stored lists would only take space from My Stories.
+    meta: { isPersisted: false },
+  });
+}
+
+export function useTasteQuery(): UseQueryResult<TasteVector> {
+  const api = useApi();
+  return useQuery({ queryKey: TASTE_KEY, queryFn: () => unwrapResponse(api.GET('/me/taste')) });
+}
+
+export function useResetTasteMutation(): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/me/taste')),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: TASTE_KEY }),
+  });
+}

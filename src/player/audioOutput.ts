@@ -1,0 +1,76 @@
+import {
+  clearPreloadedSource,
+  createAudioPlayer,
+  preload,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioStatus,
+} from 'expo-audio';
+
+import { resolveMediaUrl } from '@/api/mediaUrl';
+import type { Track } from '@/api/types';
+import { createEmitter } from '@/lib/createEmitter';
+
+import { formatByline } from './trackLabels';
+
+/** Short enough to follow sung words. */
+const STATUS_INTERVAL_MS = 100;
+
+export const audioStatuses = createEmitter<AudioStatus>();
+
+let audioPlayer: AudioPlayer | null = null;
+let preloadedUrls: string[] = [];
+
+/** One player serves every track, because only a player (not a playlist) can own the lock screen. */
+export function getAudioPlayer(): AudioPlayer {
+  if (audioPlayer) return audioPlayer;
+  // An audio session that ends between two tracks cannot start again in the background.
+  const options = { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true };
+  audioPlayer = createAudioPlayer(null, options);
+  audioPlayer.addListener('playbackStatusUpdate', audioStatuses.emit);
+  return audioPlayer;
+}
+
+export function releaseAudioPlayer(): void {
+  audioPlayer?.pause();
+  audioPlayer?.setActiveForLockScreen(false);
+  audioPlayer?.release();
+  audioPlayer = null;
+  preloadTrack(undefined, undefined);
+}
+
+/** `doNotMix` makes the system pause playback for a call, and lock-screen controls require it. */
+export function configureAudioSession(shouldPlayInBackground: boolean): Promise<void> {
+  return setAudioModeAsync({
+    shouldPlayInBackground,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+}
+
+/** Null removes the controls. Without them, Android ends background playback after some minutes. */
+export function setLockScreenTrack(track: Track | null): void {
+  if (track === null) return audioPlayer?.setActiveForLockScreen(false);
+  const metadata = {
+    title: track.title,
+    artist: formatByline(track),
+    albumTitle: 'Balladry',
+    artworkUrl: track.coverUrl ? resolveMediaUrl(track.coverUrl) : undefined,
+  };
+  const controls = { showSeekBackward: true, showSeekForward: true };
+  getAudioPlayer().setActiveForLockScreen(true, metadata, controls);
+}
+
+/** Buffers `nextTrack`, and frees every earlier buffer but that of `currentTrack`. */
+export function preloadTrack(nextTrack: Track | undefined, currentTrack: Track | undefined): void {
+  const nextUrl = nextTrack && resolveMediaUrl(nextTrack.audioUrl);
+  const currentUrl = currentTrack && resolveMediaUrl(currentTrack.audioUrl);
+  const isNeeded = (url: string) => url === nextUrl || url === currentUrl;
+
+  preloadedUrls.filter((url) => !isNeeded(url)).forEach((url) => void clearPreloadedSource(url));
+  preloadedUrls = preloadedUrls.filter(isNeeded);
+  if (nextUrl === undefined || preloadedUrls.includes(nextUrl)) return;
+  preloadedUrls.push(nextUrl);
+  // A track whose preload fails is streamed instead, and reports its own error then.
+  void Promise.allSettled([preload(nextUrl)]);
+}

@@ -1,0 +1,22 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
+import type { Track } from '@/api/types';
+import type { Theme } from '@/theme';
+
+extend([a11yPlugin]);
+
+const LIGHTNESS_STEP = 0.01;
+
+/** The cover's colour, darkened or lightened until all of the theme's text has WCAG AA contrast. */
+export function getCoverColor(
+  { dominantColor }: Pick<Track, 'dominantColor'>,
+  { colors, isDark }: Theme,
+): string {
+  const textColors = [colors.text, colors.textSecondary, colors.accent];
+  let color = colord(dominantColor ?? colors.primary);
+  while (!textColors.every((textColor) => color.isReadable(textColor))) {
+    color = isDark ? color.darken(LIGHTNESS_STEP) : color.lighten(LIGHTNESS_STEP);
+  }
+  return color.toHex();
+}

@@ -1,0 +1,182 @@
+import type { AudioStatus } from 'expo-audio';
+import { t } from 'i18next';
+
+import { selectIsOffline, useConnectionStore } from '@/api/connectionStore';
+import { showErrorToast } from '@/api/errorMessage';
+import { resolveMediaUrl } from '@/api/mediaUrl';
+import type { Track } from '@/api/types';
+import { showToast } from '@/components/toastStore';
+
+import { getAudioPlayer, releaseAudioPlayer } from './audioOutput';
+import {
+  isActiveStatus,
+  selectCurrentTrack,
+  selectHasNext,
+  selectNextTrack,
+  usePlayerStore,
+  useProgressStore,
+  type QueueSource,
+} from './playerStore';
+import { createPlayReporter, type PlayReporter } from './playReporter';
+import { refillQueue, setQueue } from './queue';
+
+/** After this position, "previous" restarts the track instead of going back. */
+const RESTART_THRESHOLD_SEC = 3;
+/** So many failures in a row mean that media is down, and skipping further would not help. */
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+
+/** Null while no track is loaded, and once the loaded one has ended or failed. */
+let playReporter: PlayReporter | null = null;
+let consecutiveFailureCount = 0;
+
+function isOffline(): boolean {
+  return selectIsOffline(useConnectionStore.getState());
+}
+
+function startPlay(track: Track): void {
+  playReporter = createPlayReporter(track.id, usePlayerStore.getState().source.kind === 'autoDj');
+  getAudioPlayer().play();
+}
+
+function loadTrack(index: number): void {
+  const track = usePlayerStore.getState().queue[index];
+  if (!track) return;
+  getAudioPlayer().replace(resolveMediaUrl(track.audioUrl));
+  useProgressStore.setState({ positionSec: 0 });
+  usePlayerStore.setState({ index, status: 'buffering' });
+  startPlay(track);
+  // A failed refill is repeated at the next track, and reported if the queue runs out.
+  void Promise.allSettled([refillQueue()]);
+}
+
+/** Returns false if there is nothing to move on to. */
+async function advanceQueue(): Promise<boolean> {
+  if (isOffline()) return false;
+  const { index, source } = usePlayerStore.getState();
+  if (!selectNextTrack(usePlayerStore.getState())) await refillQueue().catch(showErrorToast);
+
+  const state = usePlayerStore.getState();
+  const hasListenerMovedOn = state.source !== source || state.index !== index;
+  if (hasListenerMovedOn) return true;
+  if (!selectNextTrack(state)) return false;
+  loadTrack(index + 1);
+  return true;
+}
+
+/** Plays `queue[index]`, and then the rest of `queue` and of `source`. */
+export function playQueue(queue: Track[], index: number, source: QueueSource): void {
+  consecutiveFailureCount = 0;
+  setQueue(queue, index, source);
+  loadTrack(index);
+}
+
+/** Pauses or resumes `track` if it is the current one, and otherwise plays `queue` from it. */
+export function selectTrack(track: Track, queue: Track[], source: QueueSource): void {
+  if (selectCurrentTrack(usePlayerStore.getState())?.id === track.id) return togglePlayback();
+  playQueue(
+    queue,
+    queue.findIndex(({ id }) => id === track.id),
+    source,
+  );
+}
+
+/** Plays `track` in place of the current one, and keeps the rest of the queue. */
+export function replaceCurrentTrack(track: Track): void {
+  const { queue, index } = usePlayerStore.getState();
+  usePlayerStore.setState({
+    queue: queue.map((entry, entryIndex) => (entryIndex === index ? track : entry)),
+  });
+  loadTrack(index);
+}
+
+export function pausePlayback(): void {
+  const state = usePlayerStore.getState();
+  if (!selectCurrentTrack(state) || state.status === 'failed') return;
+  usePlayerStore.setState({ status: 'paused' });
+  getAudioPlayer().pause();
+}
+
+export function togglePlayback(): void {
+  const state = usePlayerStore.getState();
+  const track = selectCurrentTrack(state);
+  if (!track) return;
+  if (isActiveStatus(state.status)) return pausePlayback();
+  if (state.status === 'failed') return playQueue(state.queue, state.index, state.source);
+
+  usePlayerStore.setState({ status: 'buffering' });
+  if (playReporter) getAudioPlayer().play();
+  else startPlay(track);
+}
+
+export function seekPlayback(positionSec: number): void {
+  useProgressStore.setState({ positionSec });
+  // With its default tolerance, iOS may land anywhere in the track.
+  void getAudioPlayer().seekTo(positionSec, 0, 0);
+}
+
+export function skipToNext(): void {
+  playReporter?.reportEnd('skipped');
+  void advanceQueue();
+}
+
+export function skipToPrevious(): void {
+  const { index } = usePlayerStore.getState();
+  const isNearStart = useProgressStore.getState().positionSec <= RESTART_THRESHOLD_SEC;
+  if (isNearStart && index > 0) loadTrack(index - 1);
+  else seekPlayback(0);
+}
+
+/** Ends playback and empties the queue, which hides the mini player. */
+export function stopPlayback(): void {
+  playReporter = null;
+  releaseAudioPlayer();
+  usePlayerStore.setState(usePlayerStore.getInitialState());
+  useProgressStore.setState({ positionSec: 0 });
+}
+
+async function handleTrackEnd(): Promise<void> {
+  playReporter?.reportEnd('completed');
+  playReporter = null;
+  if (await advanceQueue()) return;
+  pausePlayback();
+  seekPlayback(0);
+}
+
+function handleTrackFailure({ title }: Track): void {
+  playReporter = null;
+  consecutiveFailureCount += 1;
+  usePlayerStore.setState({ status: 'failed' });
+  const canSkip =
+    selectHasNext(usePlayerStore.getState()) &&
+    !isOffline() &&
+    consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT;
+  showToast({ message: t(canSkip ? 'player.skipped' : 'player.failed', { title }), tone: 'error' });
+  if (canSkip) void advanceQueue();
+}
+
+/** Follows the native player, which the lock screen, a call or a headset can also pause or resume. */
+function synchronizeStatus({ playing, isBuffering }: AudioStatus): void {
+  const { status } = usePlayerStore.getState();
+  let nextStatus = status;
+  if (isBuffering && isActiveStatus(status)) nextStatus = 'buffering';
+  else if (playing && !getAudioPlayer().paused) nextStatus = 'playing';
+  else if (status === 'playing' && getAudioPlayer().paused) nextStatus = 'paused';
+  if (nextStatus !== status) usePlayerStore.setState({ status: nextStatus });
+}
+
+export function handleAudioStatus(audioStatus: AudioStatus): void {
+  const state = usePlayerStore.getState();
+  const track = selectCurrentTrack(state);
+  if (!track || state.status === 'failed') return;
+  if (audioStatus.error) return handleTrackFailure(track);
+  // The end of a track can be reported twice.
+  if (audioStatus.didJustFinish) return playReporter ? void handleTrackEnd() : undefined;
+
+  useProgressStore.setState({ positionSec: audioStatus.currentTime });
+  if (audioStatus.playing) {
+    // The lock screen can replay a track that has ended.
+    playReporter ??= createPlayReporter(track.id, false);
+    if (playReporter.recordPosition(audioStatus.currentTime)) consecutiveFailureCount = 0;
+  }
+  synchronizeStatus(audioStatus);
+}
