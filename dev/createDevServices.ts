@@ -15,6 +15,10 @@ const isBrowser = Platform.OS === 'web';
 
 /** The dev server runs on the machine that served this bundle. */
 function getDevServerUrl(): string {
+  // The end-to-end tests name their own server here.
+  const storedUrl = isBrowser && localStorage.getItem('balladry.apiUrl');
+  if (storedUrl) return storedUrl;
+
   const bundlerHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
   const { hostname } = new URL(`http://${bundlerHost}`);
   return `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`;

@@ -12,7 +12,6 @@ export function createBugsnagReporter(apiKey: string | undefined): CrashReporter
 
   const client = Bugsnag.start({
     apiKey,
-    collectUserIp: false,
     // Log, request and error breadcrumbs can hold story text, invite codes and media ids.
     enabledBreadcrumbTypes: ['state'],
     onError: scrubCrashEvent,

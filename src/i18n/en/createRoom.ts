@@ -32,7 +32,7 @@ export const createRoom = {
     tab: 'News link',
     label: 'News link or headline',
     placeholder: 'Paste a link to a news story.',
-    hint: 'The narrator turns it into fiction and drops every real name.',
+    hint: 'The narrator makes it fiction, with no real names.',
     required: 'Paste a link, or pick one of today’s headlines.',
     linkTooLong: 'That link is too long.',
     headlines: "Today's headlines",

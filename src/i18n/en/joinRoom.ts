@@ -7,5 +7,5 @@ export const joinRoom = {
   placeholder: '••••••',
   hint: 'An invite link or the whole message works too.',
   submit: 'Join',
-  unknownCode: 'No room has that code. Check it with whoever invited you.',
+  unknownCode: 'No room has that code. Check it and try again.',
 } as const;

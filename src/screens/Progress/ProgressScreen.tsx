@@ -13,13 +13,16 @@ import { InviteSheet } from '@/screens/Invite/InviteSheet';
 import { ProgressDetails } from './ProgressDetails';
 import { ProgressSkeleton } from './ProgressSkeleton';
 
+/** The invite sheet waits until this screen has slid in. */
+const TRANSITION_DURATION_MS = 500;
+
 export function ProgressScreen({ navigation, route }: RootScreenProps<'Progress'>): ReactNode {
   const { t } = useTranslation();
-  const { roomId } = route.params;
+  const { roomId, isInviteOpen: opensWithInvite } = route.params;
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
   const query = useRoomQuery(roomId);
-  const [isInviteOpen, setIsInviteOpen] = useState(route.params.isInviteOpen ?? false);
+  const [isInviteOpen, setIsInviteOpen] = useState(false);
 
   const isGone = getErrorCode(query.error) === 'NOT_FOUND';
   const hasFailed = query.data?.status === 'failed';
@@ -29,6 +32,12 @@ export function ProgressScreen({ navigation, route }: RootScreenProps<'Progress'
   useEffect(() => {
     if (isFinished && isFocused) navigation.replace('Reveal', { roomId });
   }, [isFinished, isFocused, navigation, roomId]);
+
+  useEffect(() => {
+    if (!opensWithInvite) return;
+    const timeout = setTimeout(() => setIsInviteOpen(true), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [opensWithInvite]);
 
   function renderContent(): ReactNode {
     if (room) return <ProgressDetails room={room} />;

@@ -63,6 +63,13 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: { gap: spacing.md },
   steps: { flexDirection: 'row', gap: spacing.lg },
   step: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  iconFrame: { padding: 10, borderRadius: radii.full, backgroundColor: colors.track },
+  iconFrame: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.track,
+  },
   dismiss: { position: 'absolute', top: 2, right: 2 },
 }));

@@ -1,0 +1,24 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startApiServer } from './apiServer';
+import { exportWebApp, startWebServer } from './webServer';
+
+/** Starts the real server and a web export of dev/, and returns the teardown. */
+export default async function startServers(): Promise<() => Promise<void>> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'balladry-e2e-'));
+  const webDirectory = path.join(directory, 'web');
+  await exportWebApp(webDirectory);
+  const apiServer = await startApiServer(path.join(directory, 'media'));
+  const webServer = await startWebServer(webDirectory);
+
+  // Playwright's workers inherit these.
+  process.env.E2E_API_URL = apiServer.url;
+  process.env.E2E_WEB_URL = webServer.url;
+
+  return async () => {
+    await Promise.all([webServer.stop(), apiServer.stop()]);
+    await rm(directory, { recursive: true });
+  };
+}

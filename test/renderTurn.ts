@@ -1,0 +1,21 @@
+import { FakeServer } from './api/fakeServer';
+import type { StoredRoom } from './api/storedRoom';
+import { enterText, pressControl } from './interactions';
+import { renderApp } from './renderApp';
+
+/** Opens the Turn screen of a new room. `arrange` runs before the app starts. */
+export async function renderTurn(
+  roomOverrides: Partial<StoredRoom> = {},
+  arrange?: (server: FakeServer, room: StoredRoom) => void,
+) {
+  const server = new FakeServer();
+  const room = server.addRoom(roomOverrides);
+  arrange?.(server, room);
+  const app = await renderApp({ server, route: { name: 'Turn', params: { roomId: room.id } } });
+  return { ...app, room };
+}
+
+export async function submitSentence(text: string): Promise<void> {
+  await enterText('Your sentence', text);
+  await pressControl('Submit');
+}
