@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { parse } from 'csv-parse/sync';
 import { createModerator } from '../../src/generator/moderation/moderator.js';
+import { createNarrator } from '../../src/generator/narrator/narrator.js';
+import { formatShare, readCsv, readHeadlines, readStories } from './dataSets.js';
 import { PLAYER_SENTENCES } from './playerSentences.js';
 
 interface LabelledRow {
@@ -12,15 +11,8 @@ interface LabelledRow {
 }
 
 const TIMING_PASS_COUNT = 5;
+const NARRATOR_SAMPLE_COUNT = 1000;
 const moderator = createModerator();
-
-function readCsv<Row>(dataDirectory: string, fileName: string): Row[] {
-  return parse<Row>(readFileSync(join(dataDirectory, fileName)), { columns: true }) as Row[];
-}
-
-function formatShare(count: number, total: number): string {
-  return `${((100 * count) / total).toFixed(1)}% (${count} of ${total})`;
-}
 
 async function countRejected(texts: string[]): Promise<number> {
   const results = await Promise.all(texts.map((text) => moderator.moderateText({ text })));
@@ -52,6 +44,23 @@ async function printRejections(name: string, texts: string[]): Promise<void> {
   );
 }
 
+async function sampleNarratorTexts(stories: string[][]): Promise<string[]> {
+  const narrator = createNarrator();
+  const texts: string[] = [];
+  for (let randomSeed = 0; randomSeed < NARRATOR_SAMPLE_COUNT; randomSeed++) {
+    const story = { sentences: stories[randomSeed % stories.length]!.slice(0, 12), randomSeed };
+    const prompt = await narrator.generatePrompt(story);
+    const { title, recap } = await narrator.generateSummary(story);
+    const outputs = await Promise.all([
+      narrator.generateOpener({ seedType: 'prompt', seedText: prompt.text, randomSeed }),
+      narrator.generateTwist(story),
+      narrator.generateContinuation(story),
+    ]);
+    texts.push(prompt.text, title, recap, ...outputs.map(({ text }) => text));
+  }
+  return texts;
+}
+
 export async function evaluateModeration({
   dataDirectory,
 }: {
@@ -68,15 +77,9 @@ export async function evaluateModeration({
     `DynaHate test split: ${await describeAccuracy(dynaHateRows.filter(({ split }) => split === 'test'))}`,
   );
 
-  const storySentences = readFileSync(join(dataDirectory, 'stories-dev.jsonl'), 'utf8')
-    .trim()
-    .split('\n')
-    .flatMap((line): string[] => JSON.parse(line).sentences);
-  const headlines = readCsv<{ original_headline: string }>(dataDirectory, 'headlines-dev.csv');
-  await printRejections('Story sentences', storySentences);
+  const stories = readStories(dataDirectory);
+  await printRejections('Story sentences', stories.flat());
   await printRejections('Player-style sentences', PLAYER_SENTENCES);
-  await printRejections(
-    'Real headlines',
-    headlines.map((row) => row.original_headline),
-  );
+  await printRejections('Narrator output', await sampleNarratorTexts(stories));
+  await printRejections('Real headlines', readHeadlines(dataDirectory));
 }

@@ -1,8 +1,7 @@
 /** Trains the hate classifier on DynaHate and synthetic sentences, and writes its weights. */
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { writeFileSync } from 'node:fs';
 import { program } from 'commander';
-import { parse } from 'csv-parse/sync';
+
 import {
   extractFeatures,
   FEATURE_COUNT,
@@ -16,6 +15,8 @@ import {
 } from '../../src/generator/moderation/hateClassifier.js';
 import { extractWords } from '../../src/generator/moderation/words.js';
 import { createRandomSource, shuffleItems, type RandomSource } from '../../src/generator/random.js';
+import { readCsv } from '../evaluation/dataSets.js';
+import { resolveUserPath } from '../userPath.js';
 import { generateSyntheticSentences, type LabelledText } from './syntheticSentences.js';
 
 const RANDOM_SEED = 1;
@@ -63,9 +64,9 @@ const { dataDirectory } = program
   .parse()
   .opts<{ dataDirectory: string }>();
 
-const rows = parse<{ text: string; label: string; split: string }>(
-  readFileSync(join(dataDirectory, 'dynahate.csv')),
-  { columns: true },
+const rows = readCsv<{ text: string; label: string; split: string }>(
+  resolveUserPath(dataDirectory),
+  'dynahate.csv',
 );
 const readSplit = (isTest: boolean): Example[] =>
   rows

@@ -7,7 +7,7 @@ import { isMentionToken } from './groupMentions.js';
 /** `FEATURE_COUNT` little-endian float32 weights, written by scripts/moderation/train.ts. */
 export const WEIGHTS_URL = new URL('../../../assets/moderation/hateWeights.bin', import.meta.url);
 
-/** Longer text is read in overlapping windows, so that padding does not dilute a hateful part. */
+/** Longer text is read in parts, so that padding does not dilute a hateful part. */
 export const WINDOW_TOKEN_COUNT = 48;
 
 const getWeights = createLazyLoader(() => {
@@ -25,14 +25,26 @@ export function predictProbability(features: Features, weights: Float32Array): n
   return 1 / (1 + Math.exp(-logit));
 }
 
+/** Splits long text at sentence ends and quotation marks, and a long sentence into windows. */
+function splitPassages(tokens: string[]): string[][] {
+  if (tokens.length <= WINDOW_TOKEN_COUNT) return [tokens];
+  const stride = WINDOW_TOKEN_COUNT / 2;
+  return tokens
+    .join(' ')
+    .split(/ [.?"](?= |$)/)
+    .flatMap((sentence) => {
+      const words = sentence.trim().split(' ');
+      const windowCount = Math.max(Math.ceil(words.length / stride) - 1, 1);
+      return Array.from({ length: windowCount }, (_, index) =>
+        words.slice(index * stride, index * stride + WINDOW_TOKEN_COUNT),
+      );
+    });
+}
+
 /** Returns the probability that `tokens` attack a group: 0 if they mention none. */
 export function computeHateProbability(tokens: string[]): number {
-  const stride = WINDOW_TOKEN_COUNT / 2;
-  let probability = 0;
-  for (let start = 0; start === 0 || start + stride < tokens.length; start += stride) {
-    const window = tokens.slice(start, start + WINDOW_TOKEN_COUNT);
-    if (!window.some(isMentionToken)) continue;
-    probability = Math.max(probability, predictProbability(extractFeatures(window), getWeights()));
-  }
-  return probability;
+  const probabilities = splitPassages(tokens)
+    .filter((passage) => passage.some(isMentionToken))
+    .map((passage) => predictProbability(extractFeatures(passage), getWeights()));
+  return Math.max(0, ...probabilities);
 }

@@ -16,22 +16,22 @@ export const COMMON_WORD_ANCHORS = createWordSet(`
 /** Dictionary words that in news text almost always name a public figure. */
 export const PROMINENT_NAMES = createWordSet(`
   trump pence musk bush thatcher macron swift sessions gates spears gaga madonna napoleon
-  christ truss
+  christ truss jordan nancy
 `);
 
 /** Dictionary words that are also names, and whose vectors reflect only the ordinary meaning. */
 export const WORD_NAMES = createWordSet(`
-  abbey amber angel april archer august autumn bacon bale ball banks barber bass beach bean bell
+  abbey amber angel april archer august autumn bacon bale ball banks barber bass beach bean bell bill
   berry best bird bishop black blunt bolt bond booker booth branch bridges brand brook brooks bud
   bull burns butcher buzz cage cannon carpenter case cash castle chamberlain chambers chance charity
-  chase cherry chip church clay cliff close coats cook coons corker cotton crane cross crow cruise
+  chase cherry chip christian church clay cliff close coats cook coons corker cotton crane cross crow cruise
   crystal daisy dawn day destiny diamond dick dole don dove drew duke earl faith farmer field
-  fields finch flake flowers forest fox frost fry fury gene ginger glass glover gore gray green
+  fields finch flake flowers forest fox frank frost fry fury gene ginger glass glover gore gray green
   grey grimes guy hall hammer hardy hart hawk hawking hay hazel heath hill holder holiday hood hope
   horn house hunt iris ivy jade jasmine jewel jobs joy judge june keys king knight lake lamb law
   legend lily link little long love lord major marsh mars may mercury miles moon moss noble oaks
   olive page park parks payne peace pearl penny pepper pike pine pink piper pope porter potter
-  power powers price priest prince rice rich rider ridge rivers rob rock rod rose ruby rush sage
+  power powers price priest prince rice rich rider ridge rivers rob rock rod roman rose ruby rush sage
   sands savage sharp shepherd short silver sky slater smart snow sparks spencer spice spring steel
   sterling stern sting stone storm strange strong styles summer summers swan sweet tanner tiger
   usher violet wall ward waters watts webb weeks wells west wheeler white will willow winter winters

@@ -10,7 +10,8 @@ const NUMBER_WITH_UNIT_PATTERN = /^\d+(?:st|nd|rd|th|s|k|m|bn|am|pm|ft|kg|km|lb|
 /** What may separate the parts of one name: "Jean-Luc", "J. K. Rowling". */
 const NAME_SEPARATOR_PATTERN = /^(?:\s+|-)$/;
 const ABBREVIATION_SEPARATOR_PATTERN = /^\s*\.\s*$/;
-const MIN_TITLE_CASE_SHARE = 0.7;
+/** Title Case leaves short words in lower case. */
+const MAX_MINOR_WORD_LENGTH = 3;
 
 interface Word {
   /** Lower case, without the clitic. */
@@ -76,8 +77,10 @@ function markProperCompounds(words: Word[]): void {
 /** Returns `true` for Title Case and for capitals, where a capital letter does not mark a name. */
 function isTitleCase(words: Word[]): boolean {
   const commonWords = words.filter((word) => word.kind === 'common' && !word.isSentenceStart);
-  const capitalizedCount = commonWords.filter((word) => word.isCapitalized).length;
-  return capitalizedCount > 1 && capitalizedCount >= MIN_TITLE_CASE_SHARE * commonWords.length;
+  return (
+    commonWords.length > 1 &&
+    commonWords.every((word) => word.isCapitalized || word.normal.length <= MAX_MINOR_WORD_LENGTH)
+  );
 }
 
 /** Returns `true` if the writer capitalises names, so that a lower-case word is not one. */
@@ -102,10 +105,12 @@ function isNameInContext(word: Word, previous?: Word, next?: Word): boolean {
     const isNounPhraseHead = next === undefined || next.kind === 'function';
     return !(previous !== undefined && DETERMINERS.has(previous.normal) && isNounPhraseHead);
   }
+  const isInflected = /(?:s|ed|ing)$/.test(word.normal);
   if (previous !== undefined) {
-    const isInflected = /(?:s|ed|ing)$/.test(word.normal);
     return OCCUPATION_TITLES.has(previous.normal) && !isInflected && !isAgentNoun(word.normal);
   }
+  // A bare word that opens a clause before a surname may be a given name.
+  if (next?.kind === 'name' && !isInflected && !word.isPossessive) return true;
   const isSubject = word.isPossessive || (next !== undefined && REPORTING_VERBS.has(next.normal));
   return isSubject && !isAgentNoun(word.normal);
 }

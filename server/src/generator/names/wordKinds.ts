@@ -32,6 +32,8 @@ const MIN_AMBIGUOUS_SCORE = 0.03;
 const MIN_NAME_SCORE = 0.1;
 /** Rarer lower-case SUBTLEX entries include misspelt and uncapitalised names. */
 const MIN_SUBTITLE_COUNT = 20;
+/** A word that SUBTLEX capitalises this often is the name of some character. */
+const MIN_CAPITALIZED_COUNT = 200;
 /** A rarer proper noun is as likely to be a person as the place that WordNet lists. */
 const MAX_PROPER_NOUN_RANK = 12_000;
 const PROPER_NOUN_CATEGORIES = new Set<NounCategory>([
@@ -41,7 +43,10 @@ const PROPER_NOUN_CATEGORIES = new Set<NounCategory>([
   'group',
   'person',
 ]);
-const INFLECTION_SUFFIXES = [/s$/, /es$/, /ed$/, /d$/, /ing$/];
+// prettier-ignore
+const INFLECTIONS: [RegExp, string][] = [
+  [/s$/, ''], [/(?:es|ed|ing)$/, ''], [/(?:ed|ing)$/, 'e'], [/ie[sd]$/, 'y'], [/(.)\1(?:ed|ing)$/, '$1'],
+];
 
 interface SubtitleEntry {
   /** Capitalised if the corpus capitalises the word more often than not. */
@@ -80,14 +85,25 @@ function isLowerCaseLemma(lemma: string): boolean {
   );
 }
 
+function listLemmaCandidates(word: string): string[] {
+  const stems = INFLECTIONS.map(([suffix, ending]) => word.replace(suffix, ending));
+  return [word, ...stems.filter((stem) => stem.length > 2)];
+}
+
 function isCommonWord(word: string): boolean {
-  if (RECENT_WORDS.has(word) || isLowerCaseLemma(word)) return true;
+  if (RECENT_WORDS.has(word)) return true;
   const entry = getSubtitleEntries().get(word);
-  if (entry !== undefined && entry.word !== word) return false;
-  if (entry !== undefined && entry.count >= MIN_SUBTITLE_COUNT) return true;
-  return INFLECTION_SUFFIXES.map((suffix) => word.replace(suffix, '')).some(
-    (lemma) => lemma.length > 2 && (RECENT_WORDS.has(lemma) || isLowerCaseLemma(lemma)),
+  // WordNet also lists words so rare that they are more often met as names.
+  if (entry === undefined && getWordRank(word) === undefined) return false;
+  if (entry?.word === word && entry.count >= MIN_SUBTITLE_COUNT) return true;
+  const isFrequentProperNoun = entry !== undefined && entry.count >= MIN_SUBTITLE_COUNT;
+  return (isFrequentProperNoun ? [word] : listLemmaCandidates(word)).some(
+    (lemma) => RECENT_WORDS.has(lemma) || isLowerCaseLemma(lemma),
   );
+}
+
+function isAnimal(word: string): boolean {
+  return getNounSenses(word).some(({ category }) => category === 'animal');
 }
 
 function isKnownPerson(word: string): boolean {
@@ -110,14 +126,18 @@ export function classifyWord(word: string): WordKind {
   if (OCCUPATION_TITLES.has(word)) return 'common';
   if (tokenizeText(word)[0]?.isStopWord) return 'function';
 
-  const nameScore = computeNameScore(word);
-  const isUsuallyCapitalized = getSubtitleEntries().get(word)?.word !== word;
+  // A possessive typed without its apostrophe: "Willies".
+  const nameScore = Math.max(computeNameScore(word), computeNameScore(word.replace(/s$/, '')));
+  const entry = getSubtitleEntries().get(word);
+  const isUsuallyCapitalized = entry?.word !== word;
   if (nameScore >= MIN_NAME_SCORE && isUsuallyCapitalized) return 'name';
   const isFrequent = (getWordRank(word) ?? Infinity) < MAX_PROPER_NOUN_RANK && word.length > 2;
   if (isUsuallyCapitalized && isFrequent && isNonPersonProperNoun(word)) return 'proper';
   if (!isCommonWord(word)) return 'name';
   const isAlsoName =
-    nameScore >= MIN_AMBIGUOUS_SCORE || (isUsuallyCapitalized && isKnownPerson(word));
+    nameScore >= MIN_AMBIGUOUS_SCORE ||
+    (isUsuallyCapitalized && isKnownPerson(word)) ||
+    (isUsuallyCapitalized && (entry?.count ?? 0) >= MIN_CAPITALIZED_COUNT && !isAnimal(word));
   return isAlsoName ? 'ambiguous' : 'common';
 }
 
