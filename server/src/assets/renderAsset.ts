@@ -53,6 +53,7 @@ const renderVideo: AssetRenderer = async ({ database, generator, mediaStorage },
   const { video, poster } = await generator.generateVideo({
     ...story,
     randomSeed: deriveRandomSeed(asset.id),
+    coverSeed: story.randomSeed,
     song: { audio: await readMedia(mediaStorage, audioMediaId), lyrics },
   });
   return {

@@ -167,10 +167,14 @@ export interface VideoClip {
   durationSec: number;
 }
 
+export interface VideoInput extends SummarizedStoryInput {
+  song: Pick<Song, 'audio' | 'lyrics'>;
+  /** The `randomSeed` of the story's cover, which the closing card shows. Default: `randomSeed`. */
+  coverSeed?: number;
+}
+
 export interface VideoGenerator {
-  generateVideo(
-    input: SummarizedStoryInput & { song: Pick<Song, 'audio' | 'lyrics'> },
-  ): Promise<VideoClip>;
+  generateVideo(input: VideoInput): Promise<VideoClip>;
 }
 
 export interface Generator
