@@ -16,7 +16,8 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   async openDevice({ browser }, provide) {
     const contexts: BrowserContext[] = [];
-    const { E2E_API_URL: apiUrl = '', E2E_WEB_URL: origin = '' } = process.env;
+    const apiUrl = process.env.E2E_API_URL ?? '';
+    const origin = process.env.E2E_WEB_URL ?? '';
 
     await provide(async ({ token, path = '/' } = {}) => {
       const localStorage = [{ name: 'balladry.apiUrl', value: apiUrl }];

@@ -34,7 +34,7 @@ export const turn = {
   expired: {
     toast: 'Your three minutes are up.',
     title: 'Time’s up',
-    message: 'The story has moved on without you, but your draft is saved.',
+    message: 'The room is open to others again. Your draft is saved.',
     retry: 'Ask for the turn again',
   },
   refusal: {

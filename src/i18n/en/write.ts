@@ -22,7 +22,8 @@ export const write = {
   openStories: 'Open stories',
   empty: {
     title: 'No open stories, start one.',
-    message: 'Or trade sentences with the narrator, who has nowhere else to be.',
+    message: 'One word is enough. The narrator does the first sentence.',
+    action: 'Start a story',
   },
   seed: {
     prompt: 'Prompt',

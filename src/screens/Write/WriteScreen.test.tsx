@@ -45,7 +45,7 @@ it('pins the prompt of the day above the other rooms, once', async () => {
   expect(seedLines).toEqual(['Seed of the day.', 'Seed of a stranger.']);
 });
 
-it('starts a turn with the narrator from the empty state', async () => {
+it('starts a turn with the narrator when no room is open', async () => {
   await renderApp();
   expect(screen.getByText('No open stories, start one.')).toBeOnTheScreen();
 

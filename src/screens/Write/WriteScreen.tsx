@@ -50,9 +50,7 @@ export function WriteScreen(): ReactNode {
       listHeader={
         <>
           <WriteHero waitingCount={waitingCount}>
-            {waitingCount === 0 && rooms?.length !== 0 && (
-              <SoloRoomButton variant="secondary" onOpen={openTurn} />
-            )}
+            {waitingCount === 0 && <SoloRoomButton variant="secondary" onOpen={openTurn} />}
           </WriteHero>
           <HowItWorksCard />
           <SectionHeader title={t('write.openStories')} />
@@ -69,9 +67,12 @@ export function WriteScreen(): ReactNode {
           icon="create-outline"
           title={t('write.empty.title')}
           message={t('write.empty.message')}
-        >
-          <SoloRoomButton onOpen={openTurn} />
-        </EmptyState>
+          action={{
+            label: t('write.empty.action'),
+            isDisabled: isOffline,
+            onPress: () => navigation.navigate('CreateRoom'),
+          }}
+        />
       }
     />
   );
