@@ -5,7 +5,7 @@ import type { AnalyzedSentence } from './analysis/story.js';
 import { formatQuotation } from './quotation.js';
 import { scoreQuality } from './scoring/quality.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
-import { hasSlot, renderTemplate, tryRenderTemplate, type Slots } from './template.js';
+import { hasSlot, tryRenderTemplate, type Slots } from './template.js';
 import {
   MOOD_VERDICTS,
   RECAP_BEGINNINGS,
@@ -14,9 +14,11 @@ import {
   RECAP_VERDICTS,
 } from './templates/recaps.js';
 
-const MAX_QUOTE_WORD_COUNT = 18;
-/** A story of at least this many sentences gets two clauses for its middle. */
-const LONG_STORY_SENTENCE_COUNT = 12;
+const MAX_RECAP_LENGTH = 220;
+const MAX_BEGINNING_LENGTH = 75;
+const MAX_ENDING_LENGTH = 80;
+const MAX_QUOTE_WORD_COUNT = 12;
+const CUT_QUOTE_WORD_COUNT = 6;
 const URL_PATTERN = /https?:|www\./i;
 const COUNT_WORDS = 'two three four five six seven eight nine ten'.split(' ');
 
@@ -27,35 +29,36 @@ export interface RecapInput {
   writerCount?: number;
 }
 
-function createSentenceSlots(random: RandomSource, sentence: AnalyzedSentence): Slots {
-  const entities = collectEntities([sentence]).filter(({ phrase }) => !phrase.isPlural);
-  const isQuotable = !sentence.isNarrated && !URL_PATTERN.test(sentence.text);
-  return {
-    ...createStorySlots(random, { entities, actionSentences: [sentence] }),
-    event: findEvent(sentence),
-    quote: isQuotable ? formatQuotation(sentence.text, MAX_QUOTE_WORD_COUNT) : undefined,
-  };
-}
-
 /**
- * Describes the first of `candidates` that it can. It prefers a restated event, then a whole
- * quotation, then a mention, then a cut quotation.
+ * Describes the first of `candidates` that it can in `maxLength` characters. It prefers a restated
+ * event, then a whole quotation, then a mention, then a cut quotation.
  */
 function describeStage(
   random: RandomSource,
   candidates: readonly AnalyzedSentence[],
   templates: readonly string[],
+  maxLength: number,
 ): string | undefined {
-  const quoteTemplates = templates.filter((template) => hasSlot(template, 'quote'));
+  const selectTemplates = (name: string): string[] =>
+    templates.filter((template) => hasSlot(template, name));
+  const tryRender = (tier: readonly string[], slots: Slots): string | undefined =>
+    tryRenderTemplate(random, {
+      tiers: [tier],
+      slots,
+      isAcceptable: (text) => text.length <= maxLength,
+    });
   for (const sentence of candidates) {
-    const slots = createSentenceSlots(random, sentence);
-    const tiers = [
-      templates.filter((template) => hasSlot(template, 'event')),
-      slots.quote?.endsWith('…') ? [] : quoteTemplates,
-      templates.filter((template) => !hasSlot(template, 'quote')),
-      quoteTemplates,
-    ];
-    const clause = tryRenderTemplate(random, { tiers, slots, isAcceptable: () => true });
+    const entities = collectEntities([sentence]);
+    const quotableText =
+      sentence.isNarrated || URL_PATTERN.test(sentence.text) ? '' : sentence.text;
+    const quote = formatQuotation(quotableText, MAX_QUOTE_WORD_COUNT);
+    const clause =
+      tryRender(selectTemplates('event'), { event: findEvent(sentence) }) ??
+      tryRender(selectTemplates('quote'), { quote: quote?.endsWith('…') ? undefined : quote }) ??
+      tryRender(templates, createStorySlots(random, { entities, actionSentences: [sentence] })) ??
+      tryRender(selectTemplates('quote'), {
+        quote: formatQuotation(quotableText, CUT_QUOTE_WORD_COUNT),
+      });
     if (clause !== undefined) return clause;
   }
   return undefined;
@@ -75,37 +78,44 @@ function rankHighlights(sentences: readonly AnalyzedSentence[]): AnalyzedSentenc
     .map(({ sentence }) => sentence);
 }
 
-function describeMiddle(random: RandomSource, story: readonly AnalyzedSentence[]): string[] {
-  const events = story.map(findEvent);
-  const sentences = story
-    .slice(0, -1)
-    .filter((_, index) => index > 0 && (!events[index] || events.indexOf(events[index]) === index));
-  const halfCount = Math.ceil(sentences.length / 2);
-  const parts =
-    story.length >= LONG_STORY_SENTENCE_COUNT
-      ? [sentences.slice(0, halfCount), sentences.slice(halfCount)]
-      : [sentences];
-  return parts.flatMap((part, partIndex) => {
-    // Each part draws on its own templates, so that the two clauses differ.
-    const templates = RECAP_MIDDLES.filter((_, index) => index % parts.length === partIndex);
-    return describeStage(random, rankHighlights(part), templates) ?? [];
-  });
+/** Leaves out the first and last sentences, and any that repeat their events. */
+function listMiddleSentences(story: readonly AnalyzedSentence[]): AnalyzedSentence[] {
+  const outerEvents = [...story.slice(0, 1), ...story.slice(-1)].flatMap(
+    (sentence) => findEvent(sentence) ?? [],
+  );
+  return story.slice(1, -1).filter((sentence) => !outerEvents.includes(findEvent(sentence) ?? ''));
 }
 
+function joinClauses(...clauses: (string | undefined)[]): string {
+  return clauses.filter(Boolean).join(' ');
+}
+
+/** Follows the story from its first sentence to its last, and adds a verdict if there is room. */
 export function writeRecap(random: RandomSource, input: RecapInput): string {
   const { story, mood, storySlots, writerCount = 0 } = input;
-
+  const beginning = describeStage(
+    random,
+    story.slice(0, 1),
+    RECAP_BEGINNINGS,
+    MAX_BEGINNING_LENGTH,
+  );
+  if (beginning === undefined && story.length > 1) {
+    return writeRecap(random, { ...input, story: story.slice(1) });
+  }
+  const ending = describeStage(random, story.slice(1).reverse(), RECAP_ENDINGS, MAX_ENDING_LENGTH);
+  const middle = describeStage(
+    random,
+    rankHighlights(listMiddleSentences(story)),
+    RECAP_MIDDLES,
+    MAX_RECAP_LENGTH - joinClauses(beginning, ending).length - 1,
+  );
+  const arc = joinClauses(beginning, middle, ending);
   const writers =
     writerCount > 1 ? `${COUNT_WORDS[writerCount - 2] ?? writerCount} writers` : undefined;
-  return [
-    describeStage(random, story.slice(0, 2), RECAP_BEGINNINGS),
-    ...describeMiddle(random, story),
-    describeStage(random, story.slice(1).reverse(), RECAP_ENDINGS),
-    renderTemplate(random, {
-      tiers: [[...RECAP_VERDICTS, ...MOOD_VERDICTS[mood]]],
-      slots: { ...storySlots, writers },
-    }),
-  ]
-    .filter((clause) => clause !== undefined)
-    .join(' ');
+  const verdict = tryRenderTemplate(random, {
+    tiers: [[...RECAP_VERDICTS, ...MOOD_VERDICTS[mood]]],
+    slots: { ...storySlots, writers },
+    isAcceptable: (text) => joinClauses(arc, text).length <= MAX_RECAP_LENGTH,
+  });
+  return joinClauses(arc, verdict);
 }

@@ -99,6 +99,7 @@ export function createStorySlots(random: RandomSource, options: StorySlotOptions
   const place = location && formatDefinite(location);
   return {
     hero: hero && formatDefinite(hero),
+    heroPossessive: hero && !hero.isPlural ? `${formatDefinite(hero)}’s` : undefined,
     heroNoun: hero?.noun,
     heroName: hero?.isName ? hero.noun : undefined,
     other: other && formatDefinite(other),

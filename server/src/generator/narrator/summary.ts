@@ -41,7 +41,7 @@ export function writeSummary(
 ): Summary {
   const story = analyzeStory(sentences);
   const mood = classifyMood(story);
-  const allEntities = collectEntities(story);
+  const allEntities = collectEntities(story).filter(({ phrase }) => !phrase.isPlural);
   const minSalience = MIN_SALIENCE_SHARE * Math.max(...allEntities.map(({ salience }) => salience));
   const entities = allEntities.filter(({ salience }) => salience >= minSalience);
   const storySlots = createStorySlots(random, { entities, actionSentences: story.slice(0, 2) });

@@ -26,7 +26,7 @@ function isFillerName(name: string): name is keyof typeof FILLERS {
   return Object.hasOwn(FILLERS, name);
 }
 
-export function getSlotNames(template: string): string[] {
+function getSlotNames(template: string): string[] {
   return Array.from(template.matchAll(SLOT_PATTERN), (match) => match[1]!);
 }
 

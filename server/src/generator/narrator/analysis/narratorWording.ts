@@ -3,7 +3,9 @@ import { createLazyLoader } from '../../language/lazy.js';
 import { getLiteralParts } from '../template.js';
 import * as continuations from '../templates/continuations.js';
 import { FILLERS } from '../templates/fillers.js';
-import * as openers from '../templates/openers.js';
+import { GENERIC_NEWS_OPENERS, NEWS_OPENERS, NEWS_REALMS } from '../templates/newsOpeners.js';
+import { CAPTIONED_PHOTO_OPENERS, PHOTO_OPENERS } from '../templates/photoOpeners.js';
+import * as promptOpeners from '../templates/promptOpeners.js';
 import { GENERIC_TWISTS, TWISTS } from '../templates/twists.js';
 
 /** A shorter literal could appear in a player's sentence by chance. */
@@ -13,16 +15,12 @@ const SENTENCE_TEMPLATES = [
   TWISTS,
   GENERIC_TWISTS,
   ...Object.values(continuations),
-  openers.PREMISE_LEADS,
-  openers.PREMISE_OPENERS,
-  openers.SUBJECT_OPENERS,
-  openers.QUESTION_OPENERS,
-  openers.QUOTE_OPENERS,
-  openers.PHOTO_OPENERS,
-  openers.CAPTIONED_PHOTO_OPENERS,
-  openers.NEWS_OPENERS,
-  openers.GENERIC_NEWS_OPENERS,
-  openers.NEWS_REALMS,
+  ...Object.values(promptOpeners),
+  PHOTO_OPENERS,
+  CAPTIONED_PHOTO_OPENERS,
+  NEWS_OPENERS,
+  GENERIC_NEWS_OPENERS,
+  NEWS_REALMS,
 ].flat();
 
 const getLiteralsByTemplate = createLazyLoader(

@@ -28,7 +28,6 @@ const PLAIN_WORD_PATTERN = /^\p{L}[\p{L}-]{1,19}$/u;
 const FAMILY_NAME_PATTERN = /^(?:grandma|grandpa|granny|mom|mum|dad|nana)$/;
 const TITLE_PATTERN = /^(?:Mr|Mrs|Ms|Dr)\.?$/;
 const MAX_NAME_WORD_COUNT = 3;
-const CHARACTER_SELECTORS = ['tallest', 'senior', 'loudest'];
 
 /** Rejects words inside markup, handles and similar, such as `#name#` or `{{name}}`. */
 function isPlainWord(tokens: readonly Token[], index: number): boolean {
@@ -173,11 +172,8 @@ export function findNounPhrases(tokens: readonly Token[]): NounPhrase[] {
   return phrases;
 }
 
-/** Every template is singular, so one member stands for a plural: "the senior raccoon". */
-export function formatDefinite(phrase: NounPhrase): string {
-  const { noun, writtenNoun, lemma, kind, isName, isPlural } = phrase;
+/** Every template is singular, so one member stands for a plural: "one of the raccoons". */
+export function formatDefinite({ noun, writtenNoun, isName, isPlural }: NounPhrase): string {
   if (isName) return noun;
-  if (!isPlural) return `the ${noun}`;
-  if (kind !== 'character') return `one of the ${writtenNoun}`;
-  return `the ${CHARACTER_SELECTORS[lemma.length % CHARACTER_SELECTORS.length]} ${lemma}`;
+  return isPlural ? `one of the ${writtenNoun}` : `the ${noun}`;
 }

@@ -16,7 +16,7 @@ import {
   NEWS_OPENERS,
   NEWS_REALMS,
   NEWS_SEED_LINES,
-} from '../templates/openers.js';
+} from '../templates/newsOpeners.js';
 
 const URL_PATTERN = /\S+\.[a-z]{2,}(?:\/\S*)?(?!\S)/gi;
 

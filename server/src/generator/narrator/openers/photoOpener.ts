@@ -9,7 +9,7 @@ import {
   PHOTO_OPENERS,
   PHOTO_SCENES,
   PHOTO_SEED_LINES,
-} from '../templates/openers.js';
+} from '../templates/photoOpeners.js';
 
 const MIN_CERTAIN_CONFIDENCE = 0.6;
 const MAX_CAPTION_WORD_COUNT = 10;

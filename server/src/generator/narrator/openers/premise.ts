@@ -7,12 +7,18 @@ import { findNounPhrases, isDeterminer, isVerb, type NounPhrase } from '../analy
 import { isCommonWord, isEnglish, isGerund, joinTokens, readTokens } from '../analysis/words.js';
 import { capitalizeText } from '../template.js';
 
-export type Premise =
-  | { form: 'clause'; text: string; isPresentTense: boolean }
-  | { form: 'nounPhrase' | 'question'; text: string }
-  | { form: 'other' };
+export interface ClausePremise {
+  form: 'clause';
+  text: string;
+  isPresentTense: boolean;
+  /** `true` if the clause opens with its subject and says that something happens. */
+  isEvent: boolean;
+}
 
-const MAX_CLAUSE_WORD_COUNT = 26;
+export type Premise =
+  ClausePremise | { form: 'nounPhrase' | 'question'; text: string } | { form: 'other' };
+
+const MAX_CLAUSE_WORD_COUNT = 25;
 const MAX_PHRASE_WORD_COUNT = 16;
 const INSTRUCTION_PATTERN =
   /^(?:please )?(?:(?:write|tell)(?: me| us)?(?: an? (?:\w+ )?(?:story|tale))? (?:about|of|where|in which)|an? (?:story|tale) (?:about|where)|imagine(?: that| if)?|describe) /i;
@@ -23,6 +29,7 @@ const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when|to)$/;
 const CLAUSE_BOUNDARY_PATTERN = /^(?:[;—–]|and|but|because|so|until|while|which|where|who)$/;
 const PRESENT_AUXILIARY_PATTERN =
   /^(?:is|are|am|has|have|do|does|can|will|must|may|['’](?:s|re|m|ve))$/;
+const STATE_VERB_PATTERN = /^(?:have|live|know|like|love|hate|need|want|own|share|run|exist)$/;
 const SUBORDINATOR_PATTERN = /^(?:when|if|because|while|after|before|until|where)$/;
 const SUBJECT_PRONOUN_PATTERN = /^(?:i|you|we|they|he|she|it|there|everyone|nobody|someone)$/;
 
@@ -104,7 +111,11 @@ function parseStatement(tokens: Token[]): Premise {
     const text = formatInline(clause, phrases);
     const lastSentenceIndex = clause.slice(0, -1).findLastIndex(isSentenceEnd) + 1;
     const lastVerb = findMainVerb(clause.slice(lastSentenceIndex)) ?? mainVerb;
-    return { form: 'clause', text, isPresentTense: isPresentVerb(lastVerb) };
+    const isEvent =
+      mainVerb.partOfSpeech === 'VERB' &&
+      !STATE_VERB_PATTERN.test(mainVerb.lemma) &&
+      !['ADP', 'SCONJ', 'ADV'].includes(clause[0]!.partOfSpeech);
+    return { form: 'clause', text, isPresentTense: isPresentVerb(lastVerb), isEvent };
   }
   const [firstPhrase] = phrases;
   const isNounPhrase =

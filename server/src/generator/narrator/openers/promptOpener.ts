@@ -1,38 +1,62 @@
-import { MAX_SENTENCE_WORDS } from '../../../text/sentence.js';
+import { MAX_SENTENCE_WORDS, parseSentence } from '../../../text/sentence.js';
 import type { Opener } from '../../generator.js';
 import { pickItem, type RandomSource } from '../../random.js';
+import { analyzeSentence } from '../analysis/story.js';
 import { formatQuotation } from '../quotation.js';
-import { getSlotNames, hasSlot, renderTemplate, tryRenderTemplate } from '../template.js';
+import { collectEntities, createStorySlots } from '../storySlots.js';
+import { renderTemplate, tryRenderTemplate } from '../template.js';
 import {
-  PREMISE_LEADS,
+  EVENT_LEADS,
   PREMISE_OPENERS,
   QUESTION_OPENERS,
   QUOTE_OPENERS,
+  SCENE_OPENERS,
+  STATE_LEADS,
   SUBJECT_OPENERS,
-} from '../templates/openers.js';
+} from '../templates/promptOpeners.js';
 import { PROMPTS } from '../templates/prompts.js';
-import { parsePremise, type Premise } from './premise.js';
+import { parsePremise, type ClausePremise, type Premise } from './premise.js';
 
-const MAX_QUOTE_WORD_COUNT = 18;
-const LEAD_PROBABILITY = 0.8;
+const MAX_QUOTE_WORD_COUNT = 20;
+/** The narrator's additions must not bury the premise. */
+const MAX_ADDED_WORD_COUNT = 12;
+const LEAD_PROBABILITY = 0.85;
+const SCENE_PROBABILITY = 0.75;
 
 export function writePrompt(random: RandomSource): string {
   return renderTemplate(random, { tiers: [[pickItem(random, PROMPTS)]] });
 }
 
+function embedClause(random: RandomSource, premise: ClausePremise): string | undefined {
+  const sentence = analyzeSentence(premise.text);
+  const entities = collectEntities([sentence]).filter(({ phrase }) => !phrase.isPlural);
+  const focus = entities[0]?.phrase;
+  const leads = premise.isEvent ? EVENT_LEADS : STATE_LEADS;
+  const lead = random() < LEAD_PROBABILITY ? `${pickItem(random, leads)} ` : '';
+  const tails = random() < SCENE_PROBABILITY ? [SCENE_OPENERS, PREMISE_OPENERS] : [PREMISE_OPENERS];
+  const maxWordCount = parseSentence(premise.text).wordCount + MAX_ADDED_WORD_COUNT;
+  return tryRenderTemplate(random, {
+    tiers: [
+      ...tails.map((templates) => templates.map((template) => lead + template)),
+      leads.map((template) => `${template} {premise}.`),
+      ['{premise}.'],
+    ],
+    slots: {
+      ...createStorySlots(random, { entities, actionSentences: [], focus }),
+      premise: premise.text,
+    },
+    isPresentTense: premise.isPresentTense,
+    isAcceptable: (text) => {
+      const { violation, wordCount } = parseSentence(text);
+      return violation === null && wordCount <= maxWordCount;
+    },
+  });
+}
+
 function embedPremise(random: RandomSource, premise: Premise): string | undefined {
   switch (premise.form) {
-    case 'clause': {
-      const lead = pickItem(random, PREMISE_LEADS);
-      const ledTemplates = PREMISE_OPENERS.filter((template) =>
-        getSlotNames(lead).every((name) => !hasSlot(template, name)),
-      ).map((template) => `${lead} ${template}`);
-      return tryRenderTemplate(random, {
-        tiers: random() < LEAD_PROBABILITY ? [ledTemplates, PREMISE_OPENERS] : [PREMISE_OPENERS],
-        slots: { premise: premise.text },
-        isPresentTense: premise.isPresentTense,
-      });
-    }
+    case 'clause':
+      return embedClause(random, premise);
     case 'nounPhrase':
       return tryRenderTemplate(random, {
         tiers: [SUBJECT_OPENERS],

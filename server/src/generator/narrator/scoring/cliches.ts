@@ -1,5 +1,3 @@
-import { splitWords } from './terms.js';
-
 const CLICHES = `
 once upon a time | happily ever after | it was all a dream | it was just a dream | it was only a dream
 it had all been a dream | dark and stormy night | little did he know | little did she know
@@ -22,9 +20,8 @@ easier said than done | the last straw | like there was no tomorrow | as luck wo
 
 const CLICHE_PATTERN = new RegExp(`\\b(?:${CLICHES.join('|')})\\b|^(?:and )?the end$`);
 
-/** Returns the share of the words of `text` that belong to a stock phrase. */
-export function measureCliche(text: string): number {
-  const words = splitWords(text);
+/** Returns the share of lower-case `words` that belong to a stock phrase. */
+export function measureCliche(words: readonly string[]): number {
   const cliche = CLICHE_PATTERN.exec(words.join(' '))?.[0];
   return cliche === undefined ? 0 : cliche.split(' ').length / words.length;
 }

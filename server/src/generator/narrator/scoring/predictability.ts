@@ -1,93 +1,82 @@
-/** Estimates how expected a sentence is after the ones before it. */
-import { computeDotProduct } from '../../language/wordVectors.js';
-import { createWordSet } from '../../names/wordSet.js';
-import { measureCliche } from './cliches.js';
+/** Estimates how expected a sentence is after the ones before it, by logistic regression. */
 import {
+  computeDotProduct,
+  getWordRank,
+  VECTOR_DIMENSIONS,
+  VOCABULARY_SIZE,
+} from '../../language/wordVectors.js';
+import { measureCliche } from './cliches.js';
+import { measureQuotationAgreement, measureStyleAgreement } from './style.js';
+import {
+  addCenteredVectors,
   applySigmoid,
   computeWeightedSum,
   embedWords,
-  getWordWeight,
   measureRepetition,
+  normalizeVector,
   selectContentWords,
   splitWords,
   stemWord,
 } from './terms.js';
 
-const PRONOUN_GROUPS = [
-  'i me my mine myself',
-  'we us our ours',
-  'you your yours',
-  'he him his himself',
-  'she her hers herself',
-  'they them their',
-].map(createWordSet);
-const PAST_PATTERN =
-  /^(?:was|were|had|did|didn|wasn|could|couldn|would|said|went|came|saw|took|got|made|knew|felt|thought|found|told|began|stood|sat|ran|.{2,}[^e]ed)$/;
-const PRESENT_PATTERN = /^(?:is|are|am|m|re|has|have|ve|do|don|does|doesn|isn|can|will|ll|says)$/;
-const MID_SENTENCE_NAME_PATTERN = /(?<=[\p{Ll},] )\p{Lu}\p{Ll}+/gu;
+const MAX_CONTEXT_SENTENCE_COUNT = 10;
+const RECENCY_DECAY = 0.85;
+/** The cache language model: the share of words drawn from the context, and its smoothing. */
+const CACHE_PROBABILITY = 0.05;
+const CACHE_PSEUDO_COUNT = 20;
+/** Zipf's law: the frequency of a word is about this constant divided by its rank. */
+const ZIPF_CONSTANT = 0.1;
 
 const WEIGHTS = {
-  topicSimilarity: 1,
-  wordOverlap: 1,
-  newWordWeight: 1,
-  hasNewName: 1,
-  pronounAgreement: 1,
-  hasNewPronoun: 1,
-  tenseAgreement: 1,
-  lengthDifference: 1,
+  topicSimilarity: 2.1,
+  wordReuse: 0.9,
+  styleAgreement: 0.8,
+  quotationAgreement: 1.2,
+  contentLength: -0.8,
+  cliche: 6,
+  repetition: 4,
 };
-const BIAS = 0;
-const CLICHE_WEIGHT = 1;
+/** Calibrated so that a typical story of 20 sentences gets one or two twists. */
+const BIAS = -1.6;
 
-/** Ranges from -1 (present) to 1 (past). */
-function measurePastness(words: readonly string[]): number {
-  const pastCount = words.filter((word) => PAST_PATTERN.test(word)).length;
-  const presentCount = words.filter((word) => PRESENT_PATTERN.test(word)).length;
-  return (pastCount - presentCount) / (pastCount + presentCount + 1);
-}
-
-function countPronouns(words: readonly string[]): number[] {
-  return PRONOUN_GROUPS.map((group) => words.filter((word) => group.has(word)).length);
-}
-
-export function extractCoherenceFeatures(
-  text: string,
-  context: readonly (readonly string[])[],
-): typeof WEIGHTS {
-  const words = splitWords(text);
-  const contextWords = context.flat();
-  const contentWords = new Set(selectContentWords(words));
-  const contextContentWords = selectContentWords(contextWords);
-  const contextStems = new Set(contextContentWords.map(stemWord));
-  const isKnown = (word: string): boolean => contextStems.has(stemWord(word));
-  let sharedWeight = 0;
-  let newWeight = 0;
-  for (const word of contentWords) {
-    if (isKnown(word)) sharedWeight += getWordWeight(word);
-    else newWeight += getWordWeight(word);
-  }
-  const contextPronounCounts = countPronouns(contextWords);
-  const matchedCounts = countPronouns(words).flatMap((count, index) =>
-    count > 0 ? [contextPronounCounts[index]!] : [],
+function measureTopicSimilarity(words: Set<string>, context: readonly string[][]): number {
+  const contextVector = new Float32Array(VECTOR_DIMENSIONS);
+  context.forEach((sentenceWords, index) =>
+    addCenteredVectors(contextVector, sentenceWords, RECENCY_DECAY ** (context.length - 1 - index)),
   );
-  const names = text.match(MID_SENTENCE_NAME_PATTERN) ?? [];
-  const meanLength = contextWords.length / context.length;
-  return {
-    topicSimilarity: computeDotProduct(embedWords(contentWords), embedWords(contextContentWords)),
-    wordOverlap: Math.tanh(sharedWeight),
-    newWordWeight: Math.log1p(newWeight),
-    hasNewName: Number(names.some((name) => !isKnown(name.toLowerCase()))),
-    pronounAgreement: Math.log1p(Math.max(0, ...matchedCounts)),
-    hasNewPronoun: Number(matchedCounts.includes(0)),
-    tenseAgreement: measurePastness(words) * measurePastness(contextWords),
-    lengthDifference: Math.abs(Math.log((words.length + 1) / (meanLength + 1))),
-  };
+  return computeDotProduct(embedWords(words), normalizeVector(contextVector));
+}
+
+/** The log-likelihood ratio of a cache language model to word frequency alone, compressed. */
+function measureWordReuse(words: Set<string>, context: readonly string[][]): number {
+  const contextStems = context.flat().map(stemWord);
+  let logRatio = 0;
+  for (const word of words) {
+    const stem = stemWord(word);
+    const count = contextStems.filter((contextStem) => contextStem === stem).length;
+    const cacheFrequency = count / (contextStems.length + CACHE_PSEUDO_COUNT);
+    const frequency = ZIPF_CONSTANT / (getWordRank(word) ?? VOCABULARY_SIZE);
+    logRatio += Math.log(1 - CACHE_PROBABILITY + (CACHE_PROBABILITY * cacheFrequency) / frequency);
+  }
+  return Math.asinh(logRatio);
 }
 
 export function scorePredictability(text: string, previousSentences: readonly string[]): number {
-  const context = previousSentences.map(splitWords);
-  const logit = computeWeightedSum(extractCoherenceFeatures(text, context), WEIGHTS);
-  return applySigmoid(
-    BIAS + logit + CLICHE_WEIGHT * measureCliche(text) + measureRepetition([], context),
-  );
+  const context = previousSentences.slice(-MAX_CONTEXT_SENTENCE_COUNT);
+  const words = splitWords(text);
+  const contextWords = context.map(splitWords);
+  const contentWords = new Set(selectContentWords(words));
+  const contextContentWords = contextWords.map(selectContentWords);
+  const contentLength = Math.log1p(contentWords.size);
+  const features = {
+    topicSimilarity:
+      measureTopicSimilarity(contentWords, contextContentWords) * Math.sqrt(contentLength),
+    wordReuse: measureWordReuse(contentWords, contextContentWords),
+    styleAgreement: measureStyleAgreement(text, context),
+    quotationAgreement: measureQuotationAgreement(text, context),
+    contentLength,
+    cliche: Math.sqrt(measureCliche(words)),
+    repetition: measureRepetition(words, contextWords) ** 4,
+  };
+  return applySigmoid(BIAS + computeWeightedSum(features, WEIGHTS));
 }

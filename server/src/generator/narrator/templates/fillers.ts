@@ -1,4 +1,4 @@
-/** Values for the slots that do not come from the story. No value takes the article "an". */
+/** Values for the slots that do not come from the story. No value that follows "a" needs "an". */
 // prettier-ignore
 export const FILLERS = {
   /** A person, without an article. */
@@ -45,6 +45,15 @@ export const FILLERS = {
   stranger: [
     'Keith', 'Denise', 'Gordon', 'Maureen', 'Clive', 'Brenda', 'Sanjay', 'Doreen', 'Norman',
     'Yolanda', 'Desmond', 'Phyllis', 'Hiroshi', 'Consuelo',
+  ],
+  time: [
+    '1:07', '2:15', '2:40', '3:02', '3:33', '4:10', '4:45', '5:19', '5:58', '6:04', '6:30', '7:12',
+    '7:51', '8:08', '8:26', '9:14', '9:47', '10:05', '10:38', '11:11', '11:52',
+  ],
+  weather: ['damp', 'foggy', 'blameless', 'windy', 'drizzly', 'promising', 'humid', 'slow', 'mild', 'gray'],
+  month: [
+    'January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September',
+    'October', 'November', 'December',
   ],
   weekday: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
   count: ['three', 'four', 'five', 'six', 'seven', 'nine', 'twelve', 'fourteen', 'nineteen', 'forty'],

@@ -38,6 +38,24 @@ export const RECAP_BEGINNINGS: readonly string[] = [
   'The first thing anyone heard was “{quote}” and it was already too late.',
   'Somebody wrote “{quote}” and the rest felt obliged.',
   'The opening statement was “{quote}” and it went unchallenged.',
+  '{event}.',
+  '{event}, unwisely.',
+  '{event}. Fine.',
+  '{event}, as one does.',
+  '{event}, allegedly.',
+  'So, {event}.',
+  '{event}, unprovoked.',
+  '{event}. So far, so legal.',
+  '{event}, for a start.',
+  'Exhibit A: {event}.',
+  '{event}, in broad daylight.',
+  '{event}. Nobody intervened.',
+  'It opens on “{quote}” and worsens.',
+  'First came “{quote}” out of nowhere.',
+  '“{quote}” set the tone.',
+  'It began with {object}.',
+  'First there was {hero}.',
+  'Blame {hero}, who started it.',
 ];
 
 export const RECAP_MIDDLES: readonly string[] = [
@@ -82,6 +100,18 @@ export const RECAP_MIDDLES: readonly string[] = [
   'By the time we reached “{quote}” the brakes had gone.',
   'With “{quote}” the last adult left the room.',
   'A witness adds “{quote}” and refuses to elaborate.',
+  'Then {event}.',
+  'Regrettably, {event}.',
+  'Somehow, {event}.',
+  'Worse, {event}.',
+  'In response, {event}.',
+  'For balance, {event}.',
+  'Inevitably, {event}.',
+  'Unhelpfully, {event}.',
+  'Also, {event}.',
+  '{event}, which tracks.',
+  '{event}; nobody blinked.',
+  'Then, on purpose, {event}.',
 ];
 
 export const RECAP_ENDINGS: readonly string[] = [
@@ -118,6 +148,20 @@ export const RECAP_ENDINGS: readonly string[] = [
   'It closes with “{quote}” as though that explained it.',
   'After “{quote}” there was only the sound of chairs being stacked.',
   'The final entry reads “{quote}” in a steady hand.',
+  'In the end, {event}.',
+  '{event}. Case closed.',
+  '{event}. Curtain.',
+  'Anyway, {event}.',
+  'Result: {event}.',
+  '{event}, so that is that.',
+  'Long story short, {event}.',
+  'Mercifully, {event}.',
+  '{event}. No refunds.',
+  'In lieu of a moral, {event}.',
+  '“{quote}” settled it.',
+  'It ends on “{quote}” somehow.',
+  'It ends with {object}, somehow.',
+  'The rest is up to {hero}.',
 ];
 
 export const RECAP_VERDICTS: readonly string[] = [
@@ -133,6 +177,14 @@ export const RECAP_VERDICTS: readonly string[] = [
   'The narrator thanks {writers} and has kept the evidence.',
   'No charges have been brought against the {writers} responsible.',
   'The moral has been sent to a lab.',
+  'Nobody learned anything.',
+  'Inquiries continue.',
+  'No further questions.',
+  'It was avoidable.',
+  'The narrator tried.',
+  'Do not attempt this.',
+  '{hero} denies it.',
+  'All of this is binding.',
 ];
 
 export const MOOD_VERDICTS: Record<Mood, readonly string[]> = {

@@ -1,0 +1,36 @@
+import { createLazyLoader } from '../../language/lazy.js';
+import { computeDotProduct, getWordVector } from '../../language/wordVectors.js';
+import { COMIC_WORDS, SERIOUS_WORDS } from './comicWords.js';
+
+const NEIGHBOR_COUNT = 3;
+const SERIOUS_WEIGHT = 0.5;
+/** Words that score at least this are plainly comic, such as "waffle" and "goose". */
+export const MIN_COMIC_SCORE = 0.42;
+
+const getAnchorVectors = createLazyLoader(() =>
+  [COMIC_WORDS, SERIOUS_WORDS].map((words) =>
+    [...words].flatMap((word) => getWordVector(word) ?? []),
+  ),
+);
+/** Bounded by the size of the vocabulary. */
+const scoresByWord = new Map<string, number>();
+
+function measureNeighborSimilarity(vector: Float32Array, anchors: Float32Array[]): number {
+  const similarities = Float32Array.from(anchors, (anchor) => computeDotProduct(vector, anchor));
+  const nearestSimilarities = similarities.sort().subarray(-NEIGHBOR_COUNT);
+  return nearestSimilarities.reduce((sum, similarity) => sum + similarity) / NEIGHBOR_COUNT;
+}
+
+/** Scores lower-case `word` by its nearest comic and serious anchors: about -0.2 to 0.7. */
+export function scoreComedy(word: string): number {
+  const cachedScore = scoresByWord.get(word);
+  if (cachedScore !== undefined) return cachedScore;
+  const vector = getWordVector(word);
+  if (vector === undefined) return 0;
+  const [comicSimilarity = 0, seriousSimilarity = 0] = getAnchorVectors().map((anchors) =>
+    measureNeighborSimilarity(vector, anchors),
+  );
+  const score = comicSimilarity - SERIOUS_WEIGHT * seriousSimilarity;
+  scoresByWord.set(word, score);
+  return score;
+}
