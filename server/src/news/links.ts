@@ -23,7 +23,7 @@ function isIntendedAsLink(match: Match, text: string): boolean {
 
 function parseLink(match: Match): URL | null {
   const address = /^https?:/i.test(match.raw) ? match.raw : `https://${match.raw}`;
-  const link = URL.parse(address.replace(/[.,;:!?…”’»。]+$/u, ''));
+  const link = URL.parse(address.replace(/[.,;:!?…”’»。\p{Cf}]+$/u, ''));
   if (link === null) return null;
   link.hash = '';
   for (const name of [...link.searchParams.keys()]) {

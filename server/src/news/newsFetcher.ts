@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { MIMEType } from 'node:util';
+import type { AxiosResponse } from 'axios';
 import { decodeBuffer } from 'encoding-sniffer';
 import {
   RequestFilteringHttpAgent,
@@ -39,6 +40,21 @@ async function readPageStart(body: Readable): Promise<Buffer> {
   return Buffer.concat(chunks, Math.min(byteCount, MAX_PAGE_BYTES));
 }
 
+async function readHeadline({
+  status,
+  headers,
+  data,
+}: AxiosResponse<Readable>): Promise<string | null> {
+  const type = new MIMEType(String(headers['content-type'] ?? 'text/html'));
+  if (status !== 200 || !HTML_TYPES.includes(type.essence)) return null;
+  const html = decodeBuffer(await readPageStart(data), {
+    transportLayerEncodingLabel: type.params.get('charset') ?? undefined,
+    defaultEncoding: 'utf-8',
+    maxBytes: CHARSET_SCAN_BYTES,
+  });
+  return extractHeadline(html);
+}
+
 export function createNewsFetcher({
   allowedAddresses = [],
   timeoutMs = DEFAULT_TIMEOUT_MS,
@@ -51,44 +67,32 @@ export function createNewsFetcher({
   const httpAgent = new RequestFilteringHttpAgent(agentOptions);
   const httpsAgent = new RequestFilteringHttpsAgent(agentOptions);
 
-  async function fetchHtml(link: URL, signal: AbortSignal): Promise<string | null> {
+  async function requestPage(link: URL): Promise<AxiosResponse<Readable>> {
     const { default: axios } = await import('axios');
-    const response = await axios.get<Readable>(link.href, {
+    return axios.get(link.href, {
       httpAgent,
       httpsAgent,
       // Through a proxy, the agents would check the proxy's address instead of the page's.
       proxy: false,
       maxRedirects: MAX_REDIRECT_COUNT,
       responseType: 'stream',
+      validateStatus: null,
       headers: {
         Accept: HTML_TYPES.join(', '),
         'User-Agent': 'Mozilla/5.0 (compatible; Balladry)',
       },
-      signal,
-    });
-    const type = new MIMEType(String(response.headers['content-type'] ?? 'text/html'));
-    if (!HTML_TYPES.includes(type.essence)) return null;
-    return decodeBuffer(await readPageStart(response.data), {
-      transportLayerEncodingLabel: type.params.get('charset') ?? undefined,
-      defaultEncoding: 'utf-8',
-      maxBytes: CHARSET_SCAN_BYTES,
+      signal: AbortSignal.timeout(timeoutMs),
     });
   }
 
   return {
     async fetchHeadline(link) {
       if (!['http:', 'https:'].includes(link.protocol)) return null;
-      const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), timeoutMs);
       try {
-        const html = await fetchHtml(link, controller.signal);
-        return html === null ? null : extractHeadline(html);
+        const response = await requestPage(link);
+        return await readHeadline(response).finally(() => response.request.destroy());
       } catch {
         return null;
-      } finally {
-        clearTimeout(timer);
-        // Closes the connection of a response whose body was not read.
-        controller.abort();
       }
     },
   };

@@ -13,7 +13,7 @@ export interface MinorRuleTerms {
 }
 
 const MINOR_AGE =
-  '(?:1[0-7]|[1-9]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|' +
+  '(?<!(?:twen|thir|for|fif|six|seven|eigh|nine)ty )(?:1[0-7]|[1-9]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|' +
   'thirteen|fourteen|fifteen|sixteen|seventeen)';
 const AGE_PATTERN = new RegExp(
   `\\b(?:${MINOR_AGE} ?(?:(?:years?|yrs?|months?) (?:olds?|of age)|yo|y o)|` +

@@ -140,7 +140,10 @@ function findNames(words: Word[]): Set<Word> {
     const next = words[index + 1]?.isAdjacent ? words[index + 1] : undefined;
     if (isName(word, previous, next)) names.add(word);
   }
-  return names;
+  // A word that is a name once is a name wherever it is written the same way.
+  const isSameWord = (first: Word, second: Word): boolean =>
+    first.normal === second.normal && first.isCapitalized === second.isCapitalized;
+  return new Set(words.filter((word) => [...names].some((name) => isSameWord(name, word))));
 }
 
 /**

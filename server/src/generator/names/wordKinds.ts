@@ -126,12 +126,15 @@ export function classifyWord(word: string): WordKind {
   if (OCCUPATION_TITLES.has(word)) return 'common';
   if (tokenizeText(word)[0]?.isStopWord) return 'function';
 
-  // A possessive typed without its apostrophe: "Willies".
-  const nameScore = Math.max(computeNameScore(word), computeNameScore(word.replace(/s$/, '')));
   const entry = getSubtitleEntries().get(word);
   const isUsuallyCapitalized = entry?.word !== word;
+  // A final "s" may be a possessive typed without its apostrophe.
+  const stem = isUsuallyCapitalized ? word.replace(/s$/, '') : word;
+  const nameScore = Math.max(computeNameScore(word), computeNameScore(stem));
   if (nameScore >= MIN_NAME_SCORE && isUsuallyCapitalized) return 'name';
-  const isFrequent = (getWordRank(word) ?? Infinity) < MAX_PROPER_NOUN_RANK && word.length > 2;
+  const isFrequent =
+    [word, stem].some((form) => (getWordRank(form) ?? Infinity) < MAX_PROPER_NOUN_RANK) &&
+    word.length > 2;
   if (isUsuallyCapitalized && isFrequent && isNonPersonProperNoun(word)) return 'proper';
   if (!isCommonWord(word)) return 'name';
   const isAlsoName =
@@ -143,7 +146,7 @@ export function classifyWord(word: string): WordKind {
 
 /** Returns `true` if lower-case `word`, a name, is more like a given name than a surname. */
 export function isGivenName(word: string): boolean {
-  const minGivenNameSimilarity = 0.45;
+  const minGivenNameSimilarity = 0.5;
   const { surname, givenName } = getCentroids();
   const similarity = computeSimilarity(word, givenName);
   return (
