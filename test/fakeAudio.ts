@@ -43,6 +43,10 @@ class FakeAudioPlayer {
     this.lockScreenMetadata = isActive ? metadata : null;
   }
 
+  updateLockScreenMetadata(metadata: AudioMetadata): void {
+    this.lockScreenMetadata &&= metadata;
+  }
+
   release(): void {
     clearInterval(this.timer);
   }

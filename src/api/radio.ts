@@ -26,6 +26,8 @@ export interface TrackList {
   nextCursor: string | null;
 }
 
+export const MOODS: Mood[] = ['happy', 'dark', 'absurd', 'tender', 'epic', 'chill'];
+
 export const FAVORITES_KEY = createQueryKey('radio', 'favorites');
 export const TASTE_KEY = createQueryKey('radio', 'taste');
 

@@ -1,54 +1,42 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { GradientFill, Icon, PressableScale } from '@/components';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useTranslation } from '@/i18n';
+import { GradientFill, Icon } from '@/components';
 import { radii, type Gradient } from '@/theme';
 
-import { isActiveStatus, type PlaybackStatus } from './playerStore';
+import type { PlaybackStatus } from './playerStore';
+import { TrackPressable } from './TrackPressable';
+
+const MIN_ICON_SIZE = 24;
+const ICON_SIZE_RATIO = 0.42;
 
 interface PlayButtonProps {
-  /** Null for a track that is not the current one. */
   status: PlaybackStatus | null;
+  title?: string;
   onPress: () => void;
   size: number;
   iconColor: string;
   fill?: Gradient;
-  /** Named in the label, where a screen has several play buttons. */
-  title?: string;
 }
 
-export function PlayButton({
-  status,
-  onPress,
-  size,
-  iconColor,
-  fill,
-  title,
-}: PlayButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const action = isActiveStatus(status) ? 'pause' : 'play';
-  const isLoaded = status !== null && status !== 'failed';
-  const iconSize = Math.max(size * 0.42, 24);
+export function PlayButton({ size, iconColor, fill, ...props }: PlayButtonProps): ReactNode {
+  const iconSize = Math.max(size * ICON_SIZE_RATIO, MIN_ICON_SIZE);
+
+  function renderIcon() {
+    if (props.status === 'buffering') return <ActivityIndicator color={iconColor} />;
+    if (props.status === 'playing') return <Icon name="pause" size={iconSize} tint={iconColor} />;
+    return (
+      <View style={styles.opticalOffset}>
+        <Icon name="play" size={iconSize} tint={iconColor} />
+      </View>
+    );
+  }
 
   return (
-    <PressableScale
-      accessibilityLabel={title ? t(`player.${action}Title`, { title }) : t(`player.${action}`)}
-      aria-busy={status === 'buffering'}
-      isDisabled={isOffline && !isLoaded}
-      onPress={() => onPress()}
-      // Centres the play triangle optically.
-      style={[styles.button, { width: size, height: size, paddingLeft: action === 'play' ? 3 : 0 }]}
-    >
+    <TrackPressable {...props} style={[styles.button, { width: size, height: size }]}>
       {fill && <GradientFill colors={fill} />}
-      {status === 'buffering' ? (
-        <ActivityIndicator color={iconColor} />
-      ) : (
-        <Icon name={action} size={iconSize} tint={iconColor} />
-      )}
-    </PressableScale>
+      {renderIcon()}
+    </TrackPressable>
   );
 }
 
@@ -59,4 +47,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.full,
   },
+  opticalOffset: { paddingLeft: 3 },
 });

@@ -25,17 +25,16 @@ export function SungLine({
   const sungWordCount = useProgressStore(({ positionSec }) =>
     countStarted(line.wordTimings, positionSec),
   );
-  const sungText = line.wordTimings
+  const sungLength = line.wordTimings
     .slice(0, sungWordCount)
-    .map(({ text }) => text)
-    .join(' ');
+    .reduce((offset, { text }) => line.text.indexOf(text, offset) + text.length, 0);
 
   return (
     <Text variant="storyStrong" numberOfLines={maxLineCount}>
       <Text variant="storyStrong" color="accent" testID="sung-words">
-        {sungText}
+        {line.text.slice(0, sungLength)}
       </Text>
-      {line.text.slice(sungText.length)}
+      {line.text.slice(sungLength)}
     </Text>
   );
 }

@@ -19,6 +19,7 @@ const STATUS_INTERVAL_MS = 100;
 export const audioStatuses = createEmitter<AudioStatus>();
 
 let audioPlayer: AudioPlayer | null = null;
+let isOnLockScreen = false;
 let preloadedUrls: string[] = [];
 
 /** One player serves every track, because only a player (not a playlist) can own the lock screen. */
@@ -33,7 +34,7 @@ export function getAudioPlayer(): AudioPlayer {
 
 export function releaseAudioPlayer(): void {
   audioPlayer?.pause();
-  audioPlayer?.setActiveForLockScreen(false);
+  removeFromLockScreen();
   audioPlayer?.release();
   audioPlayer = null;
   preloadTrack(undefined, undefined);
@@ -48,17 +49,24 @@ export function configureAudioSession(shouldPlayInBackground: boolean): Promise<
   });
 }
 
-/** Null removes the controls. Without them, Android ends background playback after some minutes. */
-export function setLockScreenTrack(track: Track | null): void {
-  if (track === null) return audioPlayer?.setActiveForLockScreen(false);
+/** Without lock-screen controls, Android ends background playback after a few minutes. */
+export function showOnLockScreen(track: Track): void {
   const metadata = {
     title: track.title,
     artist: formatByline(track),
     albumTitle: 'Balladry',
     artworkUrl: track.coverUrl ? resolveMediaUrl(track.coverUrl) : undefined,
   };
+  // Activating again would rebuild Android's media session.
+  if (isOnLockScreen) return getAudioPlayer().updateLockScreenMetadata(metadata);
   const controls = { showSeekBackward: true, showSeekForward: true };
   getAudioPlayer().setActiveForLockScreen(true, metadata, controls);
+  isOnLockScreen = true;
+}
+
+export function removeFromLockScreen(): void {
+  if (isOnLockScreen) audioPlayer?.setActiveForLockScreen(false);
+  isOnLockScreen = false;
 }
 
 /** Buffers `nextTrack`, and frees every earlier buffer but that of `currentTrack`. */

@@ -43,8 +43,8 @@ function loadTrack(index: number): void {
   if (!track) return;
   getAudioPlayer().replace(resolveMediaUrl(track.audioUrl));
   useProgressStore.setState({ positionSec: 0 });
-  usePlayerStore.setState({ index, status: 'buffering' });
   startPlay(track);
+  usePlayerStore.setState({ index, status: 'buffering' });
   // A failed refill is repeated at the next track, and reported if the queue runs out.
   void Promise.allSettled([refillQueue()]);
 }
@@ -129,9 +129,9 @@ export function skipToPrevious(): void {
 /** Ends playback and empties the queue, which hides the mini player. */
 export function stopPlayback(): void {
   playReporter = null;
-  releaseAudioPlayer();
   usePlayerStore.setState(usePlayerStore.getInitialState());
   useProgressStore.setState({ positionSec: 0 });
+  releaseAudioPlayer();
 }
 
 async function handleTrackEnd(): Promise<void> {
@@ -157,11 +157,12 @@ function handleTrackFailure({ title }: Track): void {
 /** Follows the native player, which the lock screen, a call or a headset can also pause or resume. */
 function synchronizeStatus({ playing, isBuffering }: AudioStatus): void {
   const { status } = usePlayerStore.getState();
-  let nextStatus = status;
-  if (isBuffering && isActiveStatus(status)) nextStatus = 'buffering';
-  else if (playing && !getAudioPlayer().paused) nextStatus = 'playing';
-  else if (status === 'playing' && getAudioPlayer().paused) nextStatus = 'paused';
-  if (nextStatus !== status) usePlayerStore.setState({ status: nextStatus });
+  if (isBuffering && isActiveStatus(status)) {
+    if (status === 'playing') usePlayerStore.setState({ status: 'buffering' });
+  } else if (playing !== (status === 'playing') && playing !== getAudioPlayer().paused) {
+    // The player's own flag rules out a status that was sent before the last command.
+    usePlayerStore.setState({ status: playing ? 'playing' : 'paused' });
+  }
 }
 
 export function handleAudioStatus(audioStatus: AudioStatus): void {

@@ -2,6 +2,11 @@ import { t } from 'i18next';
 
 import type { Track } from '@/api/types';
 
+const PLAY_COUNT_UNITS = [
+  { size: 1_000_000, key: 'player.plays.millions' },
+  { size: 1000, key: 'player.plays.thousands' },
+] as const;
+
 /** Formats seconds as `m:ss`. */
 export function formatDuration(durationSec: number): string {
   const wholeSec = Math.floor(durationSec);
@@ -20,4 +25,11 @@ export function formatByline({ writerCount }: Track): string {
 export function formatTrackSummary(track: Track, ...details: string[]): string {
   const remixNames = track.styleName === null ? [] : [formatVersionName(track)];
   return [t(`common.moods.${track.mood}`), ...remixNames, ...details].join(' · ');
+}
+
+/** Formats 1,250 as "1.2k plays". Hermes on iOS lacks the compact notation of `Intl.NumberFormat`. */
+export function formatPlayCount(playCount: number): string {
+  const unit = PLAY_COUNT_UNITS.find(({ size }) => playCount >= size);
+  if (!unit) return t('player.plays.exact', { count: playCount });
+  return t(unit.key, { value: Math.floor((playCount * 10) / unit.size) / 10 });
 }

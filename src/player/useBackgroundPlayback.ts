@@ -7,7 +7,7 @@ import { showToast } from '@/components';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useServices } from '@/services/ServicesContext';
 
-import { configureAudioSession, setLockScreenTrack } from './audioOutput';
+import { configureAudioSession, removeFromLockScreen, showOnLockScreen } from './audioOutput';
 import { pausePlayback } from './playback';
 import { isActiveStatus, selectCurrentTrack, usePlayerStore } from './playerStore';
 
@@ -17,7 +17,7 @@ function showTracksOnLockScreen(): () => void {
 
   function showCurrentTrack() {
     const track = selectCurrentTrack(usePlayerStore.getState());
-    if (track !== shownTrack) setLockScreenTrack(track ?? null);
+    if (track && track !== shownTrack) showOnLockScreen(track);
     shownTrack = track;
   }
 
@@ -25,7 +25,7 @@ function showTracksOnLockScreen(): () => void {
   const unsubscribe = usePlayerStore.subscribe(showCurrentTrack);
   return () => {
     unsubscribe();
-    setLockScreenTrack(null);
+    removeFromLockScreen();
   };
 }
 
@@ -41,22 +41,32 @@ function offerBackgroundPlayback(): void {
 
 /** Returns a function that unsubscribes. `inactive` (iOS Control Center) is still the foreground. */
 function pauseInBackground(): () => void {
+  let isInBackground = AppState.currentState === 'background';
   let wasInterrupted = false;
   let hasOfferedPro = false;
 
+  function enforcePause() {
+    if (!isInBackground || !isActiveStatus(usePlayerStore.getState().status)) return;
+    wasInterrupted = true;
+    pausePlayback();
+  }
+
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') {
-      wasInterrupted = isActiveStatus(usePlayerStore.getState().status);
-      pausePlayback();
-    } else if (appState === 'active' && wasInterrupted) {
-      // If expo-audio paused first, it has just resumed by itself.
-      pausePlayback();
-      if (!hasOfferedPro) offerBackgroundPlayback();
-      hasOfferedPro = true;
-      wasInterrupted = false;
-    }
+    isInBackground = appState === 'background';
+    enforcePause();
+    if (appState !== 'active' || !wasInterrupted) return;
+    // If expo-audio paused first, it has just resumed by itself.
+    pausePlayback();
+    if (!hasOfferedPro) offerBackgroundPlayback();
+    hasOfferedPro = true;
+    wasInterrupted = false;
   });
-  return () => subscription.remove();
+  // A slow request or a headset button can start playback after the app has left the foreground.
+  const unsubscribe = usePlayerStore.subscribe(enforcePause);
+  return () => {
+    subscription.remove();
+    unsubscribe();
+  };
 }
 
 /** Pro keeps playing in the background, with lock-screen controls. Other users pause. */

@@ -2,14 +2,11 @@ export const radio = {
   allMoods: 'All',
   trending: 'Trending',
   new: 'New',
-  plays_one: '{{formattedCount}} play',
-  plays_other: '{{formattedCount}} plays',
   starter: 'Starter story',
   autoDj: {
     title: 'Auto-DJ',
     description: 'An endless mix that learns your taste',
     playing: 'On air. Finish or skip songs to steer it.',
-    lockedHint: 'Needs Pro',
     noSongs: 'Auto-DJ has nothing to play yet.',
   },
   taste: {
