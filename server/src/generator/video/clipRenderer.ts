@@ -1,5 +1,5 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
-import type { SummarizedStoryInput } from '../generator.js';
+import type { VideoInput } from '../generator.js';
 import { computeSmoothstep, FULL_TURN, getCenter, type Point } from '../image/drawing/geometry.js';
 import { type Context, drawIsolated } from '../image/drawing/shapes.js';
 import { analyzeStory } from '../image/scene/extractScene.js';
@@ -13,7 +13,7 @@ import { createShot } from './shot.js';
 import type { Timeline } from './timeline.js';
 
 export interface ClipPlan {
-  story: SummarizedStoryInput;
+  story: Omit<VideoInput, 'song'>;
   timeline: Timeline;
 }
 
@@ -24,9 +24,19 @@ interface Sequence {
   draw(timeMs: number): void;
 }
 
+const PULSE_ATTACK_MS = 70;
 const IRIS_DURATION_MS = 600;
 /** Enough to cover the frame from any focus. */
 const MAX_IRIS_RADIUS = 1200;
+
+/** An envelope that peaks at 1 shortly after each sung word starts. */
+function computePulse({ lyrics }: Timeline, timeMs: number): number {
+  const word = lyrics
+    .flatMap(({ wordTimings }) => wordTimings)
+    .findLast(({ startMs }) => startMs <= timeMs);
+  const age = word ? (timeMs - word.startMs) / PULSE_ATTACK_MS : 0;
+  return age * Math.exp(1 - age);
+}
 
 function createSequences(context: Context, { story, timeline }: ClipPlan): Sequence[] {
   const { shotStartsMs, closingStartMs, lyrics } = timeline;
@@ -61,13 +71,15 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
       startMs,
       getFocus: () => getShot().focus,
       draw(timeMs) {
-        getShot().draw(context, (timeMs - startMs) / 1000);
+        getShot().draw(context, (timeMs - startMs) / 1000, computePulse(timeline, timeMs));
         drawSprite(context, titlePlate);
         drawLyrics(timeMs, getShot().palette);
       },
     };
   });
-  const getClosingCard = createLazyLoader(() => createClosingCard(story));
+  const getClosingCard = createLazyLoader(() =>
+    createClosingCard({ ...story, randomSeed: story.coverSeed ?? story.randomSeed }),
+  );
   const closing: Sequence = {
     startMs: closingStartMs,
     getFocus: () => getCenter(FRAME_BOX),

@@ -7,7 +7,7 @@ import { type Context, drawIsolated } from '../image/drawing/shapes.js';
 import { drawTextBlock, layOutText, locateWords, type TextBlock } from '../image/drawing/text.js';
 
 /** Clear of the bottom tenth, which sharing apps cover with their own controls. */
-export const LYRIC_BOX: Box = { x: 64, y: 1316, width: 896, height: 330 };
+const LYRIC_BOX: Box = { x: 64, y: 1316, width: 896, height: 330 };
 
 const MAX_FONT_SIZE = 88;
 /** A line appears this long before it is sung, and stays this long after, if no other is due. */

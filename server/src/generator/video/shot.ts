@@ -1,10 +1,11 @@
-import { createRandomSource, pickItem } from '../random.js';
 import type { Point } from '../image/drawing/geometry.js';
 import { type Palette, pickPalette } from '../image/drawing/palettes.js';
-import { type Context, drawIsolated, fillBox } from '../image/drawing/shapes.js';
+import { drawIsolated, fillBox } from '../image/drawing/shapes.js';
 import { createLandscape } from '../image/landscape/landscape.js';
+import { SETTING_RECIPES } from '../image/landscape/settings.js';
 import { BLEED, type Layer } from '../image/landscape/stage.js';
 import type { Scene } from '../image/scene/scene.js';
+import { createRandomSource, pickItem } from '../random.js';
 import { createSprite, drawSprite, FRAME_BOX } from './frame.js';
 
 export interface ShotPlan {
@@ -18,21 +19,25 @@ export interface Shot {
   palette: Palette;
   /** The point of interest, from which a transition to this shot opens. */
   focus: Point;
-  draw(context: Context, timeSec: number): void;
+  draw: Layer['draw'];
 }
 
 const GROUND_Y = 1170;
 /** Below this level every landscape is plain foreground. */
 const LANDSCAPE_HEIGHT = 1340;
+/** Under an open sky, no tree, peak or tower reaches above this level. */
+const TERRAIN_TOP_Y = 600;
 const ORBIT_DISTANCE = 84;
 /** When a shot opens, its layers rise into place like the pages of a pop-up book. */
 const ENTRANCE_DURATION_SEC = 1.1;
 const ENTRANCE_DISTANCE = 260;
 
-function prerenderLayer(layer: Layer): Layer {
+function prerenderLayer(layer: Layer, { setting }: Scene): Layer {
   if (layer.isAnimated) return layer;
-  const area = { x: -BLEED, y: 0, width: FRAME_BOX.width + 2 * BLEED, height: LANDSCAPE_HEIGHT };
-  const sprite = createSprite(area, (context) => layer.draw(context, 0));
+  const y = layer.depth > 0 && SETTING_RECIPES[setting].hasOpenSky ? TERRAIN_TOP_Y : 0;
+  const bleed = layer.depth > 0 && layer.depth < 1 ? BLEED : 0;
+  const area = { x: -bleed, y, width: FRAME_BOX.width + 2 * bleed, height: LANDSCAPE_HEIGHT - y };
+  const sprite = createSprite(area, (context) => layer.draw(context, 0, 0));
   return { ...layer, draw: (context) => drawSprite(context, sprite) };
 }
 
@@ -55,12 +60,12 @@ export function createShot({ scene, randomSeed, durationSec, hasEntrance }: Shot
       subjectSize: 500,
       ceilingY: 340,
     },
-  ).layers.map(prerenderLayer);
+  ).layers.map((layer) => prerenderLayer(layer, scene));
 
   return {
     palette,
     focus: { x: subjectX, y: GROUND_Y - 320 },
-    draw(context, timeSec) {
+    draw(context, timeSec, pulse) {
       const orbitOffset = panDirection * ORBIT_DISTANCE * (1 - (2 * timeSec) / durationSec);
       const entranceOffset = hasEntrance
         ? ENTRANCE_DISTANCE * Math.max(0, 1 - timeSec / ENTRANCE_DURATION_SEC) ** 3
@@ -68,7 +73,7 @@ export function createShot({ scene, randomSeed, durationSec, hasEntrance }: Shot
       for (const { depth, draw } of layers) {
         drawIsolated(context, () => {
           if (depth > 0) context.translate(orbitOffset * (1 - depth), entranceOffset * depth);
-          draw(context, timeSec);
+          draw(context, timeSec, pulse);
         });
       }
       fillBox(context, { ...FRAME_BOX, y: LANDSCAPE_HEIGHT - 4 }, palette.ink);

@@ -1,7 +1,8 @@
 import type { LyricLine, TimedText } from '../generator.js';
 
 export const FRAMES_PER_SECOND = 24;
-export const SHOT_COUNT = 3;
+
+const SHOT_COUNT = 3;
 
 const MIN_DURATION_MS = 20_000;
 /** Below 30 s by more than one audio packet, so that the container's duration is too. */

@@ -119,7 +119,7 @@ export const DOUBLE_EXPOSURE: Composition = {
         ceilingY: box.y,
       },
     );
-    for (const layer of layers) layer.draw(exposure, 0);
+    for (const layer of layers) layer.draw(exposure, 0, 0);
     const mask = createCanvas(FRAME_WIDTH, FRAME_WIDTH).getContext('2d');
     drawIcon(mask, subject, box, { fill: palette.light });
     mask.globalCompositeOperation = 'source-in';

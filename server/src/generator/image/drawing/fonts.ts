@@ -58,6 +58,9 @@ const FALLBACK_STYLESHEETS: readonly Stylesheet[] = [
   '@fontsource-variable/noto-sans-kr/wght.css',
 ];
 
+/** Arabic, Indic and Thai letters reach further above and below the line than Latin ones. */
+const FALLBACK_LINE_HEIGHT = 1.45;
+
 interface FontSubset {
   path: string;
   /** The name under which the file is registered, which no system font has. */
@@ -70,6 +73,8 @@ interface FontSubset {
 export interface RenderableText {
   text: string;
   families: string[];
+  /** In em. */
+  lineHeight: number;
 }
 
 const FONT_FACE_PATTERN = /url\((.+?\.woff2)\)[^}]*?unicode-range: (.+?);/g;
@@ -143,5 +148,9 @@ export function prepareText(text: string, typeface: Typeface): RenderableText {
   const families = [...` ${renderableText}`].flatMap(
     (character) => findFamily(character, stylesheets) ?? [],
   );
-  return { text: renderableText, families: [...new Set(families)] };
+  return {
+    text: renderableText,
+    families: [...new Set(families)],
+    lineHeight: hasEveryLetter ? typeface.lineHeight : FALLBACK_LINE_HEIGHT,
+  };
 }

@@ -21,6 +21,8 @@ export interface TextBlock {
   fontSize: number;
   families: string[];
   typeface: Typeface;
+  /** In em. */
+  lineHeight: number;
   isRightToLeft: boolean;
   letterSpacingEm: number;
 }
@@ -103,11 +105,11 @@ function wrapTruncated(
 /** Sets `text` at the largest size at which it fits `box`. */
 export function layOutText(context: Context, text: string, box: Box, style: TextStyle): TextBlock {
   const { typeface, horizontalAlignment = 'center', verticalAlignment = 'center' } = style;
-  const { text: renderableText, families } = prepareText(text, typeface);
+  const { text: renderableText, ...fontSelection } = prepareText(text, typeface);
   const units = splitBreakUnits(renderableText);
   const measure: MeasureText = (line) => context.measureText(line).width;
   const font = {
-    families,
+    ...fontSelection,
     typeface,
     isRightToLeft: RIGHT_TO_LEFT_PATTERN.test(renderableText),
     letterSpacingEm: JOINED_SCRIPT_PATTERN.test(renderableText)
@@ -118,7 +120,7 @@ export function layOutText(context: Context, text: string, box: Box, style: Text
   for (let fontSize = style.maxFontSize; ; fontSize = Math.floor(fontSize * FONT_SIZE_STEP)) {
     applyFont(context, { ...font, fontSize });
     const overhang = OVERHANG_EM * fontSize;
-    const lineHeight = typeface.lineHeight * fontSize;
+    const lineHeight = font.lineHeight * fontSize;
     const maxWidth = box.width - 2 * overhang;
     const maxLineCount = Math.floor((box.height - 2 * overhang) / lineHeight);
     const wrappedLines = wrapUnits(units, maxWidth, measure);
@@ -148,7 +150,7 @@ export function layOutText(context: Context, text: string, box: Box, style: Text
 /** Returns the boxes that each of `words` occupies in `block`, which must contain them in order. */
 export function locateWords(context: Context, block: TextBlock, words: string[]): Box[][] {
   const { lines, fontSize, typeface, isRightToLeft } = block;
-  const height = typeface.lineHeight * fontSize;
+  const height = block.lineHeight * fontSize;
   const overhang = OVERHANG_EM * fontSize;
   let lineIndex = 0;
   let offset = 0;

@@ -27,6 +27,9 @@ const FOOTING_DEPTH = 3;
 /** The part of a floating subject's height that is under water. */
 const DRAFT_RATIO = 0.06;
 const RIM_LIGHT_WIDTH = 2;
+/** How a standing and a hovering subject react to a musical accent. */
+const PULSE_STRETCH = 0.03;
+const PULSE_LIFT = 5;
 const SLOT_MARGIN = 26;
 const MIN_SLOT_WIDTH = 110;
 
@@ -156,6 +159,7 @@ function drawPlacedSubject(
   { palette }: Stage,
   placed: PlacedSubject,
   phase: number,
+  pulse: number,
 ): void {
   const { subject, box, support, isMirrored } = placed;
   const swell = Math.sin(phase);
@@ -165,7 +169,7 @@ function drawPlacedSubject(
   };
   const style = { fill: palette.ink, isMirrored, backing };
   if (support === 'ground') {
-    const stretch = subject.scale === 'large' ? 0 : 0.014 * Math.sin(2 * phase);
+    const stretch = subject.scale === 'large' ? 0 : PULSE_STRETCH * pulse;
     drawIsolated(context, () => {
       context.translate(box.x, box.y + box.height);
       context.transform(1, 0, subject.scale === 'large' ? 0 : 0.025 * swell, 1 + stretch, 0, 0);
@@ -173,7 +177,10 @@ function drawPlacedSubject(
     });
     return;
   }
-  const movedBox = { ...box, y: box.y + swell * (support === 'water' ? 4 : 12) };
+  const movedBox = {
+    ...box,
+    y: box.y + swell * (support === 'water' ? 4 : 12) - PULSE_LIFT * pulse,
+  };
   if (support === 'water') drawReflection(context, placed, palette.ink);
   if (placed.isInBubble) {
     const bubble = {
@@ -199,9 +206,9 @@ export function createCastLayer(stage: Stage, placedSubjects: PlacedSubject[]): 
   return {
     depth: 1,
     isAnimated: true,
-    draw(context, timeSec) {
+    draw(context, timeSec, pulse) {
       placedSubjects.forEach((placed, index) =>
-        drawPlacedSubject(context, stage, placed, timeSec * (1.7 + 0.4 * index)),
+        drawPlacedSubject(context, stage, placed, timeSec * (1.7 + 0.4 * index), pulse),
       );
     },
   };

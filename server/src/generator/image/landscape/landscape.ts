@@ -93,6 +93,6 @@ export function drawLandscape(
   framing: Framing,
 ): PlacedSubject[] {
   const { layers, placedSubjects } = createLandscape(direction, framing);
-  for (const layer of layers) layer.draw(context, 0);
+  for (const layer of layers) layer.draw(context, 0, 0);
   return placedSubjects;
 }

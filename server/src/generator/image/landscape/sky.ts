@@ -120,7 +120,7 @@ const drawRainbow: StagePainter = (context, { backlight, horizonY, palette }) =>
     const arc = {
       x: backlight.x,
       y: horizonY,
-      radius: horizonY - backlight.y + backlight.radius + 70 - 24 * index,
+      radius: Math.abs(horizonY - backlight.y) + backlight.radius + 80 - 24 * index,
     };
     strokeCircle(context, arc, applyOpacity(color, 0.8), 24);
   });

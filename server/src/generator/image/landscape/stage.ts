@@ -46,7 +46,8 @@ export interface Layer {
   depth: number;
   /** A layer that is not animated consumes random numbers as it draws, so it is drawn only once. */
   isAnimated: boolean;
-  draw(context: Context, timeSec: number): void;
+  /** `pulse`, from 0 to 1, is the strength of a musical accent at `timeSec`. */
+  draw(context: Context, timeSec: number, pulse: number): void;
 }
 
 /** Returns two octaves of simplex noise around `baseY`. */

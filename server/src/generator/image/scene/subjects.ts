@@ -81,11 +81,12 @@ function selectGenericFigure(sense: NounSense): string {
 
 /** Maps `noun` to a table entry through the synonyms and ancestors of its most frequent sense. */
 function findRelatedMention(noun: string): Mention | undefined {
-  const [sense] = getNounSenses(noun);
+  // A lower-case "dalmatian" is a dog, not an inhabitant of Dalmatia.
+  const sense = getNounSenses(noun).find(({ words }) => words.includes(noun));
   const maxHypernymCount = sense && MAX_HYPERNYM_COUNTS[sense.category];
   if (sense === undefined || sense.isInstance || maxHypernymCount === undefined) return undefined;
   // "Great" and "white" are people in WordNet, but in a story they are mistagged adjectives.
-  if (isDictionaryWord(noun, 'adj')) return undefined;
+  if (sense.category === 'person' && isDictionaryWord(noun, 'adj')) return undefined;
   const [relatedNoun = sense.category === 'person' ? selectGenericFigure(sense) : ''] = [
     sense,
     ...getHypernyms(sense).slice(0, maxHypernymCount),
