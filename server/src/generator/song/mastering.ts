@@ -2,7 +2,7 @@ import type { Song } from '../generator.js';
 import { applyCompressor, applyLimiter } from './audio/dynamics.js';
 import { encodeM4a, encodeWav } from './audio/encoding.js';
 import { applyFilter } from './audio/filters.js';
-import { computeNormalizationGain } from './audio/loudness.js';
+import { computeNormalizationGain, ESTIMATION_HOP_STRIDE } from './audio/loudness.js';
 import {
   addSignal,
   applyBlockGains,
@@ -42,7 +42,7 @@ function mixStems(band: StereoSignal, vocals: Vocals): StereoSignal {
     applyFilter(samples, RUMBLE_FILTER);
     applyFilter(samples, VOCAL_PRESENCE_CUT);
   }
-  const bandGain = computeNormalizationGain(band, BAND_LUFS);
+  const bandGain = computeNormalizationGain(band, BAND_LUFS, ESTIMATION_HOP_STRIDE);
   applyCompressor(band, vocals.lead, DUCKING);
   const fadeSampleCount = convertSecondsToSamples(FADE_OUT_SEC);
   vocals.mix.forEach((samples, channel) => {

@@ -1,11 +1,10 @@
 import { arrangeBand, type Track } from '../arrangement/arranger.js';
 import { applyEffect } from '../audio/effects.js';
-import { computeNormalizationGain } from '../audio/loudness.js';
+import { computeNormalizationGain, ESTIMATION_HOP_STRIDE } from '../audio/loudness.js';
 import { addReverb } from '../audio/reverb.js';
 import {
   addSignal,
   applyGain,
-  convertDecibelsToGain,
   convertSecondsToSamples,
   createStereoSignal,
   getPanGains,
@@ -27,11 +26,11 @@ function renderTrack(output: StereoSignal, track: Track, timeline: Timeline): nu
   else playOscillator(output, events, instrument);
 
   if (part.effects.some(({ type }) => type === 'drive' || type === 'compress')) {
-    const inputGain = computeNormalizationGain(output, PART_LUFS);
+    const inputGain = computeNormalizationGain(output, PART_LUFS, ESTIMATION_HOP_STRIDE);
     for (const samples of output) applyGain(samples, inputGain);
   }
   for (const effect of part.effects) applyEffect(output, effect, timeline);
-  return computeNormalizationGain(output, PART_LUFS) * convertDecibelsToGain(part.levelDb);
+  return computeNormalizationGain(output, PART_LUFS + part.levelDb, ESTIMATION_HOP_STRIDE);
 }
 
 /** Parts are balanced by measured loudness, so a style's mix holds for any instrument and key. */
