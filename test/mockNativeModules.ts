@@ -15,7 +15,7 @@ jest.mock('expo-clipboard', () => ({
   setStringAsync: jest.fn(async () => true),
 }));
 jest.mock('expo-video', () => {
-  const player = { play: jest.fn(), addListener: () => ({ remove() {} }) };
+  const player = { play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove() {} }) };
   return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };
 });
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));

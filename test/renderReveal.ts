@@ -1,30 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
-
-import type { SocketEvent } from '@/api/types';
-
 import type { FakeServer } from './api/fakeServer';
-import { advanceTime, renderApp } from './renderApp';
-
-const SETTLE_DURATION_MS = 100;
+import { renderApp } from './renderApp';
 
 export function renderReveal(server: FakeServer, roomId: string): ReturnType<typeof renderApp> {
   return renderApp({ server, route: { name: 'Reveal', params: { roomId } } });
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-export async function deliverEvent(server: FakeServer, event: SocketEvent): Promise<void> {
-  act(() => server.emitEvent(event));
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-/** Fires the callback that iOS sends once a sheet has left the screen. */
-export async function finishSheetDismissal(): Promise<void> {
-  await act(async () =>
-    screen.UNSAFE_getAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
-  );
 }

@@ -11,8 +11,8 @@ import {
 } from '@test/api/revealedStory';
 import { revealHandlers } from '@test/api/revealHandlers';
 import { presentRoom } from '@test/api/storedRoom';
+import { deliverEvent, pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName, renderApp } from '@test/renderApp';
-import { deliverEvent, pressControl } from '@test/renderReveal';
 
 let server: FakeServer;
 beforeEach(() => {

@@ -4,7 +4,8 @@ import { FakeServer } from '@test/api/fakeServer';
 import { defineHandler, defineRefusal } from '@test/api/handler';
 import { addRevealedStory, getSentence } from '@test/api/revealedStory';
 import type { StoredRoom } from '@test/api/storedRoom';
-import { pressControl, renderReveal } from '@test/renderReveal';
+import { pressControl } from '@test/interactions';
+import { renderReveal } from '@test/renderReveal';
 
 let server: FakeServer;
 let room: StoredRoom;

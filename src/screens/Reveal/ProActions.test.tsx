@@ -9,8 +9,10 @@ import {
   buildStoryTrack,
   type RevealedStory,
 } from '@test/api/revealedStory';
+import { getFakeAudioPlayer } from '@test/fakeAudio';
+import { deliverEvent, pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName } from '@test/renderApp';
-import { deliverEvent, pressControl, renderReveal } from '@test/renderReveal';
+import { renderReveal } from '@test/renderReveal';
 
 let server: FakeServer;
 let story: RevealedStory;
@@ -155,6 +157,26 @@ describe('purchased media', () => {
     expect(services.sharing.shareFile).toHaveBeenCalledWith(
       'https://balladry.test/media/scene.jpg',
     );
+  });
+
+  it('pauses the song when a clip starts', async () => {
+    story.reveal.assets.push(buildAsset({ kind: 'video', url: '/media/clip.mp4' }));
+    await renderReveal(server, story.room.id);
+    await pressControl('Play Original song');
+
+    await pressControl('Play the video clip');
+
+    expect(getFakeAudioPlayer().paused).toBe(true);
+  });
+
+  it('pauses the clip when a song starts', async () => {
+    story.reveal.assets.push(buildAsset({ kind: 'video', url: '/media/clip.mp4' }));
+    await renderReveal(server, story.room.id);
+    await pressControl('Play the video clip');
+
+    await pressControl('Play Original song');
+
+    expect(screen.getByTestId('video-clip').props.player.pause).toHaveBeenCalled();
   });
 
   it('creates the video player only on a tap', async () => {

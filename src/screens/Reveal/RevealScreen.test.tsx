@@ -10,8 +10,9 @@ import {
   STORY_TITLE,
 } from '@test/api/revealedStory';
 import { revealHandlers } from '@test/api/revealHandlers';
+import { deliverEvent, pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName, renderApp } from '@test/renderApp';
-import { deliverEvent, pressControl, renderReveal } from '@test/renderReveal';
+import { renderReveal } from '@test/renderReveal';
 
 let server: FakeServer;
 beforeEach(() => {

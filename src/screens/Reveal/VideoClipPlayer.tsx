@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { showToast } from '@/components';
 import { useTranslation } from '@/i18n';
+import { pausePlayback } from '@/player/playback';
+import { isActiveStatus, usePlayerStore } from '@/player/playerStore';
 
 interface VideoClipPlayerProps {
   uri: string;
@@ -15,9 +17,18 @@ export function VideoClipPlayer({ uri, onError }: VideoClipPlayerProps): ReactNo
   const { t } = useTranslation();
   const player = useVideoPlayer(uri);
 
+  // The clip and a song never sound together: whichever starts pauses the other.
   useEffect(() => {
+    pausePlayback();
     player.play();
+    return usePlayerStore.subscribe(({ status }) => {
+      if (isActiveStatus(status)) player.pause();
+    });
   }, [player]);
+
+  useEventListener(player, 'playingChange', ({ isPlaying }) => {
+    if (isPlaying) pausePlayback();
+  });
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status !== 'error') return;

@@ -4,8 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { FakeServer } from '@test/api/fakeServer';
 import { addRevealedStory } from '@test/api/revealedStory';
+import { pressControl } from '@test/interactions';
 import { advanceTime } from '@test/renderApp';
-import { pressControl, renderReveal } from '@test/renderReveal';
+import { renderReveal } from '@test/renderReveal';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

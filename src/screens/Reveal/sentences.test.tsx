@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { FakeServer } from '@test/api/fakeServer';
 import { defineRefusal } from '@test/api/handler';
 import { addRevealedStory, getSentence, type RevealedStory } from '@test/api/revealedStory';
-import { pressControl, renderReveal } from '@test/renderReveal';
+import { pressControl } from '@test/interactions';
+import { renderReveal } from '@test/renderReveal';
 
 let server: FakeServer;
 let story: RevealedStory;

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { FakeServer } from '@test/api/fakeServer';
 import { addRevealedStory } from '@test/api/revealedStory';
-import { finishSheetDismissal, pressControl, renderReveal } from '@test/renderReveal';
+import { finishSheetDismissal, pressControl } from '@test/interactions';
+import { renderReveal } from '@test/renderReveal';
 
 let server: FakeServer;
 beforeEach(() => {
