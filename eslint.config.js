@@ -10,6 +10,10 @@ const rawTextImports = {
   importNames: ['Text', 'TextInput'],
   message: 'Use the text components of src/components.',
 };
+const dateFnsIndexImport = {
+  name: 'date-fns',
+  message: "Import from 'date-fns/<function>': Metro bundles everything that the index exports.",
+};
 const testFiles = ['**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig(
@@ -25,12 +29,20 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
-      'no-restricted-imports': ['error', { patterns: [toolingImports], paths: [rawTextImports] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [toolingImports], paths: [rawTextImports, dateFnsIndexImport] },
+      ],
     },
   },
   {
     files: ['src/components/**/*.{ts,tsx}'],
     ignores: testFiles,
-    rules: { 'no-restricted-imports': ['error', { patterns: [toolingImports] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [toolingImports], paths: [dateFnsIndexImport] },
+      ],
+    },
   },
 );
