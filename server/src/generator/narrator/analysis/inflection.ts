@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import type compromise from 'compromise';
 import addIndefiniteArticle from 'indefinite';
 import { createLazyLoader } from '../../language/lazy.js';
+import { memoizeByWord } from '../../language/memoize.js';
 import { getWordRank } from '../../language/wordVectors.js';
 
 interface VerbForms {
@@ -15,8 +16,6 @@ const MAX_PLURAL_RANK_RATIO = 6;
 const getCompromise = createLazyLoader((): typeof compromise =>
   createRequire(import.meta.url)('compromise'),
 );
-/** Bounded, because only dictionary verbs are conjugated. */
-const formsByLemma = new Map<string, VerbForms>();
 
 /** compromise misses some doubled consonants ("siped"), so the vocabulary checks its result. */
 function selectAttestedForm(form: string | undefined, lemma: string, suffix: string): string {
@@ -24,20 +23,15 @@ function selectAttestedForm(form: string | undefined, lemma: string, suffix: str
   return candidates.find((word) => getWordRank(word) !== undefined) ?? candidates[0]!;
 }
 
-export function conjugateVerb(lemma: string): VerbForms {
-  let forms = formsByLemma.get(lemma);
-  if (forms === undefined) {
-    const document = getCompromise()(lemma);
-    document.tag('Infinitive');
-    const [conjugation] = document.verbs().conjugate() as Partial<VerbForms>[];
-    forms = {
-      PastTense: selectAttestedForm(conjugation?.PastTense, lemma, 'ed'),
-      Gerund: selectAttestedForm(conjugation?.Gerund, lemma, 'ing'),
-    };
-    formsByLemma.set(lemma, forms);
-  }
-  return forms;
-}
+export const conjugateVerb = memoizeByWord((lemma): VerbForms => {
+  const document = getCompromise()(lemma);
+  document.tag('Infinitive');
+  const [conjugation] = document.verbs().conjugate() as Partial<VerbForms>[];
+  return {
+    PastTense: selectAttestedForm(conjugation?.PastTense, lemma, 'ed'),
+    Gerund: selectAttestedForm(conjugation?.Gerund, lemma, 'ing'),
+  };
+});
 
 export function isCountableNoun(lemma: string): boolean {
   const plurals = [`${lemma}s`, `${lemma}es`, lemma.replace(/y$/, 'ies').replace(/man$/, 'men')];

@@ -6,6 +6,7 @@ export const CHARACTER_NOUNS = createWordSet(`
   scarecrow skeleton mummy zombie alien vampire demon devil angel god goddess unicorn mermaid genie
   goblin troll gnome elf fairy ogre giant monster creature dragon phoenix yeti werewolf seal bat
   crane mole python kiwi queen king knight cyborg reaper sloth chick hawk beaver mouse dinosaur
+  turtle otter slug barista
 `);
 
 export const OBJECT_NOUNS = createWordSet(`
@@ -15,6 +16,9 @@ export const OBJECT_NOUNS = createWordSet(`
   diamond moon sun star planet volcano egg bomb package parcel gift potion homework trophy medal
   tree flower rose bone skull tooth beard mustache hat cake pie spaceship portal laptop smartphone
   phone chest mug tank bill check will card piano mirror sock key ring fridge taco cookie
+  table glass television magazine football baseball basketball soda battery whistle brush chain
+  crystal arrow tattoo outfit prize album novel video radio alarm orange honey nail seat screw beef
+  trailer fry hood doughnut potion wand spoon
 `);
 
 /** Nouns that are locations, by the preposition that they take. */
@@ -26,13 +30,14 @@ export const LOCATION_NOUNS = {
     mall barn shed cabin swamp valley park alley cemetery graveyard hospital prison laboratory lab
     factory warehouse theater gym laundromat lighthouse apartment ocean lake river pond pool tunnel
     meadow lair tavern pub arena cellar closet courtroom temple mansion harbor bunker room
+    sea jail hall clinic gallery studio
   `),
   on: createWordSet(`
     beach island roof mountain hill bridge farm street highway porch balcony stage battlefield
     pier playground lawn ship train bus
   `),
   at: createWordSet(
-    'bank school zoo airport station market circus bar casino party wedding funeral',
+    'bank school zoo airport station market circus bar casino party wedding funeral college club',
   ),
 };
 
@@ -47,7 +52,10 @@ export const IGNORED_NOUNS = createWordSet(`
   corner surface direction distance inside outside form course use need turn right left
   fuck shit hell damn lol omg idea problem question answer name word home work light sound
   victim murder killing death attack violence immigration discrimination religion race black white
-  male female member story guy best worst little
+  male female member story guy best worst little sir darling sweetheart sweetie babe fellow
+  master counsel youth mankind cattle rip mine haven art track feed wash release base crack load
+  coast climb spit slide wrap strip diet stretch transport lick structure setup addition universe
+  facility equipment product virus shooter hostage poker
 `);
 
 /** Subjects that the narrator does not joke about. */
@@ -55,6 +63,7 @@ export const GRAVE_WORDS = createWordSet(`
   rape rapist abuse abuser suicide genocide massacre holocaust terrorist terrorism slave slavery
   pedophile molest molester gunman cancer abortion miscarriage sex sexual harassment racism racist
   nazi supremacist bombing overdose prostitute prostitution trafficking torture lynching
+  pimp escort
 `);
 
 export const MASS_NOUNS = createWordSet(`

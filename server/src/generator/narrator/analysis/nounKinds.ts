@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import type * as Obscenity from 'obscenity';
 import { createLazyLoader } from '../../language/lazy.js';
+import { memoizeByWord } from '../../language/memoize.js';
 import {
   getHypernyms,
   getNounSenses,
@@ -45,12 +46,11 @@ const getProfanityMatcher = createLazyLoader(() => {
 });
 
 /** Returns `true` for a word that the narrator must not put into one of its own jokes. */
-export function isSensitiveWord(lemma: string): boolean {
-  return (
+export const isSensitiveWord = memoizeByWord(
+  (lemma): boolean =>
     [GRAVE_WORDS, IDENTITY_TERMS, SLURS, AMBIGUOUS_SLURS].some((terms) => terms.has(lemma)) ||
-    getProfanityMatcher().hasMatch(lemma)
-  );
-}
+    getProfanityMatcher().hasMatch(lemma),
+);
 
 export function findLocationPreposition(lemma: string): string | undefined {
   return Object.entries(LOCATION_NOUNS).find(([, nouns]) => nouns.has(lemma))?.[0];
@@ -74,17 +74,21 @@ function isDoubtfulNoun(lemma: string): boolean {
   return (lemma.endsWith('ing') || isDictionaryWord(lemma, 'adj')) && !isCountableNoun(lemma);
 }
 
+const classifySimpleNoun = memoizeByWord((lemma): NounKind | undefined => {
+  if (CHARACTER_NOUNS.has(lemma)) return 'character';
+  if (OBJECT_NOUNS.has(lemma)) return 'object';
+  if (findLocationPreposition(lemma) !== undefined) return 'location';
+  if (IGNORED_NOUNS.has(lemma) || isDoubtfulNoun(lemma)) return undefined;
+  return classifyByDictionary(lemma);
+});
+
 /**
  * Returns `undefined` for a noun that the narrator does not use. A dictionary compound of
  * `modifier` and `lemma`, such as "news anchor", decides the kind.
  */
 export function classifyNoun(lemma: string, modifier?: string): NounKind | undefined {
   if (isSensitiveWord(lemma)) return undefined;
-  const compoundKind = modifier && classifyByDictionary(`${modifier} ${lemma}`);
-  if (compoundKind) return compoundKind;
-  if (CHARACTER_NOUNS.has(lemma)) return 'character';
-  if (OBJECT_NOUNS.has(lemma)) return 'object';
-  if (findLocationPreposition(lemma) !== undefined) return 'location';
-  if (IGNORED_NOUNS.has(lemma) || isDoubtfulNoun(lemma)) return undefined;
-  return classifyByDictionary(lemma);
+  const compoundKind =
+    modifier === undefined ? undefined : classifyByDictionary(`${modifier} ${lemma}`);
+  return compoundKind && compoundKind !== 'concept' ? compoundKind : classifySimpleNoun(lemma);
 }

@@ -67,6 +67,7 @@ function classifyName(tokens: readonly Token[], start: number, end: number): Nou
   const [sense] = getNounSenses(words.join(' '));
   const isPlaceName = sense?.isInstance && ['location', 'object'].includes(sense.category);
   if (isPlaceName && (!isPersonName || /^(?:in|to)$/.test(tokens[start - 1]?.normal ?? ''))) {
+    if (tokens[end]?.partOfSpeech === 'VERB' && start === 0) return 'character';
     return sense.category === 'location' && !isPersonName ? 'location' : undefined;
   }
   return isPersonName || isActor ? 'character' : undefined;

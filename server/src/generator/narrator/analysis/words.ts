@@ -1,3 +1,4 @@
+import { memoizeByWord } from '../../language/memoize.js';
 import { tokenizeText, type Token } from '../../language/tokens.js';
 import { getNounSenses, isDictionaryWord } from '../../language/wordNet.js';
 import { classifyWord } from '../../names/wordKinds.js';
@@ -12,15 +13,19 @@ export function isCapitalized(word: string): boolean {
   return /^\p{Lu}/u.test(word);
 }
 
+const isLowerCaseEntry = memoizeByWord(
+  (word): boolean =>
+    isDictionaryWord(word, 'verb') ||
+    isDictionaryWord(word, 'adv') ||
+    getNounSenses(word).some((sense) => sense.words.includes(word)) ||
+    (isDictionaryWord(word, 'adj') && !isDictionaryWord(word, 'noun')),
+);
+
 /** Returns `true` for a word that the dictionary spells in lower case. */
 export function isCommonWord({ isStopWord, lemma, normal }: Token): boolean {
-  if (isStopWord) return true;
-  return [lemma, normal, normal.replace(/(?:e?s|ed|ing)$/, ''), normal.replace(/[sd]$/, '')].some(
-    (word) =>
-      isDictionaryWord(word, 'verb') ||
-      isDictionaryWord(word, 'adv') ||
-      getNounSenses(word).some((sense) => sense.words.includes(word)) ||
-      (isDictionaryWord(word, 'adj') && !isDictionaryWord(word, 'noun')),
+  if (isStopWord || isLowerCaseEntry(lemma)) return true;
+  return [normal, normal.replace(/(?:e?s|ed|ing)$/, ''), normal.replace(/[sd]$/, '')].some(
+    isLowerCaseEntry,
   );
 }
 

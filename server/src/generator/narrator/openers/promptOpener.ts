@@ -7,6 +7,8 @@ import { collectEntities, createStorySlots } from '../storySlots.js';
 import { renderTemplate, tryRenderTemplate } from '../template.js';
 import {
   EVENT_LEADS,
+  LONG_EVENT_OPENERS,
+  LONG_STATE_OPENERS,
   PREMISE_OPENERS,
   QUESTION_OPENERS,
   QUOTE_OPENERS,
@@ -20,8 +22,8 @@ import { parsePremise, type ClausePremise, type Premise } from './premise.js';
 const MAX_QUOTE_WORD_COUNT = 20;
 /** The narrator's additions must not bury the premise. */
 const MAX_ADDED_WORD_COUNT = 12;
-const LEAD_PROBABILITY = 0.85;
-const SCENE_PROBABILITY = 0.75;
+const MIN_ADDED_WORD_COUNT = 10;
+const LEAD_PROBABILITY = 0.88;
 
 export function writePrompt(random: RandomSource): string {
   return renderTemplate(random, { tiers: [[pickItem(random, PROMPTS)]] });
@@ -33,12 +35,14 @@ function embedClause(random: RandomSource, premise: ClausePremise): string | und
   const focus = entities[0]?.phrase;
   const leads = premise.isEvent ? EVENT_LEADS : STATE_LEADS;
   const lead = random() < LEAD_PROBABILITY ? `${pickItem(random, leads)} ` : '';
-  const tails = random() < SCENE_PROBABILITY ? [SCENE_OPENERS, PREMISE_OPENERS] : [PREMISE_OPENERS];
-  const maxWordCount = parseSentence(premise.text).wordCount + MAX_ADDED_WORD_COUNT;
+  // A remark about the premise's own nouns is twice as likely as a general one.
+  const remarks = [...SCENE_OPENERS, ...SCENE_OPENERS, ...PREMISE_OPENERS];
+  const premiseWordCount = parseSentence(premise.text).wordCount;
+  const isLong = premiseWordCount + MIN_ADDED_WORD_COUNT > MAX_SENTENCE_WORDS;
   return tryRenderTemplate(random, {
     tiers: [
-      ...tails.map((templates) => templates.map((template) => lead + template)),
-      leads.map((template) => `${template} {premise}.`),
+      isLong ? [] : remarks.map((template) => lead + template),
+      premise.isEvent ? LONG_EVENT_OPENERS : LONG_STATE_OPENERS,
       ['{premise}.'],
     ],
     slots: {
@@ -48,7 +52,7 @@ function embedClause(random: RandomSource, premise: ClausePremise): string | und
     isPresentTense: premise.isPresentTense,
     isAcceptable: (text) => {
       const { violation, wordCount } = parseSentence(text);
-      return violation === null && wordCount <= maxWordCount;
+      return violation === null && wordCount <= premiseWordCount + MAX_ADDED_WORD_COUNT;
     },
   });
 }

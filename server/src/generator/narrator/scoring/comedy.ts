@@ -1,4 +1,5 @@
 import { createLazyLoader } from '../../language/lazy.js';
+import { memoizeByWord } from '../../language/memoize.js';
 import { computeDotProduct, getWordVector } from '../../language/wordVectors.js';
 import { COMIC_WORDS, SERIOUS_WORDS } from './comicWords.js';
 
@@ -12,8 +13,6 @@ const getAnchorVectors = createLazyLoader(() =>
     [...words].flatMap((word) => getWordVector(word) ?? []),
   ),
 );
-/** Bounded by the size of the vocabulary. */
-const scoresByWord = new Map<string, number>();
 
 function measureNeighborSimilarity(vector: Float32Array, anchors: Float32Array[]): number {
   const similarities = Float32Array.from(anchors, (anchor) => computeDotProduct(vector, anchor));
@@ -22,15 +21,11 @@ function measureNeighborSimilarity(vector: Float32Array, anchors: Float32Array[]
 }
 
 /** Scores lower-case `word` by its nearest comic and serious anchors: about -0.2 to 0.7. */
-export function scoreComedy(word: string): number {
-  const cachedScore = scoresByWord.get(word);
-  if (cachedScore !== undefined) return cachedScore;
+export const scoreComedy = memoizeByWord((word): number => {
   const vector = getWordVector(word);
   if (vector === undefined) return 0;
   const [comicSimilarity = 0, seriousSimilarity = 0] = getAnchorVectors().map((anchors) =>
     measureNeighborSimilarity(vector, anchors),
   );
-  const score = comicSimilarity - SERIOUS_WEIGHT * seriousSimilarity;
-  scoresByWord.set(word, score);
-  return score;
-}
+  return comicSimilarity - SERIOUS_WEIGHT * seriousSimilarity;
+});

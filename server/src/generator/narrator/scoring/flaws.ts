@@ -2,7 +2,7 @@
 import { tokenizeText } from '../../language/tokens.js';
 import { getWordRank } from '../../language/wordVectors.js';
 import { MIN_COMIC_SCORE, scoreComedy } from './comedy.js';
-import { FUNCTION_WORDS, selectContentWords, splitWords } from './terms.js';
+import { FUNCTION_WORDS, selectContentWords, splitWords, stemWord } from './terms.js';
 
 const MIN_UNKNOWN_SHARE = 0.5;
 /** The vocabulary lists most pairs of letters, but only frequent ones are words. */
@@ -14,10 +14,10 @@ const MIN_BARE_WORD_COUNT = 6;
 const MIN_COPIED_SHARE = 0.8;
 const MIN_PADDED_COPY_SHARE = 0.55;
 const BROKEN_SYNTAX_PATTERN =
-  /\b(?:the|an|my|your|our|their) (?:the|an|my|your|our|their|of|to|and|or|but|with|at|from|is|was|were|he|she|they|we)(?![\w'’-])|\b(?:the|an|my|your|our|their)[.!?]*$/;
+  /\b(the|an|my|your|our|their) (?!\1)(?:the|an|my|your|our|their|of|to|and|or|but|with|at|from|is|was|were|he|she|they|we)(?![\w'’-])|\b(?:the|an|my|your|our|their)[.!?]?$/;
 
 function isKnownWord(word: string): boolean {
-  const rank = getWordRank(word) ?? Infinity;
+  const rank = getWordRank(word) ?? getWordRank(stemWord(word)) ?? Infinity;
   return FUNCTION_WORDS.has(word) || rank < (word.length > 2 ? Infinity : MAX_SHORT_WORD_RANK);
 }
 
@@ -69,6 +69,7 @@ function isCopy(words: readonly string[], previousSentence: string): boolean {
 export function hasFlaw(text: string, previousSentences: readonly string[]): boolean {
   const words = splitWords(text);
   return (
+    words.length < 2 ||
     isGibberish(text, words) ||
     isKeywordStuffing(text, words) ||
     previousSentences.some((sentence) => isCopy(words, sentence))

@@ -37,7 +37,7 @@ const WEIGHTS = {
   repetition: 4,
 };
 /** Calibrated so that a typical story of 20 sentences gets one or two twists. */
-const BIAS = -1.6;
+const BIAS = -1;
 
 function measureTopicSimilarity(words: Set<string>, context: readonly string[][]): number {
   const contextVector = new Float32Array(VECTOR_DIMENSIONS);

@@ -24,7 +24,7 @@ const SENTENCE_WEIGHTS = {
   cohesion: 1.6,
   grimness: -0.08,
   cliche: -1.5,
-  brevity: -2,
+  brevity: -2.5,
 };
 const BIAS = -4.2;
 /** Flawed entries score below this and all others above it. */

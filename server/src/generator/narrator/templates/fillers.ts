@@ -1,3 +1,7 @@
+function listNumbers(first: number, last: number): string[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => String(first + index));
+}
+
 /** Values for the slots that do not come from the story. No value that follows "a" needs "an". */
 // prettier-ignore
 export const FILLERS = {
@@ -44,18 +48,19 @@ export const FILLERS = {
   ],
   stranger: [
     'Keith', 'Denise', 'Gordon', 'Maureen', 'Clive', 'Brenda', 'Sanjay', 'Doreen', 'Norman',
-    'Yolanda', 'Desmond', 'Phyllis', 'Hiroshi', 'Consuelo',
+    'Yolanda', 'Desmond', 'Phyllis', 'Hiroshi', 'Consuelo', 'Mildred', 'Rupert', 'Fatima', 'Otis', 'Agnes',
+    'Kwame', 'Gladys', 'Leopold', 'Ingrid', 'Rodrigo', 'Beryl', 'Tariq', 'Winifred', 'Barry',
   ],
-  time: [
-    '1:07', '2:15', '2:40', '3:02', '3:33', '4:10', '4:45', '5:19', '5:58', '6:04', '6:30', '7:12',
-    '7:51', '8:08', '8:26', '9:14', '9:47', '10:05', '10:38', '11:11', '11:52',
-  ],
+  time: listNumbers(1, 11).flatMap((hour) => listNumbers(10, 59).map((minute) => `${hour}:${minute}`)),
   weather: ['damp', 'foggy', 'blameless', 'windy', 'drizzly', 'promising', 'humid', 'slow', 'mild', 'gray'],
   month: [
     'January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September',
     'October', 'November', 'December',
   ],
   weekday: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
-  count: ['three', 'four', 'five', 'six', 'seven', 'nine', 'twelve', 'fourteen', 'nineteen', 'forty'],
-  year: ['1974', '1983', '1987', '1991', '1994', '1998', '2003', '2006', '2009', '2011'],
+  count: [
+    'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'eleven', 'twelve', 'thirteen',
+    'fourteen', 'sixteen', 'seventeen', 'nineteen', 'thirty', 'forty',
+  ],
+  year: listNumbers(1974, 2014),
 } as const satisfies Record<string, readonly string[]>;

@@ -22,8 +22,20 @@ export const STATE_LEADS: readonly string[] = [
   'As of one {weather} {weekday},',
   'As foretold in {month} {year},',
   'Despite {count} complaints,',
+  'Officially, as of {time},',
+  'According to {stranger},',
   'By {count} votes to two,',
   'Under rules dating from {year},',
+];
+
+/** For a premise that leaves no room for a remark. */
+export const LONG_EVENT_OPENERS: readonly string[] = [
+  'At {time} on {weekday}, {premise}.',
+  'At exactly {time}, {premise}.',
+];
+export const LONG_STATE_OPENERS: readonly string[] = [
+  'As of {time} on {weekday}, {premise}.',
+  'As foretold in {month} {year}, {premise}.',
 ];
 
 /** `{premise}` is the creator's own clause, and the other slots come from it. */
@@ -152,7 +164,7 @@ export const QUESTION_OPENERS: readonly string[] = [
   '“{question}” asked {stranger}, locking the door with {count} suspects inside.',
   '“{question}” had been a forbidden question since {year}, and {stranger} had just asked it at dinner.',
   '“{question}” asked the king, and {stranger} was given {count} days to find out.',
-  '“{question}” asked {stranger}, {count} years too late.',
+  '“{question}” asked {stranger} at {time}, years too late.',
 ];
 
 /** `{quote}` is any text at all, in any language. */
@@ -163,7 +175,7 @@ export const QUOTE_OPENERS: readonly string[] = [
   'After {count} years of listening to space, {stranger} received “{quote}” and a bill.',
   '{stranger} woke up in {town} with “{quote}” written on one arm.',
   'The password was “{quote}” and at {time} {stranger} said it by accident.',
-  'Every fortune cookie said “{quote}” that {weekday}, and {stranger} took it personally.',
+  'Every fortune cookie of {year} said “{quote}” inside, and {stranger} took it personally.',
   '{stranger} had not spoken since {year}, so “{quote}” got everyone’s attention.',
   'The map had no X, only “{quote}” and {stranger}’s name, dated {year}.',
   '“{quote}” read the message {stranger} got at {time}.',

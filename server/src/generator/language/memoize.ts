@@ -1,0 +1,12 @@
+import { getWordRank } from './wordVectors.js';
+
+/** Caches `compute` for words of the vocabulary only, which bounds the size of the cache. */
+export function memoizeByWord<Value>(compute: (word: string) => Value): (word: string) => Value {
+  const valuesByWord = new Map<string, Value>();
+  return (word) => {
+    if (valuesByWord.has(word)) return valuesByWord.get(word) as Value;
+    const value = compute(word);
+    if (getWordRank(word) !== undefined) valuesByWord.set(word, value);
+    return value;
+  };
+}
