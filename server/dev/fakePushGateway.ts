@@ -18,6 +18,5 @@ export function createFakePushGateway(
       onSend?.({ device, message });
       return 'sent';
     },
-    close: async () => {},
   };
 }

@@ -24,6 +24,5 @@ export function createApnsSender(options: ProviderOptions, topic: string): PushS
       if (INVALID_TOKEN_REASONS.includes(reason)) return 'invalidToken';
       throw new Error(`APNs request failed: status ${failure.status}, reason ${reason}`);
     },
-    close: () => new Promise((resolve) => void provider.shutdown(resolve)),
   };
 }

@@ -4,7 +4,6 @@ import type { PushToken } from './schemas.js';
 
 export interface PushGateway {
   sendPush(device: PushToken, message: PushMessage): Promise<PushResult>;
-  close(): Promise<void>;
 }
 
 /** Imports the platform's library and creates its client. */
@@ -41,9 +40,6 @@ export function createPushGateway(config: Config): PushGateway {
       if (!loadSender) return 'notConfigured';
       const sender = await (senders[platform] ??= loadSender());
       return sender.sendPush(token, message);
-    },
-    async close() {
-      for (const sender of await Promise.all(Object.values(senders))) await sender.close?.();
     },
   };
 }

@@ -17,7 +17,6 @@ export type PushResult = 'sent' | 'invalidToken' | 'notConfigured';
 /** The client of one platform's gateway. */
 export interface PushSender {
   sendPush(token: string, message: PushMessage): Promise<PushResult>;
-  close?(): Promise<void>;
 }
 
 /** Takes counts only: a notification passes through Apple or Google and shows on a lock screen. */

@@ -9,9 +9,10 @@ import { releaseUserLock } from '../turns/releaseLocks.js';
 import { abandonedLocks, lockWaiters } from '../turns/tables.js';
 import { users, type UserRow } from './tables.js';
 
-/** Finds rooms through the index on `participants`, since `last_author_id` has none. */
+/** Includes rooms that removed the user. It also stands in for an index on `last_author_id`. */
 export function isRoomJoinedBy(userIds: string[]): SQL {
-  return sql`rooms.id in (select room_id from participants where user_id in ${userIds})`;
+  return sql`rooms.id in (select room_id from participants where user_id in ${userIds}
+    union select room_id from sentences where author_id in ${userIds})`;
 }
 
 /** Locks the users' rooms and then the users, which blocks every new reference to them. */

@@ -2,6 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { assets } from '../assets/tables.js';
 import type { Executor } from '../db/database.js';
 import { uploads } from '../media/tables.js';
+import { moveListeningData } from '../radio/moveListeningData.js';
 import { rooms, sentences } from '../rooms/tables.js';
 import { tracks } from '../tracks/tables.js';
 import { abandonedLocks } from '../turns/tables.js';
@@ -104,9 +105,11 @@ export async function moveGuestData(
   { id: guestId, rulesAcceptedAt }: UserRow,
   accountId: string,
 ): Promise<void> {
-  await moveOwnership(transaction, guestId, accountId);
+  // This finds the guest's rooms through sentences that `moveOwnership` then reassigns.
   await moveMemberships(transaction, guestId, accountId);
+  await moveOwnership(transaction, guestId, accountId);
   await moveReactions(transaction, guestId, accountId);
+  await moveListeningData(transaction, guestId, accountId);
   await transaction
     .update(users)
     .set({ rulesAcceptedAt })
