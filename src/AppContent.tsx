@@ -7,6 +7,7 @@ import { CrashScreen } from '@/components';
 import { useRevealBanner } from '@/hooks/useRevealBanner';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { usePlayerEffects } from '@/player/usePlayerEffects';
+import { usePushNotifications } from '@/screens/Notifications/usePushNotifications';
 import { useRefundToast } from '@/screens/Reveal/useRefundToast';
 import { useServices } from '@/services/ServicesContext';
 import { useAppFonts, useIsThemeHydrated } from '@/theme';
@@ -15,6 +16,7 @@ import { useAppFonts, useIsThemeHydrated } from '@/theme';
 function AppEffects(): null {
   useRevealBanner();
   useRefundToast();
+  usePushNotifications();
   usePlayerEffects();
   return null;
 }

@@ -13,6 +13,8 @@ export interface PushMessage {
 export interface PushService {
   /** Resolves to whether notifications are allowed. */
   requestPermission(): Promise<boolean>;
+  /** Never prompts. The user can withdraw the permission in the system settings. */
+  hasPermission(): Promise<boolean>;
   getToken(): Promise<PushToken>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   onMessage(listener: (message: PushMessage) => void): () => void;

@@ -1,3 +1,4 @@
+import { accountHandlers } from './accountHandlers';
 import { revealHandlers } from './revealHandlers';
 import { roomHandlers } from './roomHandlers';
 import { turnHandlers } from './turnHandlers';
@@ -5,6 +6,7 @@ import { userHandlers } from './userHandlers';
 
 export const defaultHandlers = [
   ...userHandlers,
+  ...accountHandlers,
   ...roomHandlers,
   ...turnHandlers,
   ...revealHandlers,

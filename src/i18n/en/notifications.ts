@@ -1,1 +1,19 @@
-export const notifications = {} as const;
+export const notifications = {
+  channels: { reveal: 'Story reveals', turn: 'Your turn' },
+  room: {
+    notifyOnReveal: {
+      title: 'Notify me on reveal',
+      subtitle: 'We’ll tell you when the story is ready',
+    },
+    notifyOnTurn: { title: 'Notify me on my turn', subtitle: 'Each time a friend adds a sentence' },
+  },
+  device: {
+    notifyOnReveal: { title: 'Story reveals', subtitle: 'For stories where you asked to be told' },
+    notifyOnTurn: { title: 'Your turn', subtitle: 'For invite-only rooms where you asked' },
+  },
+  permissionDenied: 'Notifications are off for Balladry.',
+  openSettings: 'Settings',
+  unavailable: 'This phone can’t set up notifications right now. Try again later.',
+  turnBanner: 'It’s your turn in one of your stories.',
+  turnBannerAction: 'Open',
+} as const;

@@ -1,5 +1,61 @@
-import { Screen, TabHeader } from '@/components';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, type ReactNode } from 'react';
 
-export function ProfileScreen() {
-  return <Screen header={<TabHeader title="Profile" />} />;
+import { getErrorMessage } from '@/api/errorMessage';
+import { createQueryKey } from '@/api/queryKeys';
+import { useCurrentUserQuery } from '@/api/users';
+import { ErrorState, ListRow, RowGroup, Screen, TabHeader } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/i18n';
+
+import { AccountSection } from './AccountSection';
+import { CreditsCard } from './CreditsCard';
+import { IdentityCard } from './IdentityCard';
+import { ProfileSkeleton } from './ProfileSkeleton';
+import { SettingsSections } from './SettingsSections';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const { data: user, error, refetch } = useCurrentUserQuery();
+
+  // No event announces a monthly reset or a lapsed subscription.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  function refreshProfile(): Promise<unknown> {
+    const queryKeys = [createQueryKey('me'), createQueryKey('rooms', 'statistics')];
+    return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  }
+
+  function renderPlaceholder(): ReactNode {
+    if (!error && !isOffline) return <ProfileSkeleton />;
+    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refreshProfile()} />;
+  }
+
+  return (
+    <Screen
+      area="profile"
+      testID="profile-screen"
+      header={<TabHeader title={t('profile.title')} />}
+      onRefresh={refreshProfile}
+    >
+      {user ? <IdentityCard user={user} /> : renderPlaceholder()}
+      {user?.isGuest && (
+        <RowGroup>
+          <ListRow
+            icon="mail-outline"
+            title={t('profile.signIn.title')}
+            subtitle={t('profile.signIn.subtitle')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </RowGroup>
+      )}
+      {user && <CreditsCard user={user} />}
+      <SettingsSections />
+      <AccountSection user={user} />
+    </Screen>
+  );
 }

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { Skeleton, SkeletonGroup } from '@/components';
+import { radii } from '@/theme';
+
+/** Has the heights of a guest's identity card, sign-in row and credits card. */
+export function ProfileSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={226} radius={radii.hero} />
+      <Skeleton height={69} radius={radii.card} />
+      <Skeleton height={262} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
