@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { drawCoverArtwork } from '../../src/generator/image/cover.js';
-import { analyzeStory } from '../../src/generator/image/scene/extractScene.js';
+import { analyzeStory, type Passage } from '../../src/generator/image/scene/extractScene.js';
 import { createStoryboard } from '../../src/generator/image/scene/storyboard.js';
 import { createNarrator } from '../../src/generator/narrator/narrator.js';
 import { createRandomSource } from '../../src/generator/random.js';
@@ -11,10 +11,14 @@ const SHORT_STORY_LENGTH = 5;
 
 interface StoryResult {
   hasSubject: boolean;
-  /** `undefined` if the title names nothing drawable. */
+  /** `undefined` if the title names no drawable subject of the story. */
   showsTitleSubject: boolean | undefined;
   compositionName: string;
   illustrationSubjectCount: number;
+}
+
+function listIconNames({ mentions }: Passage): string[] {
+  return mentions.map(({ subject }) => subject.iconName);
 }
 
 async function evaluateStory(sentences: string[], randomSeed: number): Promise<StoryResult> {
@@ -23,13 +27,17 @@ async function evaluateStory(sentences: string[], randomSeed: number): Promise<S
   const story = analyzeStory(input);
   const { layout, compositionName } = drawCoverArtwork(input);
   const drawnIconNames = layout.subjects.map(({ subject }) => subject.iconName);
+  const storyIconNames = story.sentences.flatMap(listIconNames);
+  const sharedTitleIconNames = listIconNames(story.title).filter((iconName) =>
+    storyIconNames.includes(iconName),
+  );
   const panels = createStoryboard(story, createRandomSource(randomSeed));
   return {
-    hasSubject: drawnIconNames.length > 0,
+    hasSubject: drawnIconNames.some((iconName) => storyIconNames.includes(iconName)),
     showsTitleSubject:
-      story.title.mentions.length === 0
+      sharedTitleIconNames.length === 0
         ? undefined
-        : story.title.mentions.some(({ subject }) => drawnIconNames.includes(subject.iconName)),
+        : sharedTitleIconNames.some((iconName) => drawnIconNames.includes(iconName)),
     compositionName,
     illustrationSubjectCount: new Set(
       panels.flatMap(({ scene }) => scene.subjects[0]?.iconName ?? []),
@@ -58,8 +66,10 @@ export async function evaluateArt({ dataDirectory }: { dataDirectory: string }):
       results.push(await evaluateStory(sentences.slice(0, length), index));
     console.log(label);
     console.table({
-      'cover shows a subject': formatShare(results.map(({ hasSubject }) => hasSubject)),
-      'cover shows a drawable subject of the title': formatShare(
+      'cover shows a subject of the story': formatShare(
+        results.map(({ hasSubject }) => hasSubject),
+      ),
+      'cover shows the subject of the title': formatShare(
         results.flatMap(({ showsTitleSubject }) => showsTitleSubject ?? []),
       ),
       'three illustrations, three main subjects': formatShare(

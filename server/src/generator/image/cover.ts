@@ -25,7 +25,7 @@ const TITLE_TYPEFACE_NAMES: Record<Mood, readonly (keyof typeof TYPEFACES)[]> = 
   chill: ['rounded', 'italicSerif', 'grotesque', 'softSerif'],
 };
 
-export interface CoverArtwork {
+interface CoverArtwork {
   canvas: Canvas;
   layout: CoverLayout;
   palette: Palette;

@@ -18,7 +18,7 @@ const SIZE_MARGIN = 1.3;
 const QUANTIZER_STEPS_PER_HALVING = 6;
 const MIN_QUANTIZER = 23;
 
-export interface SegmentInput extends ClipPlan {
+interface SegmentInput extends ClipPlan {
   startFrame: number;
   /** Exclusive. */
   endFrame: number;

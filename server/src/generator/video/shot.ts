@@ -8,14 +8,14 @@ import type { Scene } from '../image/scene/scene.js';
 import { createRandomSource, pickItem } from '../random.js';
 import { createSprite, drawSprite, FRAME_BOX } from './frame.js';
 
-export interface ShotPlan {
+interface ShotPlan {
   scene: Scene;
   randomSeed: number;
   durationSec: number;
   hasEntrance: boolean;
 }
 
-export interface Shot {
+interface Shot {
   palette: Palette;
   /** The point of interest, from which a transition to this shot opens. */
   focus: Point;

@@ -1,4 +1,5 @@
 import type { LyricLine, TimedText } from '../generator.js';
+import { clampValue } from '../song/audio/signal.js';
 
 export const FRAMES_PER_SECOND = 24;
 
@@ -57,10 +58,6 @@ function shiftTiming<Timed extends TimedText>(timed: Timed, offsetMs: number): T
   return { ...timed, startMs: timed.startMs - offsetMs, endMs: timed.endMs - offsetMs };
 }
 
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 function alignCut(cutMs: number, lyrics: LyricLine[]): number {
   const [nearestStartMs] = lyrics
     .map(({ startMs }) => startMs)
@@ -71,7 +68,7 @@ function alignCut(cutMs: number, lyrics: LyricLine[]): number {
 
 export function planTimeline(songLyrics: LyricLine[], songDurationMs: number): Timeline {
   const songOffsetMs = selectSongOffset(songLyrics, songDurationMs);
-  const durationMs = clampNumber(songDurationMs - songOffsetMs, MIN_DURATION_MS, MAX_DURATION_MS);
+  const durationMs = clampValue(songDurationMs - songOffsetMs, MIN_DURATION_MS, MAX_DURATION_MS);
   const latestClosingStartMs = durationMs - MIN_CLOSING_DURATION_MS;
   const lyrics = songLyrics
     .map((line) => ({
@@ -79,7 +76,7 @@ export function planTimeline(songLyrics: LyricLine[], songDurationMs: number): T
       wordTimings: line.wordTimings.map((word) => shiftTiming(word, songOffsetMs)),
     }))
     .filter(({ startMs, endMs }) => startMs >= 0 && (startMs + endMs) / 2 < latestClosingStartMs);
-  const closingStartMs = clampNumber(
+  const closingStartMs = clampValue(
     lyrics.at(-1)?.endMs ?? 0,
     durationMs - MAX_CLOSING_DURATION_MS,
     latestClosingStartMs,

@@ -30,7 +30,11 @@ export const LONG_SHADOW: Composition = {
     fillBox(context, COVER_BOX, baseColor);
     const sun = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
     for (const index of createRange(0, 3))
-      fillCircle(context, { ...sun, radius: 380 + 130 * index }, applyOpacity(palette.light, 0.12));
+      fillCircle(
+        context,
+        { ...sun, radius: 380 + 130 * index },
+        applyOpacity(getPaperColor(palette), 0.12),
+      );
     for (const distance of createRange(0, 720, 2)) {
       drawIcon(
         context,

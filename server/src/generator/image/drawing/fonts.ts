@@ -70,7 +70,7 @@ interface FontSubset {
 }
 
 /** Text whose every character has a glyph in one of `families`. */
-export interface RenderableText {
+interface RenderableText {
   text: string;
   families: string[];
   /** In em. */

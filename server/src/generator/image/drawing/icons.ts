@@ -5,7 +5,7 @@ import { type Box, FULL_TURN, getCenter } from './geometry.js';
 import { ORIGINAL_ICONS } from './originalIcons.js';
 import { type Context, drawIsolated, type Fill } from './shapes.js';
 
-export type IconReference = Pick<Subject, 'iconName'> & Partial<Pick<Subject, 'isMedallion'>>;
+type IconReference = Pick<Subject, 'iconName'> & Partial<Pick<Subject, 'isMedallion'>>;
 
 interface Icon {
   path: Path2D;

@@ -69,7 +69,7 @@ export function strokeCircle(
   context.stroke();
 }
 
-export function tracePolyline(context: Context, points: readonly Point[]): void {
+function tracePolyline(context: Context, points: readonly Point[]): void {
   context.beginPath();
   for (const { x, y } of points) context.lineTo(x, y);
 }

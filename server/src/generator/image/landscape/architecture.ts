@@ -207,7 +207,7 @@ export const drawRoom: StagePainter = (context, stage) => {
   const glow = { ...backlight, radius: backlight.radius * 2.4 };
   fillCircle(context, glow, createGlow(context, glow, palette.light, 0.5));
 
-  const topY = backlight.y - backlight.radius - 30;
+  const topY = groundY - 2.2 * backlight.radius - 40;
   const window = {
     x: backlight.x - backlight.radius,
     y: topY,

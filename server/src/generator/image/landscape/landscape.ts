@@ -1,6 +1,7 @@
 import { computeSmoothstep, type Circle } from '../drawing/geometry.js';
+import { fitIcon } from '../drawing/icons.js';
 import type { Context } from '../drawing/shapes.js';
-import { isHovering } from '../scene/scene.js';
+import { isHovering, type Subject } from '../scene/scene.js';
 import { createCastLayer, type PlacedSubject, placeOnlooker, placeSubjects } from './cast.js';
 import { SETTING_RECIPES } from './settings.js';
 import { createCloudLayer } from './sky.js';
@@ -18,7 +19,7 @@ import {
 import { fillBelowProfile } from './terrain.js';
 import { createParticleLayer, drawFog, drawLightning } from './weather.js';
 
-export interface Landscape {
+interface Landscape {
   /** From back to front. */
   layers: Layer[];
   placedSubjects: PlacedSubject[];
@@ -42,12 +43,18 @@ function createGroundProfile(
   };
 }
 
+/** The backlight surrounds a hovering subject, and sinks behind a low, wide one. */
+function getBacklightAltitudeRatio(subject: Subject | undefined): number {
+  if (subject === undefined || isHovering(subject)) return 0.76;
+  return 0.25 + 0.35 * fitIcon(subject, { x: 0, y: 0, width: 1, height: 1 }).height;
+}
+
 function locateBacklight(
   { scene }: ArtDirection,
   { groundY, subjectX, subjectSize }: Framing,
 ): Circle {
   const [mainSubject] = scene.subjects;
-  const altitude = subjectSize * (mainSubject && !isHovering(mainSubject) ? 0.6 : 0.76);
+  const altitude = subjectSize * getBacklightAltitudeRatio(mainSubject);
   return { x: subjectX, y: groundY - altitude, radius: subjectSize * BACKLIGHT_RADIUS_RATIO };
 }
 

@@ -36,7 +36,7 @@ import {
 } from './vegetation.js';
 
 /** The painters of one setting, by layer from back to front. */
-export interface SettingRecipe {
+interface SettingRecipe {
   backdrop: StagePainter;
   far: StagePainter[];
   middle: StagePainter[];

@@ -30,7 +30,7 @@ const FOCUS_KEYWORD_WEIGHT = 4;
 /** Large enough that a subject of the focus passage outranks any other. */
 const FOCUS_SALIENCE_WEIGHT = 100;
 /** For a word that only the title has, such as "audit" in "An Audit of the Goose". */
-const TITLE_ONLY_SALIENCE_WEIGHT = 2;
+const TITLE_ONLY_SALIENCE_WEIGHT = 0.5;
 const TIMES_OF_DAY: readonly TimeOfDay[] = ['day', 'dusk', 'night'];
 const SETTINGS_WITHOUT_WEATHER: readonly Setting[] = ['underwater', 'interior', 'cave', 'space'];
 
@@ -130,7 +130,7 @@ export function extractScene(
   return {
     subjects,
     setting,
-    timeOfDay: setting === 'space' ? 'night' : timeOfDay,
+    timeOfDay,
     weather: SETTINGS_WITHOUT_WEATHER.includes(setting) ? 'clear' : weather,
     mood: story.mood,
   };

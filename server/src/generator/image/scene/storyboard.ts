@@ -3,7 +3,7 @@ import { type AnalyzedStory, analyzePassage, extractScene, type Passage } from '
 import type { Scene, TimeOfDay } from './scene.js';
 import type { Mention } from './subjects.js';
 
-export interface StoryboardPanel {
+interface StoryboardPanel {
   scene: Scene;
   caption: string;
 }

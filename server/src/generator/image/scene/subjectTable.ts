@@ -322,7 +322,6 @@ export const SUBJECT_GROUPS: readonly SubjectGroup[] = [
     scale: 'medium',
     isMedallion: true,
     nounsByIcon: {
-      'nurse-female': 'nurse medic',
       'nun-face': 'nun',
       'monk-face': 'priest friar vicar bishop',
       'woman-elf-face': 'elf',
@@ -745,7 +744,7 @@ export const SUBJECT_GROUPS: readonly SubjectGroup[] = [
       'jigsaw-piece': 'puzzle jigsaw',
       syringe: 'syringe vaccine injection needle',
       'medicine-pills': 'pill medicine drug',
-      stethoscope: 'stethoscope doctor surgeon physician vet',
+      stethoscope: 'nurse medic stethoscope doctor surgeon physician vet',
       dna2: 'dna gene clone',
       atom: 'atom physics',
       virus: 'virus germ plague bacteria',

@@ -104,8 +104,8 @@ function findRelatedMention(noun: string): Mention | undefined {
 }
 
 /** The tagger leaves a plural unchanged if it does not take the word for a common noun. */
-function findTableMention({ lemma, normal }: Token, prefix = ''): Mention | undefined {
-  return [normal, lemma, normal.replace(/s$/, '')]
+function findTableMention({ text, lemma, normal }: Token, prefix = ''): Mention | undefined {
+  return [text.toLowerCase(), normal, lemma, normal.replace(/s$/, '')]
     .map((word) => MENTIONS_BY_NOUN.get(prefix + word))
     .find((mention) => mention !== undefined);
 }
