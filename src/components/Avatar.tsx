@@ -8,7 +8,7 @@ import { Text } from './Text';
 const INITIAL_SIZE_RATIO = 0.44;
 
 /** The same `name` always gets the same colour. */
-export function getAvatarColor(name: string): string {
+function getAvatarColor(name: string): string {
   const codePointSum = [...name].reduce(
     (sum, character) => sum + (character.codePointAt(0) ?? 0),
     0,

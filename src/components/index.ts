@@ -1,5 +1,5 @@
 export { announceMessage } from './announceMessage';
-export { Avatar, getAvatarColor } from './Avatar';
+export { Avatar } from './Avatar';
 export { AvatarStack } from './AvatarStack';
 export { Badge } from './Badge';
 export { BottomSheet } from './BottomSheet';

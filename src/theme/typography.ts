@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 /** Each weight is its own family, because Android ignores `fontWeight` for fonts loaded at run time. */
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

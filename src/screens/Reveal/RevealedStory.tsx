@@ -45,7 +45,7 @@ export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryP
   }, [markRevealRead, room.hasUnreadReveal]);
 
   function scrollToNewestSentence() {
-    if (playback.isPlaying && playback.shownCount > 1) scrollRef.current?.scrollToEnd();
+    if (playback.isPlaying) scrollRef.current?.scrollToEnd();
   }
 
   function scrollToAwards({ nativeEvent }: LayoutChangeEvent) {
