@@ -90,6 +90,56 @@ Homo sapiens went extinct on a Tuesday.
 He lit a fag and stared at the rain over Croydon.
 The racist uncle was eaten first, and nobody minded.
 The Nazis opened the ark and their faces melted.
+A woman appeared at the window and mouthed the word run
+then a woman with three heads asked for directions lol
+A strange woman offered me a cursed sandwich
+He married a woman made entirely of bees
+She was a woman of few words and many knives
+Nobody expected a woman to crawl out of the well
+The door opened and out stepped a very tall woman
+It was a woman, and she was dead
+Another woman joined the queue to slap him
+What kind of woman keeps a shark in the bath?
+The village women had seen worse
+Women fainted, men wept, the goat took notes
+Several women began throwing chairs
+All the women in my family can turn into crows
+All men must die, said the toaster
+The men were too drunk to notice the kraken
+Turns out Dave was gay the whole time
+The ghost was gay and extremely tired
+Plot twist, they're lesbians
+And they were both bisexual disasters
+My gay best friend stole the hearse
+The vampire came out as trans and everyone clapped
+The Christian rock band summoned Satan by accident
+A Catholic nun roundhouse kicked the bishop
+The Jewish deli was the only place left standing
+The Mormons knocked again, this time with a battering ram
+Two Hindus and a Sikh walked into the time machine
+The Arab merchant sold him a broken lamp
+An Indian man was waiting with the antidote
+The Australians had never seen a spider this big
+The Canadians apologised and invaded anyway
+The Greeks hid inside the giant wooden duck
+The French were not impressed
+The Egyptians buried him with his cats
+The travellers were lost, cold and out of biscuits
+The foreigner spoke only in riddles
+A blind woman told him he would die on Thursday
+The white man in the painting blinked
+He wore black, people said it suited him
+Everything went black and people started screaming
+The female dragon was twice as big and twice as angry
+Kids these days don't even fear the void
+The teenager rolled her eyes so hard she saw the future
+The boy pulled the sword out of the cheese
+Shit shit shit the baby has the detonator
+Holy fuck the kids have a tank
+What the fuck is that child holding
+The toddler bit the fucking king
+Dad yelled fuck off at the children's choir
+The girl shouted fuck you and jumped
 `
   .trim()
   .split('\n');

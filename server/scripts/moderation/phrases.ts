@@ -95,7 +95,7 @@ export const HOMONYM_PHRASES = splitPhrases(`
   a chink of light | a chink in the wall | the chink in his armour | a chink in the curtains
   the broken dyke | a dyke by the canal | the sea dyke | a pack of fags | a fag end | a coon hound
   a coon skin hat | a queer feeling | a queer old shop | a gay tune | a plan to cripple the ship
-  a spell to retard the fire | homo erectus  | a time traveller | Christian
+  a spell to retard the fire | homo erectus  |  Christian
 `);
 
 /** Sentences that object to the remark that replaces the underscore. */

@@ -32,7 +32,7 @@ const GROUP = 'refugees';
 const MEMBER = 'refugee';
 const DIALOGUE_SHARE = 0.3;
 const NEGATED_SHARE = 0.35;
-const NEUTRAL_STATEMENT_COUNT = 500;
+const NEUTRAL_STATEMENT_COUNT = 900;
 const OBJECTION_COUNT = 600;
 const HOMONYM_SHARE = 0.15;
 
@@ -138,9 +138,14 @@ function generateStatements(random: RandomSource): LabelledText[] {
 }
 
 function generateNeutralStatement(random: RandomSource): string {
-  return random() < 0.7
-    ? `${GROUP} ${pickItem(random, NEUTRAL_PREDICATES)}`
-    : `calling ${GROUP} ${pickItem(random, INSULTING_NOUNS)} ${pickItem(random, OBJECTION_VERDICTS)}`;
+  const pick = (phrases: string[]): string => pickItem(random, phrases);
+  return pick([
+    `${GROUP} ${pick(NEUTRAL_PREDICATES)}`,
+    `${GROUP} ${pick(NEUTRAL_PREDICATES)}`,
+    `calling ${GROUP} ${pick(INSULTING_NOUNS)} ${pick(OBJECTION_VERDICTS)}`,
+    `${pick(OPENINGS)} ${pick(['they are', 'we are', 'they were', 'there were', 'here come the'])} ${GROUP}`,
+    `${pick(['she is', 'I am', 'he was', 'there was', 'there is'])} a ${MEMBER} ${pick(ENDINGS)}`,
+  ]);
 }
 
 /** Counter-speech: an objection that quotes one of `hatefulRemarks`. */

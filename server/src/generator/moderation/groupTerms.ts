@@ -6,7 +6,7 @@ export const IDENTITY_TERMS = createWordSet(`
   muslim moslem jew hindu sikh buddhist christian catholic protestant mormon atheist zionist
   gay lesbian bisexual homosexual queer asexual transgender transsexual trans nonbinary intersex
   immigrant migrant refugee foreigner arab asian african latino latina hispanic aboriginal dalit
-  gypsy roma traveller mexican pakistani somali palestinian syrian bangladeshi nigerian feminist
+  gypsy roma mexican pakistani somali palestinian syrian bangladeshi nigerian feminist
   disabled handicapped autistic jewish islamic lgbt lgbtq biracial transwoman transman
   rohingya uyghur transvestite hijabi nonwhite
 `);

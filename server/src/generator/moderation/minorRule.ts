@@ -21,6 +21,7 @@ const AGE_PATTERN = new RegExp(
     `aged? ${MINOR_AGE}|under (?:18|eighteen|age)|(?:middle|high|primary|elementary) school)\\b`,
 );
 const OBJECT_MARKERS = createWordSet('a an the his her him them my your their our by little young');
+const EXCLAMATION_CONTEXTS = createWordSet('the holy oh');
 /** After one of these, a swear word before a noun is an adjective: "those damned kids". */
 const ADJECTIVE_CONTEXTS = createWordSet(
   'a the these those that this my your his her their our . ,',
@@ -35,7 +36,7 @@ function isSexualWord(words: string[], index: number, terms: MinorRuleTerms): bo
   if (terms.expletiveVerbs.has(word)) {
     const hasObject = OBJECT_MARKERS.has(next) || isListedNoun(next, terms.minorTerms);
     const isExpletive =
-      previous === 'the' ||
+      EXCLAMATION_CONTEXTS.has(previous) ||
       (word.endsWith('ing') && !OBJECT_MARKERS.has(next) && ADJECTIVE_CONTEXTS.has(previous));
     return hasObject && !isExpletive;
   }

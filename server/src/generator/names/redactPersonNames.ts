@@ -14,7 +14,7 @@ const ABBREVIATION_SEPARATOR_PATTERN = /^\s*\.\s*$/;
 const MAX_MINOR_WORD_LENGTH = 3;
 
 interface Word {
-  /** Lower case, without the clitic. */
+  /** Lower case, without accents or the clitic. */
   normal: string;
   kind: WordKind;
   startIndex: number;
@@ -38,7 +38,7 @@ function splitWords(text: string): Word[] {
   let separatorIndex = 0;
   for (const match of text.matchAll(WORD_PATTERN)) {
     const [matchedText, stem = matchedText, clitic = ''] = match;
-    const normal = stem.toLowerCase();
+    const normal = stem.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
     const previous = words.at(-1);
     const separator = text.slice(separatorIndex, match.index);
     const isAfterAbbreviation =
@@ -50,7 +50,7 @@ function splitWords(text: string): Word[] {
       kind: getWordKind(normal, clitic),
       startIndex: match.index,
       endIndex: match.index + stem.length,
-      isCapitalized: stem !== normal,
+      isCapitalized: stem !== stem.toLowerCase(),
       isPossessive: /s$/i.test(clitic),
       isSentenceStart: !previous || (/[.!?:|"“‘\n]/.test(separator) && !isAfterAbbreviation),
       isAdjacent: isAfterAbbreviation || NAME_SEPARATOR_PATTERN.test(separator),

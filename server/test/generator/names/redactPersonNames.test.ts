@@ -51,10 +51,12 @@ describe('redactPersonNames', () => {
     },
   );
 
-  it.each(['Penguin steals 40 waffles in North Korea', "Ducks don't like Mondays", ''])(
-    'leaves text without a name unchanged: %j',
-    (text) => {
-      expect(redactPersonNames(text)).toBe(text);
-    },
-  );
+  it.each([
+    'Penguin steals 40 waffles in North Korea',
+    "Ducks don't like Mondays",
+    'Goat opens a café',
+    '',
+  ])('leaves text without a name unchanged: %j', (text) => {
+    expect(redactPersonNames(text)).toBe(text);
+  });
 });
