@@ -1,8 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
+import { runMigrations } from 'graphile-worker';
 import { ConfigError } from '../config.js';
+import { silentWorkerLogger } from '../jobs/silentWorkerLogger.js';
 import type { Database } from './database.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -20,7 +21,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_ADVISORY_LOCK_ID]);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
-    await runMigrations({ pgPool: database.$client, logger: new WorkerLogger(() => () => {}) });
+    await runMigrations({ pgPool: database.$client, logger: silentWorkerLogger });
   } finally {
     // Closing the connection releases the advisory lock.
     client.release(true);

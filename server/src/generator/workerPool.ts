@@ -24,6 +24,8 @@ export type TaskRunner<Tasks extends Record<keyof Tasks, Task>> = <
 >(
   name: Name,
   input: Parameters<Tasks[Name]>[0],
+  /** Buffers of `input` that move to the thread instead of being copied. */
+  transferList?: ArrayBuffer[],
 ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
 
 /** Returns a typed function that runs the named exports of `moduleUrl` in the pool. */
@@ -31,5 +33,6 @@ export function createTaskRunner<Tasks extends Record<keyof Tasks, Task>>(
   pool: WorkerPool,
   moduleUrl: URL,
 ): TaskRunner<Tasks> {
-  return (name, input) => pool.run(input, { filename: moduleUrl.href, name });
+  return (name, input, transferList) =>
+    pool.run(input, { filename: moduleUrl.href, name, transferList });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import type { Executor } from '../db/database.js';
@@ -22,7 +23,7 @@ export interface Job<Payload = unknown> {
 
 interface EnqueueOptions {
   delaySec?: number;
-  /** Jobs of one lane and one user run one at a time, so that no user starves the others. */
+  /** A user's nth waiting job in a lane ranks behind every other user's earlier ones. */
   userId?: string | null;
 }
 
@@ -33,10 +34,13 @@ export async function enqueueJob<Payload>(
   { delaySec = 0, userId }: EnqueueOptions = {},
 ): Promise<void> {
   const maxAttempts = job.maxAttempts + (job.handleFailure ? FAILURE_HANDLER_ATTEMPT_COUNT : 0);
+  const keyPrefix = userId ? `${job.lane}:${userId}:` : null;
   await executor.execute(sql`select graphile_worker.add_job(
     ${job.name},
     ${JSON.stringify(payload)}::json,
-    queue_name => ${userId ? `${job.lane}:${userId}` : null},
+    job_key => ${keyPrefix && keyPrefix + randomUUID()},
+    priority => (select count(*)::int from graphile_worker.jobs
+      where starts_with(key, ${keyPrefix}) and attempts < max_attempts),
     run_at => now() + make_interval(secs => ${delaySec}),
     max_attempts => ${maxAttempts}
   )`);

@@ -1,6 +1,7 @@
 import { assetJobs } from '../assets/jobs.js';
 import { authJobs } from '../auth/jobs.js';
 import { billingJobs } from '../billing/jobs.js';
+import { maintenanceJobs } from '../maintenance/jobs.js';
 import { mediaJobs } from '../media/jobs.js';
 import { notificationJobs } from '../notifications/jobs.js';
 import { radioJobs } from '../radio/jobs.js';
@@ -17,4 +18,5 @@ export const jobTable: Job[] = [
   ...billingJobs,
   ...notificationJobs,
   ...radioJobs,
+  ...maintenanceJobs,
 ];

@@ -13,6 +13,7 @@ async function runAttempt(
     try {
       return await job.run(context, payload);
     } catch (error) {
+      context.metrics.jobFailures.inc({ job: job.name });
       context.logger.error({ err: error, job: job.name, attemptNumber }, 'Job attempt failed');
       if (attemptNumber < job.maxAttempts) throw error;
     }

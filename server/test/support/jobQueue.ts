@@ -1,11 +1,12 @@
-import { Logger, makeWorkerUtils, runTaskListOnce } from 'graphile-worker';
+import { makeWorkerUtils, runTaskListOnce } from 'graphile-worker';
 import type { AppContext } from '../../src/context.js';
 import { jobTable } from '../../src/jobs/jobTable.js';
+import { silentWorkerLogger } from '../../src/jobs/silentWorkerLogger.js';
 import { createTaskList } from '../../src/jobs/taskList.js';
 
 export async function createJobQueue(context: AppContext) {
   const pgPool = context.database.$client;
-  const options = { pgPool, logger: new Logger(() => () => {}), noHandleSignals: true };
+  const options = { pgPool, logger: silentWorkerLogger, noHandleSignals: true };
   const workerUtils = await makeWorkerUtils(options);
 
   async function listJobIds(condition: string) {

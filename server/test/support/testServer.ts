@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { afterAll, beforeEach, vi } from 'vitest';
 import {
   createDatabaseIfMissing,
@@ -15,6 +12,7 @@ import { startServer } from '../../src/server.js';
 import { createApiClient, createTestUser } from './apiClient.js';
 import { createFakeGenerator } from './fakeGenerator.js';
 import { createJobQueue } from './jobQueue.js';
+import { createTemporaryDirectory } from './temporaryDirectory.js';
 
 interface TestServerOptions {
   environment?: Record<string, string>;
@@ -29,7 +27,7 @@ export async function setUpTestServer({ environment, services }: TestServerOptio
   const databaseName = `balladry_test_${randomUUID().replaceAll('-', '')}`;
   const config = parseConfig({
     DATABASE_URL: replaceDatabaseName(DEV_DATABASE_URL, databaseName),
-    MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'balladry-media-')),
+    MEDIA_DIRECTORY: await createTemporaryDirectory(),
     PUBLIC_URL: 'https://balladry.example',
     PORT: '0',
     SERVER_ROLE: 'api',
@@ -60,7 +58,6 @@ export async function setUpTestServer({ environment, services }: TestServerOptio
     await jobs.release();
     await server.stop();
     await dropDatabase(config.DATABASE_URL);
-    await rm(config.MEDIA_DIRECTORY!, { recursive: true });
   });
 
   return {
