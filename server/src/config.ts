@@ -15,6 +15,7 @@ const configSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   RENDER_THREAD_COUNT: z.coerce.number().int().min(1).optional(),
+  METRICS_TOKEN: z.string().min(16).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   ...mediaConfigShape,
   ...billingConfigShape,

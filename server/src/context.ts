@@ -10,6 +10,7 @@ import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { createLogger } from './logger.js';
 import { createMediaStorage } from './media/createMediaStorage.js';
 import type { MediaStorage } from './media/mediaStorage.js';
+import { createMetrics, type Metrics } from './metrics/metrics.js';
 import { createNewsFetcher, type NewsFetcher } from './news/newsFetcher.js';
 import { createPushGateway, type PushGateway } from './notifications/pushGateway.js';
 import { createEventPublisher, type EventPublisher } from './realtime/eventPublisher.js';
@@ -30,6 +31,7 @@ export interface AppContext extends Services {
   config: Config;
   database: Database;
   events: EventPublisher;
+  metrics: Metrics;
   rateLimiter: RateLimiter;
 }
 
@@ -41,6 +43,7 @@ export function createContext(config: Config, services: Partial<Services> = {}):
     logger,
     database,
     events: createEventPublisher(database, logger),
+    metrics: createMetrics(database),
     rateLimiter: createRateLimiter(database, config.RATE_LIMIT_MULTIPLIER),
     generator: services.generator ?? createGenerator(config.RENDER_THREAD_COUNT),
     mediaStorage: services.mediaStorage ?? createMediaStorage(config),

@@ -1,15 +1,19 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
+import { ConfigError } from './config.js';
 import { closeContext, type AppContext } from './context.js';
 import { migrateDatabase } from './db/migrations.js';
 import { createHttpApp } from './http/app.js';
-import { healthRoutes } from './http/healthRoutes.js';
+import { drainHttpServer } from './http/drain.js';
 import { routeTable } from './http/routeTable.js';
 import { startJobRunner } from './jobs/jobRunner.js';
+import { monitoringRoutes } from './metrics/routes.js';
 import { startSocketServer } from './realtime/socketServer.js';
 import { startLockSweep } from './turns/lockSweep.js';
+
+/** Longer than the usual 60 s of a load balancer, which must be the side that closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -23,21 +27,22 @@ export async function startServer(context: AppContext): Promise<RunningServer> {
   const isWorker = SERVER_ROLE !== 'api';
   await migrateDatabase(context.database);
 
-  const httpServer = createServer(createHttpApp(context, isApi ? routeTable : healthRoutes));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createHttpApp(context, isApi ? routeTable : monitoringRoutes),
+  );
   const stopSocketServer = isApi ? await startSocketServer(context, httpServer) : undefined;
-  const stopJobRunner = isWorker ? await startJobRunner(context) : undefined;
+  const stopJobRunner = isWorker ? startJobRunner(context) : undefined;
   const stopLockSweep = isWorker ? startLockSweep(context) : undefined;
-  await once(httpServer.listen(PORT), 'listening');
+  await once(httpServer.listen(PORT), 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new ConfigError(`Cannot listen on PORT ${PORT}: ${error.code}`);
+  });
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       stopLockSweep?.();
-      await Promise.all([
-        promisify(httpServer.close.bind(httpServer))(),
-        stopSocketServer?.(),
-        stopJobRunner?.(),
-      ]);
+      await Promise.all([drainHttpServer(httpServer), stopSocketServer?.(), stopJobRunner?.()]);
       await closeContext(context);
     },
   };

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { AppContext } from '../context.js';
 import { createErrorHandler } from './errorHandler.js';
 import { ApiError } from './problem.js';
+import { createRequestObserver } from './requestObserver.js';
 import type { Route } from './route.js';
 
 const MAX_JSON_BODY_SIZE = '32kb';
@@ -15,8 +15,8 @@ export function createHttpApp(context: AppContext, routes: Route[]): Express {
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
+  app.use(createRequestObserver(context));
   app.use((_request, response, next) => {
-    response.setHeader('X-Request-Id', randomUUID());
     response.setHeader('Cache-Control', 'no-store');
     next();
   });

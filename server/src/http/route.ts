@@ -61,6 +61,11 @@ export interface Route {
   serve(context: AppContext, request: Request, response: Response): Promise<void>;
 }
 
+/** Returns an empty string if the request has none. */
+export function getBearerToken(request: Request): string {
+  return BEARER_TOKEN.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
 function parseInput<Output>(
   schema: z.ZodType<Output> | undefined,
   input: unknown,
@@ -83,6 +88,7 @@ function createRouteDefiner<User extends AuthenticatedUser | undefined>(
     spec: definition,
     isPublic,
     async serve(context, request, response) {
+      response.locals.operationId = definition.operationId;
       const user = await resolveUser(context, request);
       for (const rateLimit of definition.rateLimits ?? []) {
         await context.rateLimiter.consumeRequest(rateLimit, request, user?.id);
@@ -108,7 +114,7 @@ function createRouteDefiner<User extends AuthenticatedUser | undefined>(
 
 /** Defines a route that requires the bearer token. */
 export const defineRoute = createRouteDefiner(false, (context, request) =>
-  authenticateToken(context, BEARER_TOKEN.exec(request.headers.authorization ?? '')?.[1]),
+  authenticateToken(context, getBearerToken(request)),
 );
 
 export const definePublicRoute = createRouteDefiner(true, async () => undefined);
