@@ -53,7 +53,11 @@ function mergePages({ pages }: InfiniteData<TrackPage>): TrackList {
   return { tracks: [...tracksById.values()], nextCursor: pages.at(-1)?.nextCursor ?? null };
 }
 
-export function useTrackListQuery(listId: TrackListId): UseInfiniteQueryResult<TrackList> {
+/** A stale list is refetched when `isVisible` turns true. */
+export function useTrackListQuery(
+  listId: TrackListId,
+  isVisible: boolean,
+): UseInfiniteQueryResult<TrackList> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey:
@@ -64,6 +68,7 @@ export function useTrackListQuery(listId: TrackListId): UseInfiniteQueryResult<T
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
+    subscribed: isVisible,
     // No track can start offline, so stored lists would only take space from My Stories.
     meta: { isPersisted: false },
   });

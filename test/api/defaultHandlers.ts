@@ -1,4 +1,5 @@
 import { accountHandlers } from './accountHandlers';
+import { radioHandlers } from './radioHandlers';
 import { revealHandlers } from './revealHandlers';
 import { roomHandlers } from './roomHandlers';
 import { turnHandlers } from './turnHandlers';
@@ -10,4 +11,5 @@ export const defaultHandlers = [
   ...roomHandlers,
   ...turnHandlers,
   ...revealHandlers,
+  ...radioHandlers,
 ];

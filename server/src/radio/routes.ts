@@ -33,11 +33,7 @@ export const radioRoutes: Route[] = [
     path: '/radio/auto-dj',
     response: { status: 200, schema: z.object({ items: z.array(trackSchema) }) },
     errors: ['PRO_REQUIRED'],
-    async handle({ context, user, response }) {
-      // Each request advances the mix.
-      response.set('Cache-Control', 'no-store');
-      return { items: await pickAutoDjTracks(context, user) };
-    },
+    handle: async ({ context, user }) => ({ items: await pickAutoDjTracks(context, user) }),
   }),
   defineRoute({
     operationId: 'getTrack',

@@ -21,6 +21,7 @@ export const player = {
   writers_one: 'by {{count}} writer',
   writers_other: 'by {{count}} writers',
   plays: {
+    exact_zero: 'No plays yet',
     exact_one: '{{count}} play',
     exact_other: '{{count}} plays',
     thousands: '{{value, number}}k plays',

@@ -5,7 +5,7 @@ export const radio = {
   starter: 'Starter story',
   autoDj: {
     title: 'Auto-DJ',
-    description: 'An endless mix that learns your taste',
+    description: 'An endless mix, tuned to you',
     playing: 'On air. Finish or skip songs to steer it.',
     noSongs: 'Auto-DJ has nothing to play yet.',
   },
