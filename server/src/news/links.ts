@@ -6,7 +6,8 @@ const TRACKING_PARAMETER_PATTERN =
 /** Brackets and quotation marks that held only a link. */
 const EMPTY_PAIR_PATTERN = /\(\s*\)|\[\s*\]|<\s*>|"\s+"|“\s*”|«\s*»/g;
 
-const topLevelDomains: string[] = createRequire(import.meta.url)('tlds');
+const require = createRequire(import.meta.url);
+const topLevelDomains: string[] = require('tlds');
 const linkifier = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: false })
   .tlds(topLevelDomains)
   .add('ftp:', null)
