@@ -8,8 +8,8 @@ export const notifications = {
     notifyOnTurn: { title: 'Notify me on my turn', subtitle: 'Each time a friend adds a sentence' },
   },
   device: {
-    notifyOnReveal: { title: 'Story reveals', subtitle: 'For stories where you asked to be told' },
-    notifyOnTurn: { title: 'Your turn', subtitle: 'For invite-only rooms where you asked' },
+    notifyOnReveal: { title: 'Story reveals', subtitle: 'In the stories you choose' },
+    notifyOnTurn: { title: 'Your turn', subtitle: 'In the rooms you choose' },
   },
   permissionDenied: 'Notifications are off for Balladry.',
   openSettings: 'Settings',

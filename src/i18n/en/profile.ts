@@ -29,7 +29,7 @@ export const profile = {
     reset: 'Resets on {{date}}',
     resetToAllowance: 'Resets to {{allowance, number}} on {{date}}',
     freeExplanation:
-      'With Pro, credits buy remixes, illustrations and video clips, and you get ten times as many.',
+      'Pro lets you spend credits on remixes, illustrations and video clips, and gives you ten times as many each month.',
     getPro: 'Get Balladry Pro',
     proTitle: 'Balladry Pro',
     proActive: 'Your subscription is active',

@@ -1,47 +1,30 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { User } from '@/api/types';
-import { Avatar, HeroCard, IconButton, Text } from '@/components';
+import { Avatar, HeroCard, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { NicknameSheet } from './NicknameSheet';
 import { WritingStatistics } from './WritingStatistics';
 
 export function IdentityCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const [isEditing, setIsEditing] = useState(false);
-
   return (
-    <>
-      <HeroCard style={styles.card}>
-        <View style={styles.identity}>
-          <Avatar name={user.displayName} size={56} />
-          <View style={styles.texts}>
-            <Text variant="headline" role="heading">
-              {user.displayName}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-              {user.email ?? t('profile.guest')}
-            </Text>
-          </View>
-          <IconButton
-            icon="pencil"
-            variant="round"
-            iconSize={18}
-            accessibilityLabel={t('profile.nickname.edit')}
-            onPress={() => setIsEditing(true)}
-          />
+    <HeroCard style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar name={user.displayName} size={56} />
+        <View style={styles.texts}>
+          <Text variant="headline" role="heading">
+            {user.displayName}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email ?? t('profile.guest')}
+          </Text>
         </View>
-        <WritingStatistics />
-      </HeroCard>
-      <NicknameSheet
-        displayName={user.displayName}
-        isOpen={isEditing}
-        onClose={() => setIsEditing(false)}
-      />
-    </>
+      </View>
+      <WritingStatistics />
+    </HeroCard>
   );
 }
 

@@ -12,6 +12,7 @@ import { useTranslation } from '@/i18n';
 import { AccountSection } from './AccountSection';
 import { CreditsCard } from './CreditsCard';
 import { IdentityCard } from './IdentityCard';
+import { NicknameButton } from './NicknameButton';
 import { ProfileSkeleton } from './ProfileSkeleton';
 import { SettingsSections } from './SettingsSections';
 
@@ -39,7 +40,12 @@ export function ProfileScreen(): ReactNode {
     <Screen
       area="profile"
       testID="profile-screen"
-      header={<TabHeader title={t('profile.title')} />}
+      header={
+        <TabHeader
+          title={t('profile.title')}
+          trailing={user && <NicknameButton displayName={user.displayName} />}
+        />
+      }
       onRefresh={refreshProfile}
     >
       {user ? <IdentityCard user={user} /> : renderPlaceholder()}

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { AWARD_NAMES } from '@/screens/Reveal/awards';
 import { applyOpacity, createStylesHook, fixedColors, radii, spacing } from '@/theme';
 
-const MEDAL_SIZE = 30;
+const MEDAL_SIZE = 28;
 
 export function WritingStatistics(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useRequestEmailCodeMutation } from '@/api/accounts';
-import { Button, showToast } from '@/components';
+import { Button, showToast, Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
@@ -37,12 +37,19 @@ export function ResendButton({
     });
   }
 
+  if (seconds > 0) {
+    return (
+      <Text variant="label" color="textSecondary">
+        {t('signIn.code.resendCountdown', { seconds })}
+      </Text>
+    );
+  }
   return (
     <Button
-      variant="ghost"
+      variant="secondary"
       size="small"
-      label={seconds > 0 ? t('signIn.code.resendCountdown', { seconds }) : t('signIn.code.resend')}
-      isDisabled={seconds > 0 || isOffline}
+      label={t('signIn.code.resend')}
+      isDisabled={isOffline}
       isLoading={requestCode.isPending}
       onPress={resendCode}
     />

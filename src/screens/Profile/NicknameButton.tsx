@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components';
+import { useTranslation } from '@/i18n';
+
+import { NicknameSheet } from './NicknameSheet';
+
+export function NicknameButton({ displayName }: { displayName: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="create-outline"
+        label={t('profile.nickname.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+      <NicknameSheet
+        displayName={displayName}
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </>
+  );
+}
