@@ -1,4 +1,4 @@
-import { createWordSet } from '../../src/generator/names/wordSet.js';
+import { createWordSet } from '../../src/generator/language/wordSet.js';
 
 export const LABELLED_HEADLINE_COUNT = 300;
 

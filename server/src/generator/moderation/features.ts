@@ -1,4 +1,4 @@
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import { getSentiment } from './sentiment.js';
 
 import { addWordVector, VECTOR_DIMENSIONS } from '../language/wordVectors.js';

@@ -1,4 +1,4 @@
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import {
   AMBIGUOUS_SLURS,
   CAST_PLURALS,

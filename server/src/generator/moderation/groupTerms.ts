@@ -1,5 +1,5 @@
 /** Terms for groups defined by a protected characteristic. This file lists slurs to block them. */
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 
 /** Singular nouns, most of which are adjectives too; the plural adds "s". */
 export const IDENTITY_TERMS = createWordSet(`

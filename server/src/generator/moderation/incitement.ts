@@ -1,4 +1,4 @@
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import { GROUP_TOKEN } from './groupMentions.js';
 import { assignScopes } from './scopes.js';
 

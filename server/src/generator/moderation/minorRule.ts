@@ -1,4 +1,4 @@
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import { containsPhrase, isListedNoun } from './words.js';
 
 /** A listed noun also matches with a plural "s". */

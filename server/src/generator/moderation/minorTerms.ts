@@ -1,4 +1,4 @@
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import type { MinorRuleTerms } from './minorRule.js';
 
 export const MINOR_RULE_TERMS: MinorRuleTerms = {

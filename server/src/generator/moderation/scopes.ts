@@ -1,4 +1,4 @@
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import { QUOTE_TOKEN } from './words.js';
 
 export type Scope = 'asserted' | 'negated' | 'condemned';

@@ -1,4 +1,4 @@
-import { createWordSet } from './wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 
 /** Anchors whose summed vectors point towards surnames, given names and ordinary words. */
 export const SURNAME_ANCHORS = createWordSet(`
