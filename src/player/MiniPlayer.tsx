@@ -12,7 +12,7 @@ import { PlayButton } from './PlayButton';
 import { selectCurrentTrack, usePlayerStore, useProgressStore } from './playerStore';
 import { SkipButton } from './SkipButton';
 import { TrackCover } from './TrackCover';
-import { formatTrackSummary } from './trackLabels';
+import { formatByline, formatTrackSummary } from './trackLabels';
 
 const COVER_SIZE = 40;
 const MAX_FONT_SCALE = 1.3;
@@ -57,7 +57,7 @@ export function MiniPlayer(): ReactNode {
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {formatTrackSummary(track)}
+            {formatTrackSummary(track, formatByline(track))}
           </Text>
         </View>
       </PressableScale>

@@ -30,7 +30,11 @@ export function SungLine({
     .reduce((offset, { text }) => line.text.indexOf(text, offset) + text.length, 0);
 
   return (
-    <Text variant="storyStrong" numberOfLines={maxLineCount}>
+    <Text
+      variant="storyStrong"
+      numberOfLines={maxLineCount}
+      adjustsFontSizeToFit={maxLineCount !== undefined}
+    >
       <Text variant="storyStrong" color="accent" testID="sung-words">
         {line.text.slice(0, sungLength)}
       </Text>

@@ -37,8 +37,11 @@ describe('GET /radio/auto-dj', () => {
 
   it('follows the stored taste', async () => {
     const user = await createProUser();
-    const darkTrackIds = await insertTracks(server.context, { count: 60, moods: ['dark'] });
-    await insertTracks(server.context, { count: 60, moods: ['happy'] });
+    const darkTrackIds = await insertTracks(server.context.database, {
+      count: 60,
+      moods: ['dark'],
+    });
+    await insertTracks(server.context.database, { count: 60, moods: ['happy'] });
     await server.query(`insert into taste_weights values ($1, 'dark', 3)`, [user.id]);
 
     const mix = await fetchMix(user, 40);
@@ -48,7 +51,7 @@ describe('GET /radio/auto-dj', () => {
   });
 
   it('repeats no track within 20 across requests', async () => {
-    await insertTracks(server.context, { count: 22 });
+    await insertTracks(server.context.database, { count: 22 });
 
     const mix = await fetchMix(await createProUser(), 12);
 
@@ -58,7 +61,7 @@ describe('GET /radio/auto-dj', () => {
 
   it('avoids the tracks that the listener has just played from a list', async () => {
     const user = await createProUser();
-    const trackIds = await insertTracks(server.context, { count: 10 });
+    const trackIds = await insertTracks(server.context.database, { count: 10 });
     for (const trackId of trackIds.slice(0, 5)) await startTrack(user, trackId);
 
     expect((await fetchMix(user, 1)).sort()).toEqual(trackIds.slice(5).sort());
@@ -66,7 +69,7 @@ describe('GET /radio/auto-dj', () => {
 
   it('keeps queued picks in the no-repeat window while earlier picks play', async () => {
     const user = await createProUser();
-    await insertTracks(server.context, { count: 5 });
+    await insertTracks(server.context.database, { count: 5 });
     const firstBatch = await fetchMix(user, 1);
 
     await user
@@ -77,13 +80,13 @@ describe('GET /radio/auto-dj', () => {
   });
 
   it('never runs dry with a single track', async () => {
-    const [trackId] = await insertTracks(server.context);
+    const [trackId] = await insertTracks(server.context.database);
 
     expect(await fetchMix(await createProUser(), 3)).toEqual([trackId, trackId, trackId]);
   });
 
   it('reaches beyond one sample of a large mood', async () => {
-    await insertTracks(server.context, { count: 300, moods: ['epic'] });
+    await insertTracks(server.context.database, { count: 300, moods: ['epic'] });
 
     const mix = await fetchMix(await createProUser(), 20);
 

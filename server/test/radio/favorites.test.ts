@@ -38,7 +38,7 @@ describe('favorites', () => {
 
   it('pages through the list, latest first', async () => {
     const user = await server.createUser();
-    const trackIds = await insertTracks(server.context, { count: 25 });
+    const trackIds = await insertTracks(server.context.database, { count: 25 });
     await server.query('insert into favorites select $1, id, created_at from tracks', [user.id]);
 
     expect(await listAllTrackIds(user, '/me/favorites?')).toEqual(trackIds);

@@ -1,4 +1,4 @@
-import type { AppContext } from '../../src/context.js';
+import type { Database } from '../../src/db/database.js';
 import { MOODS, type Mood } from '../../src/generator/generator.js';
 
 interface TrackOptions {
@@ -13,7 +13,7 @@ const WAVEFORM_PEAKS = Array.from({ length: 96 }, (_, index) => (index + 1) / 10
 
 /** Inserts public stories with one 90 s track each, and returns the track ids, newest first. */
 export async function insertTracks(
-  { database }: AppContext,
+  database: Database,
   { count = 1, moods = MOODS, ageHours = 0 }: TrackOptions = {},
 ): Promise<string[]> {
   const { rows } = await database.$client.query<{ id: string }>(

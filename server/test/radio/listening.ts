@@ -5,7 +5,7 @@ import type { TestServer } from '../support/testServer.js';
 import { insertTracks } from './insertTracks.js';
 
 export async function insertTrack(server: TestServer, mood: Mood = 'dark', ageHours = 0) {
-  const [trackId] = await insertTracks(server.context, { moods: [mood], ageHours });
+  const [trackId] = await insertTracks(server.context.database, { moods: [mood], ageHours });
   return trackId!;
 }
 

@@ -25,7 +25,7 @@ describe('GET /radio', () => {
   });
 
   it('treats an empty mood as every mood', async () => {
-    await insertTracks(server.context, { count: 3 });
+    await insertTracks(server.context.database, { count: 3 });
 
     expect(await listTrackIds(await server.createUser(), '/radio?mood=')).toHaveLength(3);
   });
@@ -39,13 +39,13 @@ describe('GET /radio', () => {
   });
 
   it('pages through the new tracks, newest first', async () => {
-    const trackIds = await insertTracks(server.context, { count: 45 });
+    const trackIds = await insertTracks(server.context.database, { count: 45 });
 
     expect(await listAllTrackIds(await server.createUser(), '/radio?sort=new')).toEqual(trackIds);
   });
 
   it('pages through tiny and equal trend scores without a gap or a duplicate', async () => {
-    const trackIds = await insertTracks(server.context, { count: 45 });
+    const trackIds = await insertTracks(server.context.database, { count: 45 });
     await server.query('update tracks set trend_score = 1e-7 / 3 where id = any($1)', [
       trackIds.slice(0, 25),
     ]);

@@ -86,7 +86,7 @@ describe('trendScore', () => {
   });
 
   it('refreshes more tracks than one batch holds', async () => {
-    await insertTracks(server.context, { count: 1001 });
+    await insertTracks(server.context.database, { count: 1001 });
     await server.query('update tracks set recent_play_count = 1, trend_score = 1');
 
     await server.jobs.runScheduled('refreshTrendScores');

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { LyricLine } from '@/api/tracks';
 import { PressableScale, Text } from '@/components';
@@ -7,7 +7,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { seekPlayback } from '@/player/playback';
 import { SungLine, useActiveLineIndex } from '@/player/SungLine';
-import { MIN_TOUCH_TARGET, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_TARGET, spacing } from '@/theme';
 
 /** After the listener scrolls, the view stops following the song for this long. */
 const MANUAL_SCROLL_HOLD_MS = 4000;
@@ -15,6 +15,7 @@ const MANUAL_SCROLL_HOLD_MS = 4000;
 /** Every line of the current track. The view follows the song, and a tap seeks to a line. */
 export function FullLyrics({ lyrics }: { lyrics: LyricLine[] }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const activeIndex = useActiveLineIndex(lyrics);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -65,8 +66,8 @@ export function FullLyrics({ lyrics }: { lyrics: LyricLine[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { flex: 1 },
+const useStyles = createStylesHook(({ colors }) => ({
+  scroller: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   line: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
   sectionStart: { marginTop: spacing.lg },
-});
+}));

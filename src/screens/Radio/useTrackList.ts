@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '@/api/BackendContext';
@@ -37,7 +38,7 @@ function createListSource(
 
 export function useTrackList(listId: TrackListId): PlayableTrackList {
   const api = useApi();
-  const query = useTrackListQuery(listId);
+  const query = useTrackListQuery(listId, useIsFocused());
   const { tracks, nextCursor = null } = query.data ?? {};
   const createSource = () => createListSource(api, listId, nextCursor);
 

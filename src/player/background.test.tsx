@@ -1,0 +1,111 @@
+import { act, screen } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { getFakeAudioPlayer } from '@test/fakeAudio';
+import { pressControl } from '@test/interactions';
+import { advanceTime, getCurrentRouteName } from '@test/renderApp';
+import { finishTrack, getAudibleSong, playNewTrack, renderRadio } from '@test/renderRadio';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+async function changeAppState(state: AppStateStatus) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await advanceTime(500);
+}
+
+async function startListening({ isPro }: { isPro: boolean }) {
+  const app = await renderRadio({ isPro });
+  await playNewTrack('Song 1');
+  expect(getAudibleSong()).toBe('song-1');
+  return app;
+}
+
+test('acceptance check 10: audio pauses when a free user backgrounds the app', async () => {
+  await startListening({ isPro: false });
+
+  await changeAppState('background');
+
+  expect(getAudibleSong()).toBeNull();
+});
+
+test('acceptance check 10: a Pro user continues to hear audio in the background', async () => {
+  await startListening({ isPro: true });
+
+  await changeAppState('background');
+
+  expect(getAudibleSong()).toBe('song-1');
+});
+
+test.each([true, false])('sets shouldPlayInBackground to pro (%s)', async (isPro) => {
+  await renderRadio({ isPro });
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({
+    shouldPlayInBackground: isPro,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+});
+
+test('advances the queue and the lock screen in the background for Pro', async () => {
+  await startListening({ isPro: true });
+  await changeAppState('background');
+
+  await finishTrack();
+
+  expect(getAudibleSong()).toBe('song-2');
+  expect(getFakeAudioPlayer().lockScreenMetadata).toMatchObject({
+    title: 'Song 2',
+    artist: 'by 4 writers',
+    artworkUrl: 'https://balladry.test/media/cover.jpg',
+  });
+});
+
+test('gives a free user no lock-screen controls', async () => {
+  await startListening({ isPro: false });
+
+  expect(getFakeAudioPlayer().lockScreenMetadata).toBeNull();
+});
+
+test('keeps playing for a free user while the app is only inactive', async () => {
+  await startListening({ isPro: false });
+
+  await changeAppState('inactive');
+
+  expect(getAudibleSong()).toBe('song-1');
+});
+
+test('pauses again if a headset resumes playback in the background for a free user', async () => {
+  await startListening({ isPro: false });
+  await changeAppState('background');
+
+  getFakeAudioPlayer().play();
+  await advanceTime(500);
+
+  expect(getAudibleSong()).toBeNull();
+});
+
+test('offers Pro to a free user who returns to paused audio', async () => {
+  await startListening({ isPro: false });
+  await changeAppState('background');
+
+  await changeAppState('active');
+  await pressControl('See Pro');
+
+  expect(getCurrentRouteName()).toBe('Paywall');
+});
+
+test('shows the paused state after the system pauses for a call', async () => {
+  await startListening({ isPro: true });
+
+  act(() => getFakeAudioPlayer().pause());
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});

@@ -1,0 +1,18 @@
+import { colord } from 'colord';
+
+import { themes } from '@/theme/themes';
+
+import { getCoverColor } from './coverColor';
+
+describe.each(['dark', 'light'] as const)('in the %s scheme', (scheme) => {
+  test.each(['#FFFFFF', '#000000', '#FFFF00', '#0000FF', null])(
+    'secondary text has a contrast of 4.5 on the cover colour %s',
+    (dominantColor) => {
+      const theme = themes[scheme].radio;
+
+      const coverColor = getCoverColor({ dominantColor }, theme);
+
+      expect(colord(coverColor).contrast(theme.colors.textSecondary)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+});
