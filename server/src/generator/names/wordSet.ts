@@ -1,4 +1,1 @@
-/** Returns the set of the whitespace-separated `words`. */
-export function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+export { createWordSet } from '../language/wordSet.js';
