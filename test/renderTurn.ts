@@ -3,14 +3,14 @@ import type { StoredRoom } from './api/storedRoom';
 import { enterText, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 
-/** Opens the Turn screen of a new room. `arrange` runs before the app starts. */
+/** Opens the Turn screen of a new room. `arrangeServer` runs before the app starts. */
 export async function renderTurn(
   roomOverrides: Partial<StoredRoom> = {},
-  arrange?: (server: FakeServer, room: StoredRoom) => void,
+  arrangeServer?: (server: FakeServer, room: StoredRoom) => void,
 ) {
   const server = new FakeServer();
   const room = server.addRoom(roomOverrides);
-  arrange?.(server, room);
+  arrangeServer?.(server, room);
   const app = await renderApp({ server, route: { name: 'Turn', params: { roomId: room.id } } });
   return { ...app, room };
 }

@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 
 export interface RunningServer {
   url: string;
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
@@ -59,7 +59,7 @@ export async function startApiServer(mediaDirectory: string): Promise<RunningSer
 
   return {
     url: `http://127.0.0.1:${port}`,
-    async stop() {
+    async stopServer() {
       if (child.pid && child.exitCode === null) {
         process.kill(-child.pid, 'SIGTERM');
         await once(child, 'close');

@@ -14,12 +14,12 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  async openDevice({ browser }, provide) {
+  async openDevice({ browser }, provideFixture) {
     const contexts: BrowserContext[] = [];
     const apiUrl = process.env.E2E_API_URL ?? '';
     const origin = process.env.E2E_WEB_URL ?? '';
 
-    await provide(async ({ token, path = '/' } = {}) => {
+    await provideFixture(async ({ token, path = '/' } = {}) => {
       const localStorage = [{ name: 'balladry.apiUrl', value: apiUrl }];
       if (token) localStorage.push({ name: 'balladry.token', value: token });
       const context = await browser.newContext({

@@ -18,7 +18,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
   process.env.E2E_WEB_URL = webServer.url;
 
   return async () => {
-    await Promise.all([webServer.stop(), apiServer.stop()]);
+    await Promise.all([webServer.stopServer(), apiServer.stopServer()]);
     await rm(directory, { recursive: true });
   };
 }

@@ -22,6 +22,6 @@ export async function startWebServer(directory: string): Promise<RunningServer> 
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    stop: promisify(server.close.bind(server)),
+    stopServer: promisify(server.close.bind(server)),
   };
 }

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { handleAccountChange } from '@/auth/handleAccountChange';
 import type { Services } from '@/services/services';
@@ -9,10 +9,23 @@ import { createQueryKey } from './queryKeys';
 import { connectSocket } from './socket';
 import type { User } from './types';
 
+/**
+ * Invalidation restarts a refetch but joins a first fetch, whose response may predate the change.
+ * Such queries are invalidated again once that response has arrived.
+ */
+async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Refetches the room and every list of rooms. */
 export function invalidateRoom(queryClient: QueryClient, roomId: string): void {
-  void queryClient.invalidateQueries({ queryKey: createQueryKey('room', roomId) });
-  void queryClient.invalidateQueries({ queryKey: createQueryKey('rooms') });
+  void refreshQueries(queryClient, createQueryKey('room', roomId));
+  void refreshQueries(queryClient, createQueryKey('rooms'));
 }
 
 /** Keeps cached responses current, and those of one account only, until the result is called. */
@@ -22,11 +35,11 @@ export function synchronizeCache(services: Services, backend: Backend): () => vo
   function openSocket(): () => void {
     return connectSocket(services, session, {
       // Events sent while the socket was closed are lost.
-      onOpen: () => void queryClient.invalidateQueries(),
+      onOpen: () => void refreshQueries(queryClient, []),
       onEvent(event) {
         invalidateRoom(queryClient, event.roomId);
         if (event.type === 'credits.refunded') {
-          void queryClient.invalidateQueries({ queryKey: createQueryKey('me') });
+          void refreshQueries(queryClient, createQueryKey('me'));
         }
         socketEvents.emit(event);
       },

@@ -29,15 +29,15 @@ export async function sendRequest(network: NetworkService, request: Request): Pr
 }
 
 /**
- * Calls `send` with the value of the Authorization header. A 401 discards the token. The request
+ * Calls `sendWithHeader` with the value of the Authorization header. A 401 discards the token. The request
  * is not repeated, since it would then act on a different account.
  */
 export async function sendAuthorized(
   session: Session,
-  send: (authorization: string) => Promise<Response>,
+  sendWithHeader: (authorization: string) => Promise<Response>,
 ): Promise<Response> {
   const token = await session.getToken();
-  const response = await send(`Bearer ${token}`);
+  const response = await sendWithHeader(`Bearer ${token}`);
   if (response.status === 401) session.rejectToken(token);
   return response;
 }

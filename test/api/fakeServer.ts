@@ -125,6 +125,6 @@ export class FakeServer {
     if (!user) throw new Refusal(401, 'UNAUTHENTICATED');
     if (!handler) throw new Refusal(404, 'NOT_FOUND');
     const params = matchPath(handler.path, pathname) ?? {};
-    return handler.respond({ body, headers, params, query, server: this, user });
+    return handler.createResponse({ body, headers, params, query, server: this, user });
   }
 }

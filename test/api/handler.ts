@@ -29,7 +29,7 @@ export interface HandlerRequest<Parameters = Record<string, string>, Body = unkn
 export interface Handler {
   method: string;
   path: string;
-  respond(request: HandlerRequest): unknown;
+  createResponse(request: HandlerRequest): unknown;
 }
 
 /** Thrown by a handler to answer with a problem document. */
@@ -42,15 +42,19 @@ export class Refusal extends Error {
   }
 }
 
-/** `respond` returns the success body of the OpenAPI operation, or throws a `Refusal`. */
+/** `createResponse` returns the success body of the OpenAPI operation, or throws a `Refusal`. */
 export function defineHandler<Path extends keyof paths, Verb extends Method>(
   method: Verb,
   path: Path,
-  respond: (
+  createResponse: (
     request: HandlerRequest<PathParameters<paths[Path][Verb]>, RequestBody<paths[Path][Verb]>>,
   ) => SuccessBody<paths[Path][Verb]> | Promise<SuccessBody<paths[Path][Verb]>>,
 ): Handler {
-  return { method: method.toUpperCase(), path, respond: respond as Handler['respond'] };
+  return {
+    method: method.toUpperCase(),
+    path,
+    createResponse: createResponse as Handler['createResponse'],
+  };
 }
 
 export function defineRefusal(

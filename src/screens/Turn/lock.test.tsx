@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { defineHandler, defineRefusal, Refusal } from '@test/api/handler';
-import { appendSentence, LOCK_DURATION_MS } from '@test/api/storedRoom';
+import { appendSentence, LOCK_DURATION_MS, presentRoom } from '@test/api/storedRoom';
 import { acquireLock } from '@test/api/turnHandlers';
 import { deliverEvent, enterText, pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -51,6 +51,25 @@ describe('refusals', () => {
     await pressControl('Take your turn');
 
     expect(screen.getByLabelText('Your sentence')).toBeOnTheScreen();
+  });
+
+  it('notices a room that is freed while its first fetch is in flight', async () => {
+    const { server, room } = await renderTurn({}, (server, room) => {
+      acquireLock(room, server.addUser());
+      server.addHandlers(
+        defineHandler('get', '/rooms/{id}', async ({ user }) => {
+          const response = presentRoom(room, user);
+          await waitOneSecond();
+          return response;
+        }),
+      );
+    });
+
+    room.lock = null;
+    await deliverEvent(server, { type: 'lock.expired', roomId: room.id, wasLockHolder: false });
+    await advanceTime(3000);
+
+    expect(screen.getByText('The room is free')).toBeOnTheScreen();
   });
 
   it('offers the story when the other writer finishes it', async () => {
