@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createClipRenderer } from '../../../src/generator/video/clipRenderer.js';
 import { VIDEO_WIDTH } from '../../../src/generator/video/frame.js';
 import { planTimeline } from '../../../src/generator/video/timeline.js';
-import { createLyrics } from './lyricFixtures.js';
+import { createLyrics } from './songFixtures.js';
 
 const timeline = planTimeline(createLyrics(700, ['chorus', 'chorus', 'chorus', 'chorus']), 21_000);
 const renderFrame = createClipRenderer({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SONG_SECTIONS } from '../../../src/generator/generator.js';
 import { FRAMES_PER_SECOND, planTimeline } from '../../../src/generator/video/timeline.js';
-import { createLyrics } from './lyricFixtures.js';
+import { createLyrics } from './songFixtures.js';
 
 describe('planTimeline', () => {
   const lyrics = createLyrics(40_000, [

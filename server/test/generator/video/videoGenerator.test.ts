@@ -2,11 +2,9 @@ import { BufferSource, Input, MP4 } from 'mediabunny';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { VideoClip } from '../../../src/generator/generator.js';
-import { encodeM4a } from '../../../src/generator/song/audio/encoding.js';
-import { SAMPLE_RATE } from '../../../src/generator/song/audio/signal.js';
 import { createVideoGenerator } from '../../../src/generator/video/videoGenerator.js';
 import { createWorkerPool } from '../../../src/generator/workerPool.js';
-import { createLyrics } from './lyricFixtures.js';
+import { createLyrics, encodeTone } from './songFixtures.js';
 
 const SONG_DURATION_SEC = 24;
 
@@ -15,10 +13,6 @@ describe('generateVideo', () => {
   let input: Input;
 
   beforeAll(async () => {
-    const tone = Float32Array.from(
-      { length: SONG_DURATION_SEC * SAMPLE_RATE },
-      (_, index) => 0.2 * Math.sin(index / 20),
-    );
     const pool = createWorkerPool(2);
     clip = await createVideoGenerator(pool).generateVideo({
       title: 'The Last Lighthouse',
@@ -26,7 +20,7 @@ describe('generateVideo', () => {
       sentences: ['A storm reached the lighthouse.', 'A crow brought the bill.', 'The ship paid.'],
       randomSeed: 3,
       song: {
-        audio: await encodeM4a([tone, tone]),
+        audio: await encodeTone(SONG_DURATION_SEC),
         lyrics: createLyrics(4500, ['chorus', 'chorus', 'chorus', 'chorus']),
       },
     });

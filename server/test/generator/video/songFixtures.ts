@@ -1,4 +1,6 @@
 import type { LyricLine, SongSection } from '../../../src/generator/generator.js';
+import { encodeM4a } from '../../../src/generator/song/audio/encoding.js';
+import { SAMPLE_RATE } from '../../../src/generator/song/audio/signal.js';
 
 const LINE_INTERVAL_MS = 4000;
 const WORD_DURATION_MS = 700;
@@ -20,4 +22,13 @@ export function createLyrics(firstStartMs: number, sections: SongSection[]): Lyr
       })),
     };
   });
+}
+
+/** Returns an M4A of a steady tone. */
+export function encodeTone(durationSec: number): Promise<Uint8Array> {
+  const samples = Float32Array.from(
+    { length: durationSec * SAMPLE_RATE },
+    (_, index) => 0.2 * Math.sin(index / 20),
+  );
+  return encodeM4a([samples, samples]);
 }
