@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -39,7 +40,10 @@ function waitForPort(output: Readable): Promise<string> {
 }
 
 /** Runs the server's dev entry on a free port and a database of its own, without demo data. */
-export async function startApiServer(mediaDirectory: string): Promise<RunningServer> {
+export async function startApiServer(
+  mediaDirectory: string,
+  logPath: string,
+): Promise<RunningServer> {
   const databaseUrl = createDatabaseUrl();
   const child = spawn('npm', ['run', '--silent', 'dev'], {
     cwd: SERVER_DIRECTORY,
@@ -55,6 +59,7 @@ export async function startApiServer(mediaDirectory: string): Promise<RunningSer
     detached: true,
   });
   child.stdout.pipe(process.stdout);
+  child.stdout.pipe(createWriteStream(logPath));
   const port = await waitForPort(child.stdout);
 
   return {

@@ -9,12 +9,14 @@ import { exportWebApp, startWebServer } from './webServer';
 export default async function startServers(): Promise<() => Promise<void>> {
   const directory = await mkdtemp(path.join(tmpdir(), 'balladry-e2e-'));
   const webDirectory = path.join(directory, 'web');
+  const apiLogPath = path.join(directory, 'api.log');
   await exportWebApp(webDirectory);
-  const apiServer = await startApiServer(path.join(directory, 'media'));
+  const apiServer = await startApiServer(path.join(directory, 'media'), apiLogPath);
   const webServer = await startWebServer(webDirectory);
 
   // Playwright's workers inherit these.
   process.env.E2E_API_URL = apiServer.url;
+  process.env.E2E_API_LOG_PATH = apiLogPath;
   process.env.E2E_WEB_URL = webServer.url;
 
   return async () => {

@@ -7,9 +7,9 @@ import { radii } from '@/theme';
 export function ProfileSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
-      <Skeleton height={226} radius={radii.hero} />
+      <Skeleton height={238} radius={radii.hero} />
       <Skeleton height={69} radius={radii.card} />
-      <Skeleton height={262} radius={radii.card} />
+      <Skeleton height={276} radius={radii.card} />
     </SkeletonGroup>
   );
 }
