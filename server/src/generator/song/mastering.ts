@@ -30,11 +30,13 @@ const RUMBLE_FILTER = { type: 'highpass', frequencyHz: 32 } as const;
 const FADE_OUT_SEC = 1.2;
 const WAVEFORM_PEAK_COUNT = 96;
 
-interface MasteringInput {
+export interface MasteringInput {
   band: StereoSignal;
   vocals: Vocals;
   includeVocalStem: boolean;
 }
+
+export type Master = Pick<Song, 'audio' | 'waveformPeaks' | 'vocalStem'>;
 
 /** Mixes in place, in the buffers of `vocals.mix`. */
 function mixStems(band: StereoSignal, vocals: Vocals): StereoSignal {
@@ -59,9 +61,7 @@ function measureWaveformPeaks(samples: Float32Array): number[] {
   return Array.from(powers, (power) => Number(Math.sqrt(power / maxPower).toFixed(2)));
 }
 
-export async function masterSong(
-  input: MasteringInput,
-): Promise<Pick<Song, 'audio' | 'waveformPeaks' | 'vocalStem'>> {
+export async function masterSong(input: MasteringInput): Promise<Master> {
   const mix = mixStems(input.band, input.vocals);
   // Limiting lowers the loudness, so a second pass makes up the difference.
   for (let pass = 0; pass < 2; pass++) {

@@ -66,13 +66,17 @@ function listSectionLines(score: Score, startStep: number, endStep: number): Sun
 }
 
 /**
- * States the hook in the intro and the interlude, answers every second line of the verses and the
- * first chorus, and doubles the melody from the final chorus on.
+ * States the hook in the intro and the interlude, answers every second line of the verses, and
+ * doubles the melody from the final chorus on.
  */
 export function arrangeLead(score: Score, part: LeadPart, random: RandomSource): BandNote[] {
   const chorus = score.sections.find(({ id }) => id === 'chorus')!;
-  const hookLine = score.lines.find(({ section }) => section === 'chorus')!;
-  const hook = shiftNotes(hookLine.notes, -chorus.startStep).filter(({ step }) => step >= 0);
+  const hook = shiftNotes(
+    listSectionLines(score, chorus.startStep, chorus.startStep + STEPS_PER_LINE).flatMap(
+      (line) => line.notes,
+    ),
+    -chorus.startStep,
+  ).filter(({ step }) => step >= 0);
   const figure = pickItem(random, RESPONSE_FIGURES);
 
   const notes = score.sections.flatMap(({ id, startStep, endStep }): BandNote[] => {
@@ -86,12 +90,14 @@ export function arrangeLead(score: Score, part: LeadPart, random: RandomSource):
         return lines.flatMap((line) =>
           line.notes.map((note) => ({ ...note, accent: DOUBLING_ACCENT })),
         );
+      case 'verse':
+      case 'secondVerse':
+        return lines
+          .filter((_, index) => index % 2 === (id === 'verse' ? 1 : 0))
+          .flatMap((line) => composeResponse(score, line, figure));
+      case 'chorus':
       case 'bridge':
         return [];
-      default:
-        return lines
-          .filter((_, index) => index % 2 === 1 && index < lines.length - 1)
-          .flatMap((line) => composeResponse(score, line, figure));
     }
   });
   const octaveCount = Math.ceil((part.lowestPitch - score.tonicPitch) / SEMITONES_PER_OCTAVE);

@@ -31,6 +31,10 @@ export function createStereoSignal(sampleCount: number): StereoSignal {
   return [new Float32Array(sampleCount), new Float32Array(sampleCount)];
 }
 
+export function listBuffers(signals: Float32Array[]): ArrayBuffer[] {
+  return signals.map(({ buffer }) => buffer as ArrayBuffer);
+}
+
 export function applyGain(samples: Float32Array, gain: number): void {
   for (let index = 0; index < samples.length; index++) samples[index]! *= gain;
 }

@@ -2,12 +2,21 @@ import type { Mood, SongSection } from '../../generator.js';
 import { createRandomSource, pickInteger, pickItem, type RandomSource } from '../../random.js';
 import type { Line } from '../lyrics/lineBreaking.js';
 import type { Lyrics } from '../lyrics/lyrics.js';
+import { countSyllables } from '../lyrics/words.js';
 import { SINGERS } from '../voice/singers.js';
 import { parseProgression } from './harmony.js';
 import { composeHarmony, composeMelody, type HarmonicContext, type Phrase } from './melody.js';
 import { MOOD_PROFILES, type MoodProfile } from './moods.js';
-import { CHORUS_MOTIFS, type Motif, RHYTHM_TEMPLATES, VERSE_MOTIFS } from './motifs.js';
-import { composeRhythm } from './rhythm.js';
+import {
+  CHORUS_MOTIFS,
+  invertMotif,
+  type Motif,
+  pickMotif,
+  RHYTHM_TEMPLATES,
+  SHORT_HOOK_TEMPLATES,
+  VERSE_MOTIFS,
+} from './motifs.js';
+import { composeRhythm, type RhythmOptions } from './rhythm.js';
 import {
   type Chord,
   type Score,
@@ -21,6 +30,11 @@ import {
 
 const CHORDS_PER_LINE = STEPS_PER_LINE / STEPS_PER_CHORD;
 const KEY_RANGE_SEMITONES = 2;
+/** A title of at most this many syllables fits in one bar, so the hook sings it twice. */
+const MAX_SHORT_HOOK_SYLLABLE_COUNT = 7;
+const VERSE_RHYTHM = { stepCount: STEPS_PER_LINE, maxStretch: 1.2, finalNoteSteps: 4 };
+const CHORUS_RHYTHM = { stepCount: STEPS_PER_LINE, maxStretch: 1.35, finalNoteSteps: 4 };
+const CADENCE_NOTE_STEPS = 7;
 
 /** A section whose steps count from its own start. */
 interface Passage {
@@ -42,17 +56,12 @@ function pickProgression({ profile, random }: Material, progressions: string[]):
 function composeLine(
   section: SongSection,
   words: Line,
-  lineIndex: number,
-  phrase: Phrase & { template: readonly number[] },
+  startStep: number,
+  phrase: Phrase & RhythmOptions,
   context: HarmonicContext,
 ): SungLine {
-  const startStep = lineIndex * STEPS_PER_LINE;
-  const rhythm = composeRhythm(words, phrase.template).map((note) => ({
-    ...note,
-    step: note.step + startStep,
-  }));
-  const notes = composeMelody(rhythm, startStep, phrase, context);
-  return { section, words, notes, harmonyNotes: [] };
+  const rhythm = shiftNotes(composeRhythm(words, phrase), startStep);
+  return { section, words, notes: composeMelody(rhythm, phrase, context), harmonyNotes: [] };
 }
 
 function shiftLine(line: SungLine, stepOffset: number): SungLine {
@@ -63,16 +72,12 @@ function shiftLine(line: SungLine, stepOffset: number): SungLine {
   };
 }
 
-function invertMotif(motif: Motif): Motif {
-  return motif.map((offset) => -offset);
-}
-
 /** Both verses share a tune: question and answer on one motif, then a rise over the turnaround. */
 function composeVerses(verses: Line[][], material: Material): Passage[] {
   const { profile, random, tonicPitch } = material;
   const loop = pickProgression(material, profile.verseLoops);
   const turnaround = pickProgression(material, profile.turnarounds);
-  const motif = pickItem(random, VERSE_MOTIFS);
+  const motif = pickMotif(random, VERSE_MOTIFS);
   const template = pickItem(random, RHYTHM_TEMPLATES);
   const question = { motif, centerDegree: 1, targetDegree: pickInteger(random, 1, 3) };
   const answer = { motif, centerDegree: pickItem(random, [0, 2]), targetDegree: 0 };
@@ -84,37 +89,73 @@ function composeVerses(verses: Line[][], material: Material): Passage[] {
     const chords = [...loopChords, ...turnaround];
     const lines = verse.map((words, index) => {
       const phrase = index === verse.length - 1 ? rise : [question, answer][index % 2]!;
-      return composeLine('verse', words, index, { ...phrase, template }, { chords, tonicPitch });
+      return composeLine(
+        'verse',
+        words,
+        index * STEPS_PER_LINE,
+        { ...VERSE_RHYTHM, ...phrase, template },
+        { chords, tonicPitch },
+      );
     });
     return { chords, lines };
   });
 }
 
-/** The chorus is hook, sequence, hook, cadence. The outro sets the hook's words to the cadence. */
+/** The chorus is hook, answer, hook, cadence. The outro sets the hook's words to the cadence. */
 function composeChorusAndOutro(lyrics: Lyrics, motif: Motif, material: Material): Passage[] {
   const { profile, random, tonicPitch, harmonyIntervalSemitones } = material;
   const loop = pickProgression(material, profile.chorusLoops);
   const cadenceChords = pickProgression(material, profile.cadences);
   const chords = [...loop, ...loop.slice(0, CHORDS_PER_LINE), ...cadenceChords];
-  const template = pickItem(random, RHYTHM_TEMPLATES);
-  const hook = { motif, centerDegree: 4.5, targetDegree: pickInteger(random, 3, 6) };
-  const sequence = { motif, centerDegree: 3.5, targetDegree: pickInteger(random, 2, 4) };
-  const descent = motif.toSorted((a, b) => b - a);
-  const cadence = { motif: descent, centerDegree: 3.5, targetDegree: 0, isCadence: true };
-
-  const composeDuet = (words: Line, index: number, phrase: Phrase): SungLine => {
+  const composeDuet = (
+    words: Line,
+    startStep: number,
+    phrase: Phrase & RhythmOptions,
+  ): SungLine => {
     const context = { chords, tonicPitch };
-    const line = composeLine('chorus', words, index, { ...phrase, template }, context);
+    const line = composeLine('chorus', words, startStep, phrase, context);
     return { ...line, harmonyNotes: composeHarmony(line.notes, harmonyIntervalSemitones, context) };
   };
-  const hookLine = composeDuet(lyrics.hook, 0, hook);
+
+  const rhythm = { ...CHORUS_RHYTHM, template: pickItem(random, RHYTHM_TEMPLATES) };
+  const hook = { ...rhythm, motif, centerDegree: 4.5, targetDegree: pickInteger(random, 3, 6) };
+  const shortHook = {
+    ...hook,
+    stepCount: STEPS_PER_BAR,
+    template: pickItem(random, SHORT_HOOK_TEMPLATES),
+  };
+  const sequence = {
+    ...shortHook,
+    centerDegree: pickItem(random, [3.5, 5.5]),
+    targetDegree: pickItem(random, [2, 4, 7]),
+  };
+  const hookLines =
+    countSyllables(lyrics.hook) > MAX_SHORT_HOOK_SYLLABLE_COUNT
+      ? [composeDuet(lyrics.hook, 0, hook)]
+      : [composeDuet(lyrics.hook, 0, shortHook), composeDuet(lyrics.hook, STEPS_PER_BAR, sequence)];
+
+  const answerMotif = pickMotif(random, CHORUS_MOTIFS);
+  const answer = {
+    ...rhythm,
+    motif: answerMotif,
+    centerDegree: 4,
+    targetDegree: pickInteger(random, 2, 4),
+  };
+  const cadence = {
+    ...answer,
+    motif: answerMotif.map((offset, index) => offset - index / 4),
+    targetDegree: 0,
+    isCadence: true,
+    finalNoteSteps: CADENCE_NOTE_STEPS,
+  };
+  const cadenceStep = 3 * STEPS_PER_LINE;
   const lines = [
-    hookLine,
-    composeDuet(lyrics.answers[0], 1, sequence),
-    shiftLine(hookLine, 2 * STEPS_PER_LINE),
-    composeDuet(lyrics.answers[1], 3, cadence),
+    ...hookLines,
+    composeDuet(lyrics.answers[0], STEPS_PER_LINE, answer),
+    ...hookLines.map((line) => shiftLine(line, 2 * STEPS_PER_LINE)),
+    composeDuet(lyrics.answers[1], cadenceStep, cadence),
   ];
-  const outroLine = shiftLine(composeDuet(lyrics.hook, 3, cadence), -3 * STEPS_PER_LINE);
+  const outroLine = shiftLine(composeDuet(lyrics.hook, cadenceStep, cadence), -cadenceStep);
   return [
     { chords, lines },
     { chords: cadenceChords, lines: [{ ...outroLine, section: 'outro' }] },
@@ -128,8 +169,14 @@ function composeBridge(bridge: Line[], chorusMotif: Motif, material: Material): 
   const template = pickItem(random, RHYTHM_TEMPLATES);
   const motif = invertMotif(chorusMotif);
   const lines = bridge.map((words, index) => {
-    const phrase = { motif, template, centerDegree: 2 + index, targetDegree: 2 + 1.5 * index };
-    return composeLine('bridge', words, index, phrase, { chords, tonicPitch });
+    const phrase = {
+      ...CHORUS_RHYTHM,
+      motif,
+      template,
+      centerDegree: 2 + index,
+      targetDegree: 2 + 1.5 * index,
+    };
+    return composeLine('bridge', words, index * STEPS_PER_LINE, phrase, { chords, tonicPitch });
   });
   return { chords, lines };
 }
@@ -154,7 +201,7 @@ export function composeScore(lyrics: Lyrics, mood: Mood, randomSeed: number): Sc
     centerTonicPitch + pickInteger(random, -KEY_RANGE_SEMITONES, KEY_RANGE_SEMITONES);
   const material = { profile, tonicPitch, harmonyIntervalSemitones, random };
 
-  const chorusMotif = pickItem(random, CHORUS_MOTIFS);
+  const chorusMotif = pickMotif(random, CHORUS_MOTIFS);
   const [chorus, outro] = composeChorusAndOutro(lyrics, chorusMotif, material);
   const [verse, secondVerse] = composeVerses(lyrics.verses, material);
   const instrumentalHook = { chords: chorus!.chords.slice(0, CHORDS_PER_LINE), lines: [] };

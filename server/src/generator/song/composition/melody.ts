@@ -2,11 +2,13 @@ import { createRange, findCheapestPath } from '../search.js';
 import { convertDegreeToSemitones, getNoteChord, isChordDegree } from './harmony.js';
 import type { Motif } from './motifs.js';
 import type { RhythmNote } from './rhythm.js';
-import { type Chord, STEPS_PER_BAR, STEPS_PER_CHORD, type SungNote } from './score.js';
+import { type Chord, STEPS_PER_CHORD, type SungNote } from './score.js';
 
 const MELODY_DEGREES = createRange(-3, 7);
 /** Costs by melodic interval in semitones. The tritone and leaps past a sixth are not used. */
 const INTERVAL_COSTS = [0.25, 0, 0, 0.1, 0.15, 0.5, Infinity, 0.9, 1.8, 1.8];
+/** Leaps from a sixteenth note are harder to sing. */
+const FAST_LEAP_WEIGHT = 2.5;
 const UNRESOLVED_DISSONANCE_COST = 1.5;
 /** Costs by interval between the voices in semitones: thirds and sixths are preferred. */
 const HARMONY_INTERVAL_COSTS = new Map([
@@ -21,9 +23,9 @@ const HARMONY_INTERVAL_COSTS = new Map([
 
 export interface Phrase {
   motif: Motif;
-  /** The scale degree that `motif` moves around in the first bar. */
+  /** The scale degree that `motif` moves around. */
   centerDegree: number;
-  /** The scale degree that the second bar moves to. */
+  /** The scale degree that the line ends near. */
   targetDegree: number;
   /** Requires the last note to be exactly `targetDegree`. */
   isCadence?: boolean;
@@ -34,17 +36,17 @@ export interface HarmonicContext {
   tonicPitch: number;
 }
 
-/** Returns the ideal degree of each note: the motif in the first bar, then a line to the target. */
-function drawContour(rhythm: RhythmNote[], lineStartStep: number, phrase: Phrase): number[] {
-  const { motif, centerDegree, targetDegree } = phrase;
-  const motifEndStep = STEPS_PER_BAR - 2;
-  const lastStep = rhythm.at(-1)!.step - lineStartStep;
-  return rhythm.map((note) => {
-    const step = note.step - lineStartStep;
-    if (step < 0) return centerDegree + motif[0]! - 1;
-    if (step < STEPS_PER_BAR) return centerDegree + motif[Math.floor(step / 2)]!;
-    const progress = (step - motifEndStep) / (lastStep - motifEndStep);
-    return (1 - progress) * (centerDegree + motif.at(-1)!) + progress * targetDegree;
+/** Returns the ideal degree of each note: the motif, fitted to the line, then the target. */
+function drawContour(
+  rhythm: RhythmNote[],
+  { motif, centerDegree, targetDegree }: Phrase,
+): number[] {
+  const firstStep = rhythm[0]!.step;
+  const stepCount = rhythm.at(-1)!.step - firstStep;
+  const motifDegrees = motif.map((offset) => centerDegree + offset);
+  const contour = [...motifDegrees, (motifDegrees.at(-1)! + targetDegree) / 2];
+  return rhythm.map(({ step }) => {
+    return contour[Math.floor(((step - firstStep) / stepCount) * contour.length)] ?? targetDegree;
   });
 }
 
@@ -59,11 +61,10 @@ function getDissonanceCost(note: RhythmNote): number {
  */
 export function composeMelody(
   rhythm: RhythmNote[],
-  lineStartStep: number,
   phrase: Phrase,
   { chords, tonicPitch }: HarmonicContext,
 ): SungNote[] {
-  const contour = drawContour(rhythm, lineStartStep, phrase);
+  const contour = drawContour(rhythm, phrase);
   const noteChords = rhythm.map((note) => getNoteChord(chords, note));
   const getPitch = (index: number, degree: number): number =>
     tonicPitch + convertDegreeToSemitones(noteChords[index]!, degree);
@@ -84,8 +85,9 @@ export function composeMelody(
       const motion = degree - previousDegree;
       const isUnresolved =
         !isChordDegree(noteChords[index - 1]!, previousDegree) && Math.abs(motion) > 1;
+      const leapWeight = rhythm[index - 1]!.durationSteps === 1 ? FAST_LEAP_WEIGHT : 1;
       return (
-        (INTERVAL_COSTS[semitones] ?? Infinity) +
+        leapWeight * (INTERVAL_COSTS[semitones] ?? Infinity) +
         0.25 * Math.abs(motion - (contour[index]! - contour[index - 1]!)) +
         (isUnresolved ? UNRESOLVED_DISSONANCE_COST : 0)
       );

@@ -58,6 +58,9 @@ export interface Score {
   finalChordStep: number;
 }
 
-export function shiftNotes<Item extends Note>(notes: Item[], stepOffset: number): Item[] {
+export function shiftNotes<Item extends { step: number }>(
+  notes: Item[],
+  stepOffset: number,
+): Item[] {
   return notes.map((note) => ({ ...note, step: note.step + stepOffset }));
 }

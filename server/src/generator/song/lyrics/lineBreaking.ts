@@ -1,8 +1,8 @@
 import { CLAUSE_OPENERS, PREPOSITIONS, PROCLITICS } from './wordLists.js';
 import { countSyllables, scoreRhyme, type Word } from './words.js';
 
-export const MAX_LINE_SYLLABLE_COUNT = 12;
-const IDEAL_LINE_SYLLABLE_COUNT = 8.5;
+export const MAX_LINE_SYLLABLE_COUNT = 13;
+const IDEAL_LINE_SYLLABLE_COUNT = 9.5;
 const LENGTH_COST_WEIGHT = 0.12;
 const RHYME_BONUS = 2;
 

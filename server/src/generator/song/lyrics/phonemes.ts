@@ -16,17 +16,13 @@ export function removeStress(phoneme: string): string {
   return phoneme.replace(/\d$/, '');
 }
 
-export function isDiphthong(phoneme: string): boolean {
-  return DIPHTHONGS.has(removeStress(phoneme));
-}
-
 export function isSonorant(phoneme: string): boolean {
   return isVowel(phoneme) || SONORANT_CONSONANTS.has(phoneme);
 }
 
 /** Approximates the length of `phoneme` in Flite's speech. */
 export function estimateSpokenDurationSec(phoneme: string): number {
-  if (isDiphthong(phoneme)) return 0.15;
+  if (DIPHTHONGS.has(removeStress(phoneme))) return 0.15;
   if (isVowel(phoneme)) return hasPrimaryStress(phoneme) ? 0.11 : 0.06;
   return VOICELESS_CONSONANTS.has(phoneme) ? 0.095 : 0.065;
 }

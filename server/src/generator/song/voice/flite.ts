@@ -7,6 +7,8 @@ const AUDIO_FILE_NAME = 'speech.wav';
 const WAV_HEADER_BYTE_COUNT = 44;
 const INT16_RANGE = 32768;
 const PAUSE_PHONEME = 'pau';
+/** Slow speech articulates each phoneme more fully. */
+const SPEECH_DURATION_STRETCH = 1.2;
 
 export const SPEECH_SAMPLE_RATE = 16000;
 /** Both voices speak near this pitch, which sets the analysis window length. */
@@ -74,6 +76,7 @@ export function synthesizeSpeech(voiceName: string, pronunciations: string[][]):
     [
       ...['-voice', voiceName, '-add_lex', LEXICON_FILE_NAME, '-psdur'],
       ...['--setf', `int_f0_target_mean=${SPEECH_PITCH_HZ}`, '--setf', 'int_f0_target_stddev=1'],
+      ...['--setf', `duration_stretch=${SPEECH_DURATION_STRETCH}`],
       ...['-t', placeholders.join(' '), '-o', AUDIO_FILE_NAME],
     ],
     new Map([

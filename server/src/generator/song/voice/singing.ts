@@ -89,7 +89,7 @@ export function singLine(
   notes: TimedNote[],
 ): VocalClip {
   const speech = synthesizeSpeech(singer.fliteVoiceName, pronunciations);
-  const speechFrames = analyzeSpeech(speech);
+  const speechFrames = analyzeSpeech(speech, singer.formantScale);
   const gains = computeLevelingGains(speechFrames, speech.segments, notes);
   const timeMap = createTimeMap(speech.segments, notes);
   const [startSec, endSec] = [timeMap[0]!.sungSec, timeMap.at(-1)!.sungSec];

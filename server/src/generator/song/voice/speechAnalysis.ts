@@ -6,7 +6,7 @@ import { type Speech, SPEECH_PITCH_HZ, SPEECH_SAMPLE_RATE } from './flite.js';
 export const ANALYSIS_FRAME_SEC = 0.005;
 const FFT_SIZE = 512;
 const BIN_COUNT = FFT_SIZE / 2 + 1;
-export const BIN_WIDTH_HZ = SPEECH_SAMPLE_RATE / FFT_SIZE;
+const BIN_WIDTH_HZ = SPEECH_SAMPLE_RATE / FFT_SIZE;
 const PITCH_PERIOD = SPEECH_SAMPLE_RATE / SPEECH_PITCH_HZ;
 const WINDOW_SIZE = 3 * PITCH_PERIOD;
 const POWER_FLOOR = 1e-12;
@@ -17,6 +17,7 @@ export interface SpeechFrame {
   /** The spectral envelope's magnitude and minimum phase in each bin. */
   magnitudes: Float32Array;
   phases: Float32Array;
+  binWidthHz: number;
   /** The sum of the squared magnitudes. */
   power: number;
   /** From 0 (noise) to 1 (periodic). */
@@ -27,6 +28,7 @@ export interface SpeechFrame {
 const fft = new FFT(FFT_SIZE);
 const realBuffer = new Float64Array(FFT_SIZE);
 const spectrum = new Float64Array(2 * FFT_SIZE);
+const powerBuffer = new Float64Array(BIN_COUNT);
 const hannWindow = Float64Array.from(
   { length: WINDOW_SIZE },
   (_, index) => Math.sin((Math.PI * (index + 0.5)) / WINDOW_SIZE) ** 2,
@@ -49,17 +51,18 @@ function computePowerSpectrum(samples: Float32Array, centerIndex: number): Float
     realBuffer[offset] = hannWindow[offset]! * samples[startIndex + offset]!;
   }
   fft.realTransform(spectrum, realBuffer);
-  const powers = new Float64Array(BIN_COUNT);
   for (let bin = 0; bin < BIN_COUNT; bin++) {
-    powers[bin] = spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2;
+    powerBuffer[bin] = spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2;
   }
   // There is no harmonic below the fundamental, so the envelope is extended flat.
   const fundamentalBin = Math.round(SPEECH_PITCH_HZ / BIN_WIDTH_HZ);
-  return powers.fill(powers[fundamentalBin]!, 0, fundamentalBin);
+  return powerBuffer.fill(powerBuffer[fundamentalBin]!, 0, fundamentalBin);
 }
 
 /** Morise's CheapTrick at a fixed pitch, with the minimum phase taken from the same cepstrum. */
-function estimateEnvelope(powers: Float64Array): Omit<SpeechFrame, 'voicing' | 'isSonorant'> {
+function estimateEnvelope(
+  powers: Float64Array,
+): Pick<SpeechFrame, 'magnitudes' | 'phases' | 'power'> {
   for (let bin = 0; bin < BIN_COUNT; bin++) {
     const neighborPower = powers[Math.abs(bin - 1)]! + powers[Math.min(bin + 1, BIN_COUNT - 1)]!;
     const logMagnitude = 0.5 * Math.log((powers[bin]! + neighborPower) / 3 + POWER_FLOOR);
@@ -100,8 +103,8 @@ function measureVoicing(samples: Float32Array, centerIndex: number): number {
   return clampValue((peakCorrelation - 0.45) / 0.2, 0, 1);
 }
 
-/** Returns one frame for every `ANALYSIS_FRAME_SEC` of `speech`. */
-export function analyzeSpeech({ samples, segments }: Speech): SpeechFrame[] {
+/** Returns one frame for every `ANALYSIS_FRAME_SEC` of `speech`, with its formants scaled. */
+export function analyzeSpeech({ samples, segments }: Speech, formantScale: number): SpeechFrame[] {
   const hopSize = ANALYSIS_FRAME_SEC * SPEECH_SAMPLE_RATE;
   return Array.from({ length: Math.floor(samples.length / hopSize) }, (_, frameIndex) => {
     const timeSec = frameIndex * ANALYSIS_FRAME_SEC;
@@ -109,6 +112,7 @@ export function analyzeSpeech({ samples, segments }: Speech): SpeechFrame[] {
     const isSonorantFrame = isSonorant(segment.phoneme);
     return {
       ...estimateEnvelope(computePowerSpectrum(samples, frameIndex * hopSize)),
+      binWidthHz: formantScale * BIN_WIDTH_HZ,
       voicing: isSonorantFrame ? 1 : measureVoicing(samples, frameIndex * hopSize),
       isSonorant: isSonorantFrame,
     };

@@ -1,13 +1,10 @@
 import type { TimeSpan } from '../composition/timeline.js';
-import { isDiphthong, isVowel } from '../lyrics/phonemes.js';
+import { isVowel } from '../lyrics/phonemes.js';
 import type { PhonemeSegment } from './flite.js';
 
 /** Consonants are compressed if they would take more of a note than this. */
-const MAX_CONSONANT_SHARE = 0.62;
-const MAX_CONSONANT_STRETCH = 1.15;
-/** The part of a vowel that is stretched. A diphthong holds its first target and glides late. */
-const MONOPHTHONG_SUSTAIN = [0.35, 0.65] as const;
-const DIPHTHONG_SUSTAIN = [0.25, 0.5] as const;
+const MAX_CONSONANT_SHARE = 0.68;
+const MAX_CONSONANT_STRETCH = 1.6;
 /** Speech kept before the first phoneme and after the last, for their attack and release. */
 const MARGIN_SEC = 0.04;
 
@@ -22,28 +19,15 @@ function mapSyllable(vowel: PhonemeSegment, consonantSec: number, note: TimeSpan
   const vowelSec = vowel.endSec - vowel.startSec;
   const stretch = Math.min(noteSec / (vowelSec + consonantSec), MAX_CONSONANT_STRETCH);
   const sungConsonantSec = Math.min(consonantSec * stretch, MAX_CONSONANT_SHARE * noteSec);
-  const vowelEndSec = note.endSec - sungConsonantSec;
-  const edgeSec = Math.min(vowelSec * MAX_CONSONANT_STRETCH, vowelEndSec - note.startSec);
-  const [sustainStart, sustainEnd] = isDiphthong(vowel.phoneme)
-    ? DIPHTHONG_SUSTAIN
-    : MONOPHTHONG_SUSTAIN;
   return [
     { sungSec: note.startSec, spokenSec: vowel.startSec },
-    {
-      sungSec: note.startSec + sustainStart * edgeSec,
-      spokenSec: vowel.startSec + sustainStart * vowelSec,
-    },
-    {
-      sungSec: vowelEndSec - (1 - sustainEnd) * edgeSec,
-      spokenSec: vowel.startSec + sustainEnd * vowelSec,
-    },
-    { sungSec: vowelEndSec, spokenSec: vowel.endSec },
+    { sungSec: note.endSec - sungConsonantSec, spokenSec: vowel.endSec },
   ];
 }
 
 /**
- * Starts each vowel on its note. Consonants come before the beat at about their spoken length, and
- * only the middle of a vowel is stretched.
+ * Starts each vowel on its note, with the consonants before the beat. Vowels are stretched evenly,
+ * which is more intelligible than holding their middle.
  */
 export function createTimeMap(segments: PhonemeSegment[], notes: TimeSpan[]): TimeAnchor[] {
   const vowels = segments.filter(({ phoneme }) => isVowel(phoneme));

@@ -1,13 +1,13 @@
 import FFT from 'fft.js';
 import { createRandomSource } from '../../random.js';
 import { clampValue, interpolateValue, SAMPLE_RATE } from '../audio/signal.js';
-import { BIN_WIDTH_HZ, type SpeechFrame } from './speechAnalysis.js';
+import type { SpeechFrame } from './speechAnalysis.js';
 
 export const HOP_SIZE = 256;
 const FFT_SIZE = 2 * HOP_SIZE;
 const NOISE_BIN_WIDTH_HZ = SAMPLE_RATE / FFT_SIZE;
 /** Flite's speech holds nothing above this frequency. */
-const SPEECH_BANDWIDTH_HZ = 7600;
+const SPEECH_BANDWIDTH_HZ = 6800;
 /** Noise above the speech bandwidth mirrors the band below it, and fades out by this frequency. */
 const NOISE_BANDWIDTH_HZ = 12_500;
 /** The share of noise in the power of a voiced frame rises linearly between these frequencies. */
@@ -46,8 +46,8 @@ function fillWavetable(wavetable: Float32Array, { speech, frequencyHz, gain }: V
   const scale = gain * Math.sqrt(frequencyHz);
   for (let harmonic = 1; harmonic * frequencyHz < SPEECH_BANDWIDTH_HZ; harmonic++) {
     const harmonicHz = harmonic * frequencyHz;
-    const magnitude = interpolateValue(speech.magnitudes, harmonicHz / BIN_WIDTH_HZ);
-    const phase = interpolateValue(speech.phases, harmonicHz / BIN_WIDTH_HZ);
+    const magnitude = interpolateValue(speech.magnitudes, harmonicHz / speech.binWidthHz);
+    const phase = interpolateValue(speech.phases, harmonicHz / speech.binWidthHz);
     const amplitude = scale * magnitude * Math.sqrt(1 - getNoiseShare(speech, harmonicHz));
     spectrum[2 * harmonic] = amplitude * Math.cos(phase);
     spectrum[2 * harmonic + 1] = amplitude * Math.sin(phase);
@@ -83,7 +83,7 @@ function getNoiseMagnitude(speech: SpeechFrame, frequencyHz: number): number {
   const excessHz = Math.max(0, frequencyHz - SPEECH_BANDWIDTH_HZ);
   const sourceHz = frequencyHz - 1.4 * excessHz;
   const rolloff = 1 - excessHz / (NOISE_BANDWIDTH_HZ - SPEECH_BANDWIDTH_HZ);
-  const magnitude = interpolateValue(speech.magnitudes, sourceHz / BIN_WIDTH_HZ);
+  const magnitude = interpolateValue(speech.magnitudes, sourceHz / speech.binWidthHz);
   return rolloff * magnitude * Math.sqrt(getNoiseShare(speech, frequencyHz));
 }
 
