@@ -7,8 +7,8 @@ import type { Theme } from '@/theme/themes';
 extend([a11yPlugin]);
 
 const LIGHTNESS_STEP = 0.01;
-/** Offsets the grey cast of a colour that is moved towards black or white. */
-const SATURATION_BOOST = 0.25;
+/** A higher saturation looks neon on a light screen. */
+const MAX_SATURATION_PERCENT = 55;
 
 /** The cover's colour, darkened or lightened until all of the theme's text has WCAG AA contrast. */
 export function getCoverColor(
@@ -16,7 +16,9 @@ export function getCoverColor(
   { colors, isDark }: Theme,
 ): string {
   const textColors = [colors.text, colors.textSecondary, colors.accent];
-  let color = colord(dominantColor ?? colors.primary).saturate(SATURATION_BOOST);
+  const { h, s, l } = colord(dominantColor ?? colors.primary).toHsl();
+  // Doubling the saturation offsets the grey cast that darkening or lightening adds.
+  let color = colord({ h, s: Math.min(s * 2, MAX_SATURATION_PERCENT), l });
   while (!textColors.every((textColor) => color.isReadable(textColor))) {
     color = isDark ? color.darken(LIGHTNESS_STEP) : color.lighten(LIGHTNESS_STEP);
   }

@@ -82,6 +82,20 @@ describe('failures', () => {
     expect(screen.getByText('“Song 1” wouldn’t load, so we skipped it.')).toBeOnTheScreen();
   });
 
+  test('stays paused, with a toast, when the system refuses to play', async () => {
+    await renderRadio();
+    await playNewTrack('Song 1');
+    await pressControl('Pause');
+    jest.spyOn(getFakeAudioPlayer(), 'play').mockImplementation(() => {
+      throw new Error('Session activation failed');
+    });
+
+    await pressControl('Play');
+
+    expect(screen.getByText(/^Something else is using the sound/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
   test('stops skipping after three failures in a row', async () => {
     await renderRadio({ tracks: [BROKEN_TRACK, BROKEN_TRACK, BROKEN_TRACK, {}] });
 

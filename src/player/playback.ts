@@ -15,6 +15,7 @@ import {
   selectNextTrack,
   usePlayerStore,
   useProgressStore,
+  type PlaybackStatus,
   type QueueSource,
 } from './playerStore';
 import { createPlayReporter, type PlayReporter } from './playReporter';
@@ -33,9 +34,19 @@ function isOffline(): boolean {
   return selectIsOffline(useConnectionStore.getState());
 }
 
-function startPlay(track: Track): void {
-  playReporter = createPlayReporter(track.id, usePlayerStore.getState().source.kind === 'autoDj');
-  getAudioPlayer().play();
+function createCurrentPlayReporter(track: Track): PlayReporter {
+  return createPlayReporter(track.id, usePlayerStore.getState().source.kind === 'autoDj');
+}
+
+/** Returns the resulting status. iOS throws if it cannot activate the session, as during a call. */
+function startAudio(): PlaybackStatus {
+  try {
+    getAudioPlayer().play();
+    return 'buffering';
+  } catch {
+    showToast({ message: t('player.audioUnavailable'), tone: 'error' });
+    return 'paused';
+  }
 }
 
 function loadTrack(index: number): void {
@@ -43,8 +54,8 @@ function loadTrack(index: number): void {
   if (!track) return;
   getAudioPlayer().replace(resolveMediaUrl(track.audioUrl));
   useProgressStore.setState({ positionSec: 0 });
-  startPlay(track);
-  usePlayerStore.setState({ index, status: 'buffering' });
+  playReporter = createCurrentPlayReporter(track);
+  usePlayerStore.setState({ index, status: startAudio() });
   // A failed refill is repeated at the next track, and reported if the queue runs out.
   void Promise.allSettled([refillQueue()]);
 }
@@ -98,14 +109,9 @@ export function pausePlayback(): void {
 
 export function togglePlayback(): void {
   const state = usePlayerStore.getState();
-  const track = selectCurrentTrack(state);
-  if (!track) return;
-  if (isActiveStatus(state.status)) return pausePlayback();
-  if (state.status === 'failed') return playQueue(state.queue, state.index, state.source);
-
-  usePlayerStore.setState({ status: 'buffering' });
-  if (playReporter) getAudioPlayer().play();
-  else startPlay(track);
+  if (isActiveStatus(state.status)) pausePlayback();
+  else if (state.status === 'failed') playQueue(state.queue, state.index, state.source);
+  else usePlayerStore.setState({ status: startAudio() });
 }
 
 export function seekPlayback(positionSec: number): void {
@@ -145,9 +151,11 @@ async function handleTrackEnd(): Promise<void> {
 function handleTrackFailure({ title }: Track): void {
   playReporter = null;
   consecutiveFailureCount += 1;
+  const state = usePlayerStore.getState();
   usePlayerStore.setState({ status: 'failed' });
   const canSkip =
-    selectHasNext(usePlayerStore.getState()) &&
+    state.status !== 'paused' &&
+    selectHasNext(state) &&
     !isOffline() &&
     consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT;
   showToast({ message: t(canSkip ? 'player.skipped' : 'player.failed', { title }), tone: 'error' });
@@ -175,8 +183,8 @@ export function handleAudioStatus(audioStatus: AudioStatus): void {
 
   useProgressStore.setState({ positionSec: audioStatus.currentTime });
   if (audioStatus.playing) {
-    // The lock screen can replay a track that has ended.
-    playReporter ??= createPlayReporter(track.id, false);
+    // Replaying a track that has ended is a new play.
+    playReporter ??= createCurrentPlayReporter(track);
     if (playReporter.recordPosition(audioStatus.currentTime)) consecutiveFailureCount = 0;
   }
   synchronizeStatus(audioStatus);

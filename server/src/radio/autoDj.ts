@@ -1,7 +1,7 @@
 import { and, inArray, sql } from 'drizzle-orm';
 import type { AuthenticatedUser } from '../auth/authentication.js';
 import type { AppContext } from '../context.js';
-import { prepareStatement, runInTransaction, type Executor } from '../db/database.js';
+import { prepareStatement, runInTransaction } from '../db/database.js';
 import { pickInteger, type RandomSource } from '../generator/random.js';
 import { ApiError } from '../http/problem.js';
 import type { Track } from '../tracks/schemas.js';
@@ -41,35 +41,32 @@ function createPivotId(random: RandomSource): string {
   return `${prefix}-0000-0000-0000-000000000000`;
 }
 
-async function pickTrackIds(
-  transaction: Executor,
-  random: RandomSource,
-  userId: string,
-): Promise<string[]> {
-  const candidates = await sampleCandidates(transaction, { pivotId: createPivotId(random) });
-  const tasteVector = await getTasteVector(transaction, userId);
-  let history = await lockHistory(transaction, userId);
-
-  const trackIds: string[] = [];
-  while (trackIds.length < Math.min(BATCH_SIZE, candidates.length)) {
-    const { id } = pickTrack(random, candidates, tasteVector, history);
-    trackIds.push(id);
-    history = appendToHistory(history, id);
-  }
-  await saveHistory(transaction, userId, history);
-  return trackIds;
+async function pickTrackIds({ database, random }: AppContext, userId: string): Promise<string[]> {
+  const [candidates, tasteVector] = await Promise.all([
+    sampleCandidates(database, { pivotId: createPivotId(random) }),
+    getTasteVector(database, userId),
+  ]);
+  return runInTransaction(database, async (transaction) => {
+    let history = await lockHistory(transaction, userId);
+    const trackIds: string[] = [];
+    while (trackIds.length < Math.min(BATCH_SIZE, candidates.length)) {
+      const { id } = pickTrack(random, candidates, tasteVector, history);
+      trackIds.push(id);
+      history = appendToHistory(history, id);
+    }
+    await saveHistory(transaction, userId, history);
+    return trackIds;
+  });
 }
 
 /** Returns the next tracks of the listener's mix. Only an empty radio gives none. */
 export async function pickAutoDjTracks(
-  { database, random }: AppContext,
+  context: AppContext,
   user: AuthenticatedUser,
 ): Promise<Track[]> {
   if (!user.pro) throw new ApiError('PRO_REQUIRED', 'Auto-DJ requires a Pro subscription');
-  const trackIds = await runInTransaction(database, (transaction) =>
-    pickTrackIds(transaction, random, user.id),
-  );
-  const rows = await selectTrackRows(database, {
+  const trackIds = await pickTrackIds(context, user.id);
+  const rows = await selectTrackRows(context.database, {
     where: and(isRadioTrack, inArray(tracks.id, trackIds)),
   });
   return rows

@@ -1,26 +1,31 @@
-import { sql } from 'drizzle-orm';
-import { check, index, numeric, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { sql, type NotNull } from 'drizzle-orm';
+import {
+  check,
+  index,
+  numeric,
+  pgTable,
+  primaryKey,
+  uuid,
+  type AnyPgColumn,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { createCreatedAtColumn, createTimeColumn } from '../db/columns.js';
 import { mood } from '../reveals/tables.js';
 import { tracks } from '../tracks/tables.js';
 import { users } from '../users/tables.js';
 
-const createUserIdColumn = () =>
-  uuid()
+function createReferenceColumn(target: AnyPgColumn): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
     .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-
-const createTrackIdColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => tracks.id, { onDelete: 'cascade' });
+    .references(() => target, { onDelete: 'cascade' });
+}
 
 /** The primary key admits one play per listener, track and clock hour. */
 export const playEvents = pgTable(
   'play_events',
   {
-    userId: createUserIdColumn(),
-    trackId: createTrackIdColumn(),
+    userId: createReferenceColumn(users.id),
+    trackId: createReferenceColumn(tracks.id),
     hourStartAt: createTimeColumn()
       .notNull()
       .default(sql`date_trunc('hour', now(), 'UTC')`),
@@ -36,7 +41,7 @@ export const playEvents = pgTable(
 export const tasteWeights = pgTable(
   'taste_weights',
   {
-    userId: createUserIdColumn(),
+    userId: createReferenceColumn(users.id),
     mood: mood().notNull(),
     /** Decimal, so that steps of 0.1 accumulate no rounding error. */
     weight: numeric({ precision: 2, scale: 1, mode: 'number' }).notNull(),
@@ -48,7 +53,7 @@ export const tasteWeights = pgTable(
 );
 
 export const listeningHistories = pgTable('listening_histories', {
-  userId: createUserIdColumn().primaryKey(),
+  userId: createReferenceColumn(users.id).primaryKey(),
   /** The tracks last played by the listener or picked by Auto-DJ, oldest first. */
   trackIds: uuid().array().notNull(),
 });
@@ -56,8 +61,8 @@ export const listeningHistories = pgTable('listening_histories', {
 export const favorites = pgTable(
   'favorites',
   {
-    userId: createUserIdColumn(),
-    trackId: createTrackIdColumn(),
+    userId: createReferenceColumn(users.id),
+    trackId: createReferenceColumn(tracks.id),
     createdAt: createCreatedAtColumn(),
   },
   (table) => [

@@ -21,7 +21,6 @@ export const player = {
   writers_one: 'by {{count}} writer',
   writers_other: 'by {{count}} writers',
   plays: {
-    exact_zero: 'No plays yet',
     exact_one: '{{count}} play',
     exact_other: '{{count}} plays',
     thousands: '{{value, number}}k plays',
@@ -55,6 +54,7 @@ export const player = {
   },
   skipped: '“{{title}}” wouldn’t load, so we skipped it.',
   failed: '“{{title}}” wouldn’t load. Press play to try again.',
+  audioUnavailable: 'Something else is using the sound. Try again in a moment.',
   pausedInBackground: 'Paused while you were away. Pro keeps playing.',
   seePro: 'See Pro',
 } as const;
