@@ -16,7 +16,7 @@ const TARGET_LUFS = -14;
 /** AAC coding raises peaks, so the limiter leaves headroom below the -1 dBTP target. */
 const CEILING_DB = -2.6;
 /** The band's loudness before ducking. The vocal mix arrives at about -16 LUFS. */
-const BAND_LUFS = -16.5;
+const BAND_LUFS = -16;
 const DUCKING = {
   thresholdDb: -34,
   ratio: 2,
@@ -24,8 +24,7 @@ const DUCKING = {
   releaseSec: 0.12,
   maxReductionDb: 2,
 };
-/** A dip in the band where consonants are understood. */
-const VOCAL_PRESENCE_CUT = { type: 'peak', frequencyHz: 2400, gainDb: -2 } as const;
+const CYMBAL_FILTER = { type: 'highShelf', frequencyHz: 11_000, gainDb: -3 } as const;
 const RUMBLE_FILTER = { type: 'highpass', frequencyHz: 32 } as const;
 const FADE_OUT_SEC = 1.2;
 const WAVEFORM_PEAK_COUNT = 96;
@@ -42,7 +41,7 @@ export type Master = Pick<Song, 'audio' | 'waveformPeaks' | 'vocalStem'>;
 function mixStems(band: StereoSignal, vocals: Vocals): StereoSignal {
   for (const samples of band) {
     applyFilter(samples, RUMBLE_FILTER);
-    applyFilter(samples, VOCAL_PRESENCE_CUT);
+    applyFilter(samples, CYMBAL_FILTER);
   }
   const bandGain = computeNormalizationGain(band, BAND_LUFS, ESTIMATION_HOP_STRIDE);
   applyCompressor(band, vocals.lead, DUCKING);

@@ -17,6 +17,8 @@ import { playSamples } from './sampler.js';
 
 /** The loudness at which each part enters its effects, and of a part whose `levelDb` is 0. */
 const PART_LUFS = -20;
+/** A panned part reaches the far channel up to this much later, which widens it (Haas effect). */
+const MAX_PAN_DELAY_SEC = 0.02;
 
 /** Overwrites `output` with `track` and its effects, and returns the gain that sets its level. */
 function renderTrack(output: StereoSignal, track: Track, timeline: Timeline): number {
@@ -43,7 +45,13 @@ export function renderBand(plan: SongPlan): StereoSignal {
   for (const track of arrangeBand(plan)) {
     const gain = renderTrack(trackSignal, track, timeline);
     getPanGains(track.part.pan).forEach((panGain, channel) => {
-      addSignal(band[channel]!, trackSignal[channel]!, gain * panGain);
+      const delaySec = panGain < 1 ? Math.abs(track.part.pan) * MAX_PAN_DELAY_SEC : 0;
+      addSignal(
+        band[channel]!,
+        trackSignal[channel]!,
+        gain * panGain,
+        convertSecondsToSamples(delaySec),
+      );
       addSignal(reverbSend, trackSignal[channel]!, (gain * track.part.reverbSend) / 2);
     });
   }

@@ -1,6 +1,4 @@
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { createWordSet } from '../../language/wordSet.js';
 
 /** Words that belong to the phrase after them, so a line should not end on one. */
 export const PROCLITICS = createWordSet(`

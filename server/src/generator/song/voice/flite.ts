@@ -1,3 +1,5 @@
+// TypeScript declares the WebAssembly global only in its DOM library.
+/// <reference lib="dom" />
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { File, OpenFile, PreopenDirectory, WASI } from '@bjorn3/browser_wasi_shim';

@@ -28,8 +28,8 @@ const SECTION_GAINS_DB: Record<SongSection, number> = {
 };
 const EQUALIZER: Filter[] = [
   { type: 'highpass', frequencyHz: 75 },
-  { type: 'peak', frequencyHz: 300, gainDb: -2 },
-  { type: 'highShelf', frequencyHz: 2500, gainDb: 4 },
+  { type: 'peak', frequencyHz: 190, gainDb: -6, q: 0.6 },
+  { type: 'peak', frequencyHz: 2600, gainDb: 5, q: 0.5 },
 ];
 const COMPRESSOR = { thresholdDb: -20, ratio: 2.5, attackSec: 0.008, releaseSec: 0.06 };
 const DE_ESSER_FREQUENCY_HZ = 5000;
