@@ -182,7 +182,10 @@ describe('a notification', () => {
 
     await renderHome();
 
-    expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'Reveal']);
+    expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toEqual([
+      'Tabs',
+      'Reveal',
+    ]);
   });
 
   it('about a turn shows a banner in the foreground', async () => {
