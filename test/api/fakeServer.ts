@@ -108,9 +108,11 @@ export class FakeServer {
   private async routeRequest(request: Request): Promise<unknown> {
     const { method, headers } = request;
     const { pathname, searchParams: query } = new URL(request.url);
-    const handler = this.handlers.find(
-      (candidate) => candidate.method === method && matchPath(candidate.path, pathname),
-    );
+    const candidates = this.handlers.filter((candidate) => candidate.method === method);
+    // A literal path such as /rooms/daily takes precedence over a template such as /rooms/{id}.
+    const handler =
+      candidates.find(({ path }) => path === pathname) ??
+      candidates.find(({ path }) => matchPath(path, pathname));
     const text = await request.text();
     const body: unknown = text === '' ? undefined : JSON.parse(text);
     const route = `${method} ${handler?.path ?? pathname}`;
