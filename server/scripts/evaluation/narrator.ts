@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { MOODS } from '../../src/generator/generator.js';
@@ -21,6 +22,8 @@ interface HeadlineRow {
 const CONTEXT_SENTENCE_COUNT = 5;
 const NEGATIVES_PER_POSITIVE = 4;
 const SAMPLE_COUNT = 1000;
+const GRAMMAR_STORY_COUNT = 40;
+const GRAMMAR_SEED = 50_000;
 const TYPICAL_CAP = 20;
 const TWIST_THRESHOLD = 0.8;
 const MAX_TWIST_COUNT = 3;
@@ -69,6 +72,24 @@ async function evaluateWriting(stories: string[][], prompts: string[]): Promise<
   console.log(`Over a limit or with an unfilled slot: ${formatShare(invalidCount, texts.length)}`);
   console.log(`Duplicate openers: ${formatShare(duplicateCount, SAMPLE_COUNT)}`);
   console.log(`Twists that name part of the story: ${formatShare(specificCount, SAMPLE_COUNT)}`);
+}
+
+/** Grammar needs a reader, so this writes the samples to a file instead of printing a figure. */
+async function writeGrammarSamples(stories: string[][], prompts: string[]): Promise<void> {
+  const lines: string[] = [];
+  for (const [index, story] of stories.slice(0, GRAMMAR_STORY_COUNT).entries()) {
+    const input = { sentences: story.slice(0, 5 + (index % 15)), randomSeed: GRAMMAR_SEED + index };
+    const { title, recap } = await narrator.generateSummary(input);
+    const outputs = [
+      await narrator.generateOpener({ ...input, seedType: 'prompt', seedText: prompts[index]! }),
+      await narrator.generateTwist(input),
+      await narrator.generateContinuation(input),
+    ];
+    lines.push(...outputs.map(({ text }) => text), title, recap);
+  }
+  const samplePath = join(mkdtempSync(join(tmpdir(), 'balladry-narrator-')), 'samples.txt');
+  writeFileSync(samplePath, lines.join('\n'));
+  console.log(`${lines.length} outputs to label for grammar: ${samplePath}`);
 }
 
 async function scorePredictability(previousSentences: string[], text: string): Promise<number> {
@@ -195,6 +216,7 @@ export async function evaluateNarrator({
   const stories = readStories(dataDirectory);
   const prompts = readPrompts(dataDirectory);
   await evaluateWriting(stories, prompts);
+  await writeGrammarSamples(stories, prompts);
   await evaluatePredictability(stories);
   await evaluateQuality(readCsv<HeadlineRow>(dataDirectory, 'headlines-dev.csv'));
   await evaluateMood();

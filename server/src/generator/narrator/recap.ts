@@ -1,6 +1,7 @@
 import type { Mood } from '../generator.js';
 import type { RandomSource } from '../random.js';
 import { findEvent } from './analysis/events.js';
+import { findSeed } from './analysis/narratorWording.js';
 import type { AnalyzedSentence } from './analysis/story.js';
 import { formatQuotation } from './quotation.js';
 import { scoreQuality } from './scoring/quality.js';
@@ -15,14 +16,14 @@ import {
 } from './templates/recaps.js';
 
 const MAX_RECAP_LENGTH = 220;
-const MAX_BEGINNING_LENGTH = 75;
+const MAX_BEGINNING_LENGTH = 80;
 const MAX_ENDING_LENGTH = 80;
 const MAX_QUOTE_WORD_COUNT = 12;
 const CUT_QUOTE_WORD_COUNT = 6;
 const URL_PATTERN = /https?:|www\./i;
 const COUNT_WORDS = 'two three four five six seven eight nine ten'.split(' ');
 
-export interface RecapInput {
+interface RecapInput {
   story: readonly AnalyzedSentence[];
   mood: Mood;
   storySlots: Slots;
@@ -31,7 +32,7 @@ export interface RecapInput {
 
 /**
  * Describes the first of `candidates` that it can in `maxLength` characters. It prefers a restated
- * event, then a whole quotation, then a mention, then a cut quotation.
+ * event, then the room's subject, then a whole quotation, then a mention, then a cut quotation.
  */
 function describeStage(
   random: RandomSource,
@@ -49,11 +50,14 @@ function describeStage(
     });
   for (const sentence of candidates) {
     const entities = collectEntities([sentence]);
-    const quotableText =
-      sentence.isNarrated || URL_PATTERN.test(sentence.text) ? '' : sentence.text;
+    const { subject, quote: seedText = '' } = sentence.isNarrated
+      ? findSeed(sentence.text)
+      : { quote: sentence.text };
+    const quotableText = URL_PATTERN.test(seedText) ? '' : seedText;
     const quote = formatQuotation(quotableText, MAX_QUOTE_WORD_COUNT);
     const clause =
       tryRender(selectTemplates('event'), { event: findEvent(sentence) }) ??
+      tryRender(selectTemplates('subject'), { subject }) ??
       tryRender(selectTemplates('quote'), { quote: quote?.endsWith('…') ? undefined : quote }) ??
       tryRender(templates, createStorySlots(random, { entities, actionSentences: [sentence] })) ??
       tryRender(selectTemplates('quote'), {
@@ -92,7 +96,10 @@ function joinClauses(...clauses: (string | undefined)[]): string {
 
 /** Follows the story from its first sentence to its last, and adds a verdict if there is room. */
 export function writeRecap(random: RandomSource, input: RecapInput): string {
-  const { story, mood, storySlots, writerCount = 0 } = input;
+  const { mood, storySlots, writerCount = 0 } = input;
+  // The players' last sentence is the ending, even if the narrator answered it.
+  const lastIndex = input.story.findLastIndex(({ isNarrated }) => !isNarrated);
+  const story = input.story.slice(0, Math.max(lastIndex, 0) + 1);
   const beginning = describeStage(
     random,
     story.slice(0, 1),

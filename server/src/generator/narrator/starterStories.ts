@@ -1,6 +1,6 @@
 import type { Mood } from '../generator.js';
 
-export interface StarterStory {
+interface StarterStory {
   prompt: string;
   title: string;
   mood: Mood;

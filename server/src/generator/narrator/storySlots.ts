@@ -8,7 +8,7 @@ import { formatDefinite, type NounPhrase } from './analysis/nounPhrases.js';
 import type { AnalyzedSentence } from './analysis/story.js';
 import type { Slots } from './template.js';
 
-export interface Entity {
+interface Entity {
   phrase: NounPhrase;
   salience: number;
 }
@@ -78,7 +78,7 @@ function createActionSlots(random: RandomSource, sentences: readonly AnalyzedSen
   return { do: formatInfinitive(action), doing: formatGerund(action) };
 }
 
-export interface StorySlotOptions {
+interface StorySlotOptions {
   entities: readonly Entity[];
   /** The sentences whose actions may fill `{do}` and `{doing}`. */
   actionSentences: readonly AnalyzedSentence[];

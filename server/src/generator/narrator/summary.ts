@@ -1,6 +1,6 @@
 import { countCodePoints } from '../../text/sentence.js';
 import type { Mood, Summary } from '../generator.js';
-import { createWordSet } from '../names/wordSet.js';
+import { createWordSet } from '../language/wordSet.js';
 import type { RandomSource } from '../random.js';
 import { analyzeStory } from './analysis/story.js';
 import { writeRecap } from './recap.js';

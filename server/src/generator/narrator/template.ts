@@ -5,7 +5,7 @@ import { FILLERS } from './templates/fillers.js';
 /** A template that uses a slot with no value is not eligible. */
 export type Slots = Readonly<Record<string, string | undefined>>;
 
-export interface RenderOptions {
+interface RenderOptions {
   /** Template lists in order of preference. */
   tiers: readonly (readonly string[])[];
   slots?: Slots;
@@ -22,7 +22,7 @@ export function capitalizeText(text: string): string {
   return text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
 
-function isFillerName(name: string): name is keyof typeof FILLERS {
+export function isFillerName(name: string): name is keyof typeof FILLERS {
   return Object.hasOwn(FILLERS, name);
 }
 
@@ -32,11 +32,6 @@ function getSlotNames(template: string): string[] {
 
 export function hasSlot(template: string, name: string): boolean {
   return template.includes(`{${name}}`);
-}
-
-/** Returns the parts of `template` that appear unchanged in every rendering. */
-export function getLiteralParts(template: string): string[] {
-  return template.split(/\{\w+\}|\[[^\]]+\]/);
 }
 
 /** Replaces the filler slots of `template`; a repeated slot gets the same value. */

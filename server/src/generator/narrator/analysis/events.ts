@@ -6,9 +6,10 @@ import { formatDefinite } from './nounPhrases.js';
 import type { AnalyzedSentence } from './story.js';
 import { isGerund, joinTokens } from './words.js';
 
+const HERO = 'our hero';
 const PRONOUN_SUBJECTS: Record<string, string> = {
-  i: 'our hero',
-  you: 'our hero',
+  i: HERO,
+  you: HERO,
 
   we: 'the group',
   they: 'the group',
@@ -19,11 +20,12 @@ const PRONOUN_SUBJECTS: Record<string, string> = {
 };
 const CLAUSE_START_PATTERN = /^(?:,|but|so|then|suddenly|finally|meanwhile|eventually|now)$/;
 const UNEVENTFUL_VERB_PATTERN =
-  /^(?:say|reply|answer|think|know|shout|whisper|yell|mutter|do|seem|like|swear|sigh|nod|look)$/;
+  /^(?:say|reply|answer|think|know|shout|whisper|yell|mutter|do|seem|like|swear|sigh|nod|look|feel|begin)$/;
 
 /** The recap is not spoken by a character, so these words need another form. */
 const REPORTED_WORDS = new Map([
-  ...['my', 'your', 'our', 'this', 'these', 'those'].map((word) => [word, 'the'] as const),
+  ...['our', 'this', 'these', 'those'].map((word) => [word, 'the'] as const),
+  ...['my', 'your'].map((word) => [word, `${HERO}’s`] as const),
   ['now', 'promptly'],
 ]);
 
@@ -45,6 +47,8 @@ function findSubject(sentence: AnalyzedSentence, endIndex: number): Subject | un
   if (sentence.antecedent !== undefined && /^s?he$/.test(pronoun)) {
     return { text: formatDefinite(sentence.antecedent), startIndex: endIndex - 1, isPlural: false };
   }
+  // Later in a sentence, "they" often stands for things that it has just named.
+  if (pronoun === 'they' && endIndex > 2) return undefined;
   if (Object.hasOwn(PRONOUN_SUBJECTS, pronoun)) {
     return { text: PRONOUN_SUBJECTS[pronoun]!, startIndex: endIndex - 1, isPlural: false };
   }
@@ -56,6 +60,7 @@ function findSubject(sentence: AnalyzedSentence, endIndex: number): Subject | un
     .slice(startIndex, endIndex)
     .map((token, index) => (index === 0 ? { ...token, text: token.text.toLowerCase() } : token));
   const isBareSingular = !phrase.hasDeterminer && !isPlural;
+  if (isBareSingular && words.length > 1) return undefined;
   return { text: `${isBareSingular ? 'the ' : ''}${reportPhrase(words)}`, startIndex, isPlural };
 }
 
@@ -89,7 +94,9 @@ function formatEvent(sentence: AnalyzedSentence, predicate: Predicate): string |
   );
   if (isVague || verb.precedingSpaces === '') return undefined;
   const pastVerb = formatPastTense(verb, subject);
-  return [subject.text, adverb && reportPhrase([adverb]), pastVerb, reportPhrase(complement)]
+  const object = reportPhrase(complement);
+  const ownedObject = subject.text === HERO ? object.replaceAll(`${HERO}’s`, 'their') : object;
+  return [subject.text, adverb && reportPhrase([adverb]), pastVerb, ownedObject]
     .filter(Boolean)
     .join(' ');
 }

@@ -1,12 +1,12 @@
 /** Word lists that correct or complete WordNet's most frequent sense for storytelling. */
-import { createWordSet } from '../../names/wordSet.js';
+import { createWordSet } from '../../language/wordSet.js';
 
 export const CHARACTER_NOUNS = createWordSet(`
   robot android ghost chicken turkey duck lobster crab shrimp salmon fish lamb octopus squid snowman
   scarecrow skeleton mummy zombie alien vampire demon devil angel god goddess unicorn mermaid genie
   goblin troll gnome elf fairy ogre giant monster creature dragon phoenix yeti werewolf seal bat
   crane mole python kiwi queen king knight cyborg reaper sloth chick hawk beaver mouse dinosaur
-  turtle otter slug barista
+  turtle otter slug barista alpaca yak chinchilla mink
 `);
 
 export const OBJECT_NOUNS = createWordSet(`
@@ -94,6 +94,6 @@ export const PLURAL_ONLY_NOUNS = createWordSet(`
 /** Capitalised words that the tagger takes for names. */
 export const NON_NAMES = createWordSet(`
   monday tuesday wednesday thursday friday saturday sunday january february march july september
-  october november december christmas halloween oh ah ugh wow hey haha lol omg ok okay yeah mr mrs
+  october november december christmas halloween oh ah ugh wow hey haha lol omg ok okay yeah yes mr mrs
   ms dr sir someone jesus christ allah muhammad hitler
 `);

@@ -61,7 +61,10 @@ function hasHypernym(sense: NounSense, hypernymWords: ReadonlySet<string>): bool
 }
 
 function classifyByDictionary(lemma: string): NounKind | undefined {
-  const sense = getNounSenses(lemma).find(({ words }) => words.includes(lemma));
+  const senses = getNounSenses(lemma).filter(({ words }) => words.includes(lemma));
+  // WordNet lists the fur or the hide before some animals, such as the raccoon.
+  const isMaterialFirst = senses[0]?.category === 'substance' && senses[1]?.category === 'animal';
+  const sense = senses[isMaterialFirst ? 1 : 0];
   if (sense === undefined) return undefined;
   const kind = KINDS_BY_CATEGORY[sense.category];
   if (kind === 'character' && !hasHypernym(sense, CHARACTER_HYPERNYMS)) return undefined;
@@ -89,6 +92,6 @@ const classifySimpleNoun = memoizeByWord((lemma): NounKind | undefined => {
 export function classifyNoun(lemma: string, modifier?: string): NounKind | undefined {
   if (isSensitiveWord(lemma)) return undefined;
   const compoundKind =
-    modifier === undefined ? undefined : classifyByDictionary(`${modifier} ${lemma}`);
+    modifier === undefined ? undefined : classifyByDictionary(`${modifier} ${lemma}`.toLowerCase());
   return compoundKind && compoundKind !== 'concept' ? compoundKind : classifySimpleNoun(lemma);
 }

@@ -1,5 +1,5 @@
 import type { Token } from '../../language/tokens.js';
-import { getNounSenses, isDictionaryWord } from '../../language/wordNet.js';
+import { getNounSenses, isDictionaryWord, type NounCategory } from '../../language/wordNet.js';
 import { classifyWord, isGivenName } from '../../names/wordKinds.js';
 import { capitalizeText } from '../template.js';
 import { IGNORED_MODIFIERS, NON_NAMES, PLURAL_ONLY_NOUNS } from './lexicon.js';
@@ -23,11 +23,13 @@ export interface NounPhrase {
 }
 
 const DETERMINER_PATTERN =
-  /^(?:an?|the|this|these|those|my|your|his|her|its|our|their|every|each|another|some|['’]s)$/;
+  /^(?:an?|the|this|these|those|my|your|his|her|its|our|their|every|each|another|some|whose|['’]s)$/;
 const PLAIN_WORD_PATTERN = /^\p{L}[\p{L}-]{1,19}$/u;
 const FAMILY_NAME_PATTERN = /^(?:grandma|grandpa|granny|mom|mum|dad|nana)$/;
 const TITLE_PATTERN = /^(?:Mr|Mrs|Ms|Dr)\.?$/;
 const MAX_NAME_WORD_COUNT = 3;
+/** A capitalised word of these categories, such as "Humanity", is not a character's name. */
+const ABSTRACT_CATEGORIES = new Set<NounCategory | undefined>(['attribute', 'feeling', 'state']);
 
 /** Rejects words inside markup, handles and similar, such as `#name#` or `{{name}}`. */
 function isPlainWord(tokens: readonly Token[], index: number): boolean {
@@ -70,7 +72,8 @@ function classifyName(tokens: readonly Token[], start: number, end: number): Nou
     if (tokens[end]?.partOfSpeech === 'VERB' && start === 0) return 'character';
     return sense.category === 'location' && !isPersonName ? 'location' : undefined;
   }
-  return isPersonName || isActor ? 'character' : undefined;
+  const isAbstraction = words.length === 1 && ABSTRACT_CATEGORIES.has(sense?.category);
+  return isPersonName || (isActor && !isAbstraction) ? 'character' : undefined;
 }
 
 function readName(tokens: readonly Token[], startIndex: number): NounPhrase | undefined {
@@ -104,7 +107,7 @@ function isModifier(tokens: readonly Token[], index: number): boolean {
 }
 
 function isPluralNoun({ normal, lemma }: Token): boolean {
-  return normal !== lemma || PLURAL_ONLY_NOUNS.has(normal);
+  return normal !== lemma.toLowerCase() || PLURAL_ONLY_NOUNS.has(normal);
 }
 
 /** Returns the index of the head of the modifiers and nouns that start at `startIndex`. */

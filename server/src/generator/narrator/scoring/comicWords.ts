@@ -1,5 +1,5 @@
 /** Model-written anchors for estimating how comic any word is from its vector. */
-import { createWordSet } from '../../names/wordSet.js';
+import { createWordSet } from '../../language/wordSet.js';
 
 export const COMIC_WORDS = createWordSet(`
   penguin llama hamster goose duck chicken goat monkey walrus ferret squirrel raccoon sloth poodle

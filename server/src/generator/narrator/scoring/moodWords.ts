@@ -1,6 +1,6 @@
 /** Model-written vocabulary that is typical of each mood. */
 import type { Mood } from '../../generator.js';
-import { createWordSet } from '../../names/wordSet.js';
+import { createWordSet } from '../../language/wordSet.js';
 
 export const MOOD_WORDS: Record<Mood, ReadonlySet<string>> = {
   happy: createWordSet(`

@@ -9,7 +9,7 @@ import {
   VECTOR_DIMENSIONS,
   VOCABULARY_SIZE,
 } from '../../language/wordVectors.js';
-import { createWordSet } from '../../names/wordSet.js';
+import { createWordSet } from '../../language/wordSet.js';
 
 export const FUNCTION_WORDS = createWordSet(`
   a an the and or but so if then than as of to in on at by for from with into onto over under up

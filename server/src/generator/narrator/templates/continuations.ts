@@ -105,7 +105,7 @@ export const OBJECT_CONTINUATIONS: readonly string[] = [
   'Everyone agreed not to touch {object}, and formed a line to be the exception.',
   '{object} smelled faintly of cinnamon and consequences.',
   'By morning {object} had moved {count} inches toward {town}.',
-  '{object} had one button, and it had clearly been pressed before.',
+  '{object} had a small lever on the back, and it had clearly been pulled before.',
   'A {animal} sat down on {object} and made it clear that there would be terms.',
   'Somebody put a sheet over {object}, which only made it look more important.',
   '{object} was entered into evidence, where it made friends quickly.',

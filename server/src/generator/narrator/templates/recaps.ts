@@ -1,7 +1,8 @@
 import type { Mood } from '../../generator.js';
 
 /**
- * A recap is one clause from each stage and a verdict. `{event}` is a past-tense clause, and
+ * A recap is one clause from each stage and a verdict. `{event}` is a past-tense clause, `{subject}` is
+ * the noun phrase that the room began with, and
  * `{quote}` is a sentence of the story without its final period.
  */
 export const RECAP_BEGINNINGS: readonly string[] = [
@@ -53,7 +54,19 @@ export const RECAP_BEGINNINGS: readonly string[] = [
   'It opens on “{quote}” and worsens.',
   'First came “{quote}” out of nowhere.',
   '“{quote}” set the tone.',
+  '“{quote}” was the plan.',
+  '“{quote}” seemed harmless.',
+  '“{quote}” was bad enough.',
+  '“{quote}” was just the start.',
   'It began with {object}.',
+  'It began, innocently, with {subject}.',
+  'We were given {subject} and no instructions.',
+  'The brief was simple: {subject}.',
+  'All this because of {subject}.',
+  'Nobody was ready for {subject}.',
+  'In the beginning: {subject}.',
+  'This is what comes of {subject}.',
+  'The file is labeled “{subject}.”',
   'First there was {hero}.',
   'Blame {hero}, who started it.',
 ];
@@ -159,6 +172,9 @@ export const RECAP_ENDINGS: readonly string[] = [
   '{event}. No refunds.',
   'In lieu of a moral, {event}.',
   '“{quote}” settled it.',
+  '“{quote}” is the moral.',
+  '“{quote}” will have to do.',
+  '“{quote}” closed the case.',
   'It ends on “{quote}” somehow.',
   'It ends with {object}, somehow.',
   'The rest is up to {hero}.',

@@ -1,1 +1,0 @@
-export { createWordSet } from '../language/wordSet.js';

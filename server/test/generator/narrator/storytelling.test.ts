@@ -1,0 +1,177 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { AWARD_NAMES } from '../../../src/generator/generator.js';
+import { findUsedTemplates } from '../../../src/generator/narrator/analysis/narratorWording.js';
+import { createNarrator } from '../../../src/generator/narrator/narrator.js';
+import { parseSentence } from '../../../src/text/sentence.js';
+import { collectSamples, collectTexts } from './samples.js';
+
+const narrator = createNarrator();
+const STORY = [
+  'A penguin applies for a loan.',
+  'The banker eats a waffle.',
+  'The penguin steals a motorcycle.',
+];
+
+describe('generateTwist', () => {
+  it('names something from the story', async () => {
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateTwist({ sentences: STORY, randomSeed }),
+    );
+
+    for (const text of texts) expect(text).toMatch(/penguin|loan|banker|waffle|motorcycle/);
+  });
+
+  it('gives equal output for an equal random seed', async () => {
+    const [first, second] = await collectTexts(
+      () => narrator.generateTwist({ sentences: STORY, randomSeed: 7 }),
+      2,
+    );
+
+    expect(first).toBe(second);
+  });
+
+  it('lets one member stand for a plural', async () => {
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateTwist({ sentences: ['The raccoons were asleep.'], randomSeed }),
+    );
+
+    for (const text of texts) expect(text).not.toMatch(/(?<!one of )the raccoons/i);
+  });
+
+  it('does not put a protected group into a joke', async () => {
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateTwist({ sentences: ['The immigrant opened a bakery.'], randomSeed }),
+    );
+
+    for (const text of texts) expect(text).not.toContain('immigrant');
+  });
+
+  it('does not take its own props for part of the story', async () => {
+    const sentences = [
+      'Gary waved.',
+      'Gary was handed a key, a kazoo, and no further instructions.',
+    ];
+
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateTwist({ sentences, randomSeed }),
+    );
+
+    for (const text of texts) expect(text).not.toMatch(/the (?:key|kazoo)/i);
+  });
+});
+
+describe('generateContinuation', () => {
+  it.each([
+    [['The banker sighed.', 'The penguin steals a motorcycle.'], /penguin/],
+    [['Gary sighed.', 'The toaster exploded.'], /toaster/],
+    [['Grandma met Kevin.', 'Kevin waved.', 'She laughed.'], /Grandma/],
+    [['then gary fell over'], /Gary/],
+  ])('picks up the subject of the last sentence of %j', async (sentences, expectedPattern) => {
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateContinuation({ sentences, randomSeed }),
+    );
+
+    for (const text of texts) expect(text).toMatch(expectedPattern);
+  });
+
+  it.each(['The toaster exploded.', 'Кот украл луну.'])(
+    'repeats no template in a solo room of 50 sentences that all read "%s"',
+    async (playerSentence) => {
+      const sentences: string[] = [];
+
+      while (sentences.length < 50) {
+        sentences.push(playerSentence);
+        sentences.push((await narrator.generateContinuation({ sentences, randomSeed: 1 })).text);
+      }
+
+      expect(findUsedTemplates(sentences).size).toBe(25);
+    },
+  );
+});
+
+describe('generateSummary', () => {
+  function collectSummaries(sentences: string[]) {
+    return collectSamples((randomSeed) => narrator.generateSummary({ sentences, randomSeed }));
+  }
+
+  it('retells the beginning, middle and end in order, in the past tense', async () => {
+    for (const { recap } of await collectSummaries(STORY)) {
+      expect(recap).toMatch(
+        /penguin applied for a loan.+banker ate a waffle.+penguin stole a motorcycle/,
+      );
+    }
+  });
+
+  it('starts the recap from the seed inside the opener', async () => {
+    const seedText = 'A dragon with a peanut allergy';
+    const opener = await narrator.generateOpener({ seedType: 'prompt', seedText, randomSeed: 1 });
+
+    for (const { recap } of await collectSummaries([opener.text, ...STORY])) {
+      expect(recap).toContain('a dragon with a peanut allergy');
+    }
+  });
+
+  it('names something from the story in the title', async () => {
+    for (const { title } of await collectSummaries(STORY)) {
+      expect(title).toMatch(/Penguin|Loan|Banker|Waffle|Motorcycle/);
+    }
+  });
+
+  it('quotes a story that it cannot parse, literally', async () => {
+    for (const { recap } of await collectSummaries(['$& #name# {hero}', 'Кот украл луну.'])) {
+      expect(recap).toMatch(/“\$& #name# \{hero\}”.+“Кот украл луну”/);
+    }
+  });
+});
+
+describe('generateCitation', () => {
+  it('refers to the awarded sentence', async () => {
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateCitation({
+        sentences: STORY,
+        sentenceIndex: 1,
+        awardName: 'gold',
+        randomSeed,
+      }),
+    );
+
+    for (const text of texts) expect(text).toMatch(/banker|waffle/);
+  });
+
+  it('differs between the awards of one story', async () => {
+    const citations = await Promise.all(
+      AWARD_NAMES.map((awardName) =>
+        narrator.generateCitation({ sentences: [], sentenceIndex: 0, awardName, randomSeed: 1 }),
+      ),
+    );
+
+    expect(new Set(citations.map(({ text }) => text)).size).toBe(3);
+  });
+});
+
+it('writes within the limits for any story, the empty one included', async () => {
+  const words = fc.constantFrom(...STORY.join(' ').split(' '), 'She', 'Gary’s', 'constructor', '"');
+  const sentence = fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 60 }),
+    fc.array(words, { maxLength: 30, size: 'max' }).map((items) => items.join(' ')),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(sentence), fc.integer(), async (sentences, randomSeed) => {
+      const input = { sentences, randomSeed };
+      const outputs = await Promise.all([
+        narrator.generateTwist(input),
+        narrator.generateContinuation(input),
+        narrator.generateCitation({ ...input, sentenceIndex: 0, awardName: 'silver' }),
+      ]);
+      const { title, recap } = await narrator.generateSummary(input);
+
+      for (const text of [...outputs.map((output) => output.text), title]) {
+        expect(parseSentence(text).violation).toBeNull();
+      }
+      expect(recap).toMatch(/^.{1,220}$/);
+    }),
+    { numRuns: 200, examples: [[[], 0]] },
+  );
+});
