@@ -4,6 +4,7 @@ import { ApiError } from '../http/problem.js';
 import { isTextAllowed } from '../rooms/screening.js';
 import { MAX_DISPLAY_NAME_CODE_POINTS } from '../text/limits.js';
 import { countCodePoints, hasVisibleContent, normalizeText } from '../text/sentence.js';
+import { hasProfanity } from './profanity.js';
 import type { UserChanges } from './schemas.js';
 import { users, type UserRow } from './tables.js';
 
@@ -29,7 +30,7 @@ async function parseDisplayName(context: AppContext, input: string): Promise<str
   if (isReservedName(displayName)) {
     throw new ApiError('DISPLAY_NAME_INVALID', 'displayName is reserved');
   }
-  if (!(await isTextAllowed(context, displayName))) {
+  if ((await hasProfanity(displayName)) || !(await isTextAllowed(context, displayName))) {
     throw new ApiError('DISPLAY_NAME_INVALID', 'displayName did not pass moderation');
   }
   return displayName;

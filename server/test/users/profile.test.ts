@@ -19,6 +19,8 @@ describe('PATCH /me', () => {
     ['Ze\u0301lie\u0000\u202E', 'Zélie'],
     ['<b>Ada</b>', '<b>Ada</b>'],
     ['🦆'.repeat(24), '🦆'.repeat(24)],
+    ['Analise Fukuda', 'Analise Fukuda'],
+    ['Cummings Dickinson', 'Cummings Dickinson'],
     ['Young Narrator', 'Young Narrator'],
   ])('saves the nickname %j as %s', async (displayName, expected) => {
     const { body } = await user.patch('/me', { displayName }).expect(200);
@@ -26,14 +28,20 @@ describe('PATCH /me', () => {
     expect(body.displayName).toBe(expected);
   });
 
-  it.each(['', '\u3164', 'a'.repeat(25), 'The Narrator', 'a  stranger.', 'YOU', REJECTED_WORD])(
-    'rejects the nickname %j',
-    async (displayName) => {
-      const { body } = await user.patch('/me', { displayName }).expect(422);
+  it.each([
+    '',
+    '\u3164',
+    'a'.repeat(25),
+    'The Narrator',
+    'a  stranger.',
+    'YOU',
+    'Sh1thead',
+    REJECTED_WORD,
+  ])('rejects the nickname %j', async (displayName) => {
+    const { body } = await user.patch('/me', { displayName }).expect(422);
 
-      expect(body.code).toBe('DISPLAY_NAME_INVALID');
-    },
-  );
+    expect(body.code).toBe('DISPLAY_NAME_INVALID');
+  });
 
   it('rejects a nickname when moderation fails', async () => {
     server.generator.moderateText.mockRejectedValue(new Error('The model is unavailable'));
