@@ -8,6 +8,7 @@ import {
   type RequestFilteringAgentOptions,
 } from 'request-filtering-agent';
 import { extractHeadline } from './pageHeadline.js';
+import { isPublicAddress } from './publicAddress.js';
 
 const DEFAULT_TIMEOUT_MS = 5000;
 /** Counted after decompression. The rest of a longer page is never read. */
@@ -62,7 +63,7 @@ export function createNewsFetcher({
   // The agents check the resolved address of every connection, so redirects are checked too.
   const agentOptions: RequestFilteringAgentOptions = {
     allowPrivateIPAddress: true,
-    filter: (address, { range }) => range === 'unicast' || allowedAddresses.includes(address),
+    filter: (address) => isPublicAddress(address) || allowedAddresses.includes(address),
   };
   const httpAgent = new RequestFilteringHttpAgent(agentOptions);
   const httpsAgent = new RequestFilteringHttpsAgent(agentOptions);
