@@ -1,5 +1,7 @@
 CREATE TYPE "public"."asset_kind" AS ENUM('remix', 'illustration', 'video');--> statement-breakpoint
 CREATE TYPE "public"."asset_status" AS ENUM('pending', 'ready', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."billing_store" AS ENUM('appStore', 'playStore');--> statement-breakpoint
+CREATE TYPE "public"."subscription_status" AS ENUM('active', 'lapsed', 'replaced');--> statement-breakpoint
 CREATE TYPE "public"."ledger_reason" AS ENUM('monthly', 'remix', 'illustration', 'video', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('hate', 'sexual', 'harassment', 'personalInformation', 'spam', 'other');--> statement-breakpoint
@@ -38,6 +40,22 @@ CREATE TABLE "email_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"store" "billing_store" NOT NULL,
+	"store_id" text NOT NULL,
+	"user_id" uuid,
+	"status" "subscription_status" NOT NULL,
+	"plan_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	"allowance_ends_at" timestamp (3) with time zone,
+	"detached_credits" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "subscriptions_store_storeId_unique" UNIQUE("store","store_id")
 );
 --> statement-breakpoint
 CREATE TABLE "credit_ledger" (
@@ -284,6 +302,7 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_room_id_reveals_room_id_fk" FOREIGN 
 ALTER TABLE "assets" ADD CONSTRAINT "assets_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_ledger" ADD CONSTRAINT "credit_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_auth_token_hash_auth_tokens_token_hash_fk" FOREIGN KEY ("auth_token_hash") REFERENCES "public"."auth_tokens"("token_hash") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
@@ -315,6 +334,9 @@ ALTER TABLE "lock_waiters" ADD CONSTRAINT "lock_waiters_room_id_rooms_id_fk" FOR
 CREATE INDEX "assets_room_id_index" ON "assets" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "assets_requested_by_index" ON "assets" USING btree ("requested_by");--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_expires_at_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "credit_ledger_user_id_created_at_id_index" ON "credit_ledger" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_ledger_asset_id_reason_index" ON "credit_ledger" USING btree ("asset_id","reason");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
