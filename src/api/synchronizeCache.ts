@@ -19,7 +19,9 @@ async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Pro
     .findAll({ queryKey, fetchStatus: 'fetching' })
     .filter(({ state }) => state.data === undefined);
   await queryClient.invalidateQueries({ queryKey });
-  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+  await queryClient.invalidateQueries({
+    predicate: (query) => loadingQueries.includes(query) && query.state.status === 'success',
+  });
 }
 
 /** Refetches the room and every list of rooms. */
