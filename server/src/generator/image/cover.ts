@@ -6,7 +6,13 @@ import { COMPOSITIONS } from './compositions/compositions.js';
 import { TYPEFACES } from './drawing/fonts.js';
 import { FRAME_WIDTH } from './drawing/geometry.js';
 import { type Palette, pickPalette } from './drawing/palettes.js';
-import { drawGrain, encodeJpeg, resizeSquare, summarizeColors } from './drawing/raster.js';
+import {
+  drawGrain,
+  encodeJpeg,
+  releaseCanvas,
+  resizeSquare,
+  summarizeColors,
+} from './drawing/raster.js';
 import { drawText } from './drawing/text.js';
 import { analyzeStory, extractScene, namesSetting } from './scene/extractScene.js';
 
@@ -66,11 +72,9 @@ export function renderCover(input: SummarizedStoryInput): Cover {
   const artwork = encodeJpeg(canvas);
   const colorSummary = summarizeColors(canvas);
   drawTitle();
-  return {
-    image: encodeJpeg(canvas),
-    artwork,
-    thumbnail: encodeJpeg(resizeSquare(canvas, THUMBNAIL_SIZE)),
-    ...colorSummary,
-    subjects: [...new Set(layout.subjects.map(({ subject }) => subject.noun))],
-  };
+  const image = encodeJpeg(canvas);
+  const thumbnail = encodeJpeg(resizeSquare(canvas, THUMBNAIL_SIZE));
+  releaseCanvas(canvas);
+  const subjects = [...new Set(layout.subjects.map(({ subject }) => subject.noun))];
+  return { image, artwork, thumbnail, ...colorSummary, subjects };
 }

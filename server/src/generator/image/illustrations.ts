@@ -3,7 +3,7 @@ import type { Illustration, SummarizedStoryInput } from '../generator.js';
 import { createRandomSource, pickNumber, shuffleItems } from '../random.js';
 import { FRAME_WIDTH } from './drawing/geometry.js';
 import { pickPalette } from './drawing/palettes.js';
-import { drawGrain, encodeJpeg } from './drawing/raster.js';
+import { drawGrain, encodeJpeg, releaseCanvas } from './drawing/raster.js';
 import { drawLandscape } from './landscape/landscape.js';
 import { analyzeStory } from './scene/extractScene.js';
 import { createStoryboard } from './scene/storyboard.js';
@@ -30,6 +30,8 @@ export function renderIllustrations(input: SummarizedStoryInput): Illustration[]
       },
     );
     drawGrain(context);
-    return { image: encodeJpeg(canvas), caption };
+    const image = encodeJpeg(canvas);
+    releaseCanvas(canvas);
+    return { image, caption };
   });
 }

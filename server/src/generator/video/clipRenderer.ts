@@ -9,7 +9,7 @@ import { createRandomSource } from '../random.js';
 import { createClosingCard, createTitlePlate } from './branding.js';
 import { drawSprite, FRAME_BOX, PIXELS_PER_UNIT, VIDEO_HEIGHT, VIDEO_WIDTH } from './frame.js';
 import { createLyricOverlay } from './lyricOverlay.js';
-import { createShot } from './shot.js';
+import { createShot, type Shot } from './shot.js';
 import type { Timeline } from './timeline.js';
 
 export interface ClipPlan {
@@ -22,6 +22,8 @@ interface Sequence {
   startMs: number;
   getFocus(): Point;
   draw(timeMs: number): void;
+  /** Drops the rendered layers. */
+  release?(): void;
 }
 
 const PULSE_ATTACK_MS = 70;
@@ -59,17 +61,18 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
   const shots = panels.map(({ scene }, index): Sequence => {
     const startMs = index === 0 ? 0 : shotStartsMs[index]! - IRIS_DURATION_MS;
     const durationSec = (shotEndsMs[index]! - startMs) / 1000;
-    const getShot = createLazyLoader(() =>
-      createShot({
-        scene,
-        randomSeed: story.randomSeed ^ (index + 1),
-        durationSec,
-        hasEntrance: index > 0,
-      }),
-    );
+    const shotPlan = {
+      scene,
+      randomSeed: story.randomSeed ^ (index + 1),
+      durationSec,
+      hasEntrance: index > 0,
+    };
+    let shot: Shot | undefined;
+    const getShot = (): Shot => (shot ??= createShot(shotPlan));
     return {
       startMs,
       getFocus: () => getShot().focus,
+      release: () => (shot = undefined),
       draw(timeMs) {
         getShot().draw(context, (timeMs - startMs) / 1000, computePulse(timeline, timeMs));
         drawSprite(context, titlePlate);
@@ -104,6 +107,7 @@ export function createClipRenderer(plan: ClipPlan): (timeMs: number) => Canvas {
       sequence.startMs + IRIS_DURATION_MS,
       timeMs,
     );
+    if (irisProgress === 1) previousSequence?.release?.();
     context.clearRect(0, 0, FRAME_BOX.width, FRAME_BOX.height);
     drawIsolated(context, () => {
       if (previousSequence && irisProgress < 1) {

@@ -15,7 +15,7 @@ interface ShotPlan {
   hasEntrance: boolean;
 }
 
-interface Shot {
+export interface Shot {
   palette: Palette;
   /** The point of interest, from which a transition to this shot opens. */
   focus: Point;

@@ -40,6 +40,12 @@ export function encodeJpeg(canvas: Canvas): Uint8Array {
   return new Uint8Array(canvas.encodeSync('jpeg', JPEG_QUALITY));
 }
 
+/** Frees the pixels of `canvas` now rather than at the next garbage collection. */
+export function releaseCanvas(canvas: Canvas): void {
+  canvas.width = 1;
+  canvas.height = 1;
+}
+
 export function resizeSquare(source: Canvas, size: number): Canvas {
   const canvas = createCanvas(size, size);
   const context = canvas.getContext('2d');
