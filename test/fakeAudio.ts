@@ -67,15 +67,17 @@ class FakeAudioPlayer {
   }
 }
 
-export const createAudioPlayer = jest.fn(
-  (_source: null, { updateInterval = 500 }: AudioPlayerOptions) =>
-    new FakeAudioPlayer(updateInterval),
-);
-export const setAudioModeAsync = jest.fn(async () => {});
-export const preload = jest.fn(async () => {});
-export const clearPreloadedSource = jest.fn(async () => {});
+export const fakeExpoAudio = {
+  createAudioPlayer: jest.fn(
+    (_source: null, { updateInterval = 500 }: AudioPlayerOptions) =>
+      new FakeAudioPlayer(updateInterval),
+  ),
+  setAudioModeAsync: jest.fn(async () => {}),
+  preload: jest.fn(async () => {}),
+  clearPreloadedSource: jest.fn(async () => {}),
+};
 
 /** The player that the app created last. */
 export function getFakeAudioPlayer(): FakeAudioPlayer {
-  return createAudioPlayer.mock.results.at(-1)?.value;
+  return fakeExpoAudio.createAudioPlayer.mock.results.at(-1)?.value;
 }

@@ -18,4 +18,4 @@ jest.mock('expo-video', () => {
   const player = { play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove() {} }) };
   return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };
 });
-jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
+jest.mock('expo-audio', () => jest.requireActual('./fakeAudio').fakeExpoAudio);

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { setAudioModeAsync } from 'expo-audio';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { getFakeAudioPlayer } from '@test/fakeAudio';
+import { fakeExpoAudio, getFakeAudioPlayer } from '@test/fakeAudio';
 import { pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName } from '@test/renderApp';
 import { finishTrack, getAudibleSong, playNewTrack, renderRadio } from '@test/renderRadio';
@@ -47,7 +46,7 @@ test('acceptance check 10: a Pro user continues to hear audio in the background'
 test.each([true, false])('sets shouldPlayInBackground to pro (%s)', async (isPro) => {
   await renderRadio({ isPro });
 
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith({
+  expect(fakeExpoAudio.setAudioModeAsync).toHaveBeenLastCalledWith({
     shouldPlayInBackground: isPro,
     playsInSilentMode: true,
     interruptionMode: 'doNotMix',

@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { preload } from 'expo-audio';
 
 import { FakeServer } from '@test/api/fakeServer';
 import { RADIO_PAGE_SIZE } from '@test/api/radioHandlers';
 import { addRevealedStory } from '@test/api/revealedStory';
-import { BROKEN_AUDIO_WORD, getFakeAudioPlayer } from '@test/fakeAudio';
+import { BROKEN_AUDIO_WORD, fakeExpoAudio, getFakeAudioPlayer } from '@test/fakeAudio';
 import { pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { finishTrack, getAudibleSong, playNewTrack, renderRadio } from '@test/renderRadio';
@@ -56,7 +55,7 @@ describe('queue', () => {
 
     await playNewTrack('Song 1');
 
-    expect(jest.mocked(preload).mock.calls).toEqual([['https://balladry.test/media/song-2.m4a']]);
+    expect(fakeExpoAudio.preload.mock.calls).toEqual([['https://balladry.test/media/song-2.m4a']]);
   });
 
   test('does not notify its subscribers of progress', async () => {
