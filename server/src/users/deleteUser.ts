@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { detachSubscription } from '../billing/moveSubscription.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Executor } from '../db/database.js';
 import { idempotencyKeys } from '../http/tables.js';
@@ -51,6 +52,7 @@ export async function deleteUser(context: AppContext, userId: string): Promise<v
   await releaseUserLock(context, userId);
   await runInTransaction(context.database, async (transaction) => {
     await lockUsersAndRooms(transaction, [userId]);
+    await detachSubscription(transaction, userId);
     const photos = await transaction.delete(uploads).where(eq(uploads.ownerId, userId)).returning();
     await enqueueMediaDeletion(
       transaction,

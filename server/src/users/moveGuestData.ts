@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { assets } from '../assets/tables.js';
+import { moveSubscription } from '../billing/moveSubscription.js';
 import type { Executor } from '../db/database.js';
 import { uploads } from '../media/tables.js';
 import { moveListeningData } from '../radio/moveListeningData.js';
@@ -110,6 +111,7 @@ export async function moveGuestData(
   await moveOwnership(transaction, guestId, accountId);
   await moveReactions(transaction, guestId, accountId);
   await moveListeningData(transaction, guestId, accountId);
+  await moveSubscription(transaction, guestId, accountId);
   await transaction
     .update(users)
     .set({ rulesAcceptedAt })

@@ -201,6 +201,19 @@ describe('merging a guest into an account', () => {
     ).toEqual([{ requested_by: account.id, created_by: account.id }]);
   });
 
+  it('moves a subscription with its balance', async () => {
+    await makePro(server, guest);
+    await server.query(
+      `insert into subscriptions (store, store_id, user_id, status, plan_id, expires_at, will_renew)
+       values ('appStore', '1', $1, 'active', 'monthly', now() + interval '1 month', true)`,
+      [guest.id],
+    );
+
+    await mergeGuest();
+
+    expect((await account.get('/me')).body).toMatchObject({ pro: true, credits: 250 });
+  });
+
   it('moves favorites', async () => {
     await createRevealedStory(server);
     const [track] = await server.query('select id from tracks');
