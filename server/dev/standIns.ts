@@ -5,6 +5,7 @@ import { runInTransaction } from '../src/db/database.js';
 import { insertUser } from '../src/users/insertUser.js';
 import { users } from '../src/users/tables.js';
 import { createFakePushGateway } from './fakePushGateway.js';
+import { createFakeReceiptVerifier } from './fakeReceiptVerifier.js';
 
 /** These sign in like any account, with the code that the dev mailer prints. */
 const TEST_LOGINS = [
@@ -25,6 +26,7 @@ export function createStandIns(): Partial<Services> {
     pushGateway: createFakePushGateway(({ device, message }) =>
       console.log(`Push to ${device.token}: ${message.title}. ${message.body}`),
     ),
+    receiptVerifier: createFakeReceiptVerifier(),
   };
 }
 

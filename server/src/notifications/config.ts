@@ -18,12 +18,16 @@ function parseJson(text: string): unknown {
   }
 }
 
-const privateKeySchema = z.string().refine(isPrivateKey, 'Expected a private key in PEM format');
+export const privateKeySchema = z
+  .string()
+  .refine(isPrivateKey, 'Expected a private key in PEM format');
 
 const serviceAccountSchema = z.object(
   { project_id: z.string(), client_email: z.string(), private_key: privateKeySchema },
   'Expected the JSON of a service account key',
 );
+
+export const serviceAccountJsonSchema = z.string().transform(parseJson).pipe(serviceAccountSchema);
 
 export const pushConfigShape = {
   APNS_PRIVATE_KEY: privateKeySchema.optional(),
@@ -31,7 +35,7 @@ export const pushConfigShape = {
   APNS_TEAM_ID: z.string().optional(),
   APNS_TOPIC: z.string().default('app.balladry'),
   APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
-  FCM_SERVICE_ACCOUNT: z.string().transform(parseJson).pipe(serviceAccountSchema).optional(),
+  FCM_SERVICE_ACCOUNT: serviceAccountJsonSchema.optional(),
 };
 
 export type ServiceAccount = z.infer<typeof serviceAccountSchema>;
