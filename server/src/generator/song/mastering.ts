@@ -13,6 +13,8 @@ import {
 import type { Vocals } from './voice/vocals.js';
 
 const TARGET_LUFS = -14;
+/** The loudness that limiting typically removes. */
+const LIMITING_LOSS_DB = 0.35;
 /** AAC coding raises peaks, so the limiter leaves headroom below the -1 dBTP target. */
 const CEILING_DB = -2.6;
 /** The band's loudness before ducking. The vocal mix arrives at about -16 LUFS. */
@@ -62,10 +64,7 @@ function measureWaveformPeaks(samples: Float32Array): number[] {
 
 export async function masterSong(input: MasteringInput): Promise<Master> {
   const mix = mixStems(input.band, input.vocals);
-  // Limiting lowers the loudness, so a second pass makes up the difference.
-  for (let pass = 0; pass < 2; pass++) {
-    applyLimiter(mix, computeNormalizationGain(mix, TARGET_LUFS), CEILING_DB);
-  }
+  applyLimiter(mix, computeNormalizationGain(mix, TARGET_LUFS + LIMITING_LOSS_DB), CEILING_DB);
   return {
     audio: await encodeM4a(mix),
     waveformPeaks: measureWaveformPeaks(mix[0]),

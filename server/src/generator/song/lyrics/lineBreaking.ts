@@ -21,9 +21,10 @@ export function breakIntoLines(words: Word[]): Line[] {
   const bestLayouts: { cost: number; lines: Line[] }[] = [{ cost: 0, lines: [] }];
   words.forEach((lastWord, lastIndex) => {
     let bestLayout = { cost: Infinity, lines: [] as Line[] };
+    let syllableCount = 0;
     for (let firstIndex = lastIndex; firstIndex >= 0; firstIndex--) {
       const line = words.slice(firstIndex, lastIndex + 1);
-      const syllableCount = countSyllables(line);
+      syllableCount += countSyllables(line.slice(0, 1));
       if (syllableCount > MAX_LINE_SYLLABLE_COUNT) break;
       const previousLayout = bestLayouts[firstIndex]!;
       const previousEnding = words[firstIndex - 1];

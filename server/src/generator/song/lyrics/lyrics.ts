@@ -16,6 +16,8 @@ const MAX_VERSE_LINE_COUNT = 12;
 const MIN_SECTION_LINE_COUNT = 2;
 const MAX_BRIDGE_LINE_COUNT = 3;
 const MAX_REPEATED_TITLE_SYLLABLE_COUNT = 2;
+/** Bounds the time spent on pronunciation, since a song has room for few sentences. */
+const MAX_SAMPLED_SENTENCE_COUNT = 20;
 const MAX_MERGED_SYLLABLE_COUNT = 11;
 
 export interface Lyrics {
@@ -62,7 +64,7 @@ function selectDefaultTwist(sentences: Sentence[], awardedSentences: Sentence[])
       100 * Number(awardedSentences.includes(sentence)) +
       Math.abs(sentence.lines.length - 2) -
       2 * Number(isTurningPoint) -
-      (6 * sentence.index) / sentences.length
+      (6 * sentences.indexOf(sentence)) / sentences.length
     );
   });
 }
@@ -103,7 +105,7 @@ function selectVerseSentences(candidates: Sentence[], awardedSentences: Sentence
       scoreLineRhyme(sentence.lines[0], sentence.lines[1]) +
       scoreLineRhyme(sentence.lines.at(-1), next?.lines[0]);
     const isFragment = countSyllables(sentence.lines.flat()) < 5;
-    return Number(isFragment) - 2 * rhymeScore - (4 * gap) / candidates.length;
+    return Number(isFragment) - 2 * rhymeScore - (4 * gap) / candidates.at(-1)!.index;
   };
   for (;;) {
     selection.sort((first, second) => first.index - second.index);
@@ -143,18 +145,28 @@ function splitIntoVerses(sentences: Sentence[]): [Line[], Line[]] {
   return [writeVerse(sentences.slice(0, splitIndex)), writeVerse(sentences.slice(splitIndex))];
 }
 
+/** Parses the awarded sentences, the twists, the last sentence and an even sample of the rest. */
+function parseCandidates(input: LyricsInput): Sentence[] {
+  const texts = input.sentences.length > 0 ? input.sentences : [input.title];
+  const requiredIndexes = [...input.awardedIndexes, ...input.twistIndexes, texts.length - 1];
+  const stride = Math.ceil(texts.length / MAX_SAMPLED_SENTENCE_COUNT);
+  return texts.flatMap((text, index) =>
+    index % stride === 0 || requiredIndexes.includes(index)
+      ? { index, lines: breakIntoLines(parseWords(text)) }
+      : [],
+  );
+}
+
 /** Empty `awardedIndexes` or `twistIndexes` select a default gold sentence or twist. */
 export function writeLyrics(input: LyricsInput): Lyrics {
-  const texts = input.sentences.length > 0 ? input.sentences : [input.title];
-  const sentences = texts.map((text, index) => ({
-    index,
-    lines: breakIntoLines(parseWords(text)),
-  }));
+  const sentences = parseCandidates(input);
+  const findSentences = (indexes: number[]): Sentence[] =>
+    indexes.flatMap((index) => sentences.filter((sentence) => sentence.index === index));
   const hook = writeHook(input.title);
 
-  const awardedSentences = input.awardedIndexes.flatMap((index) => sentences[index] ?? []);
+  const awardedSentences = findSentences(input.awardedIndexes);
   if (awardedSentences.length === 0) awardedSentences.push(selectDefaultGold(sentences, hook));
-  const twists = input.twistIndexes.flatMap((index) => sentences[index] ?? []);
+  const twists = findSentences(input.twistIndexes);
   const twist =
     twists.length > 0
       ? findMinimum(twists.toReversed(), ({ lines }) => Math.abs(lines.length - 2.4))

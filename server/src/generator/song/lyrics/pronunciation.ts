@@ -28,21 +28,39 @@ function spellLetters(word: string): string[] {
   return Array.from(word).flatMap((letter) => findDictionaryPhonemes(`${letter}.`) ?? []);
 }
 
-/** Returns the phonemes of a word from `convertToSpokenWords`, with at least one vowel. */
-export function pronounceWord(spokenWord: string): string[] {
+/** Shortens each run of three or more equal letters, as in "sooooo", to `runLength`. */
+function removeElongation(word: string, runLength: number): string {
+  return word.replace(/(.)\1{2,}/g, '$1'.repeat(runLength));
+}
+
+function findKnownPhonemes(spokenWord: string): string[] | undefined {
   const word = spokenWord.toLowerCase();
-  const withoutElongation = (replacement: string): string =>
-    word.replace(/(.)\1{2,}/g, replacement);
-  const knownPhonemes =
+  const isInitialism =
+    spokenWord === spokenWord.toUpperCase() && word.length <= MAX_INITIALISM_LENGTH;
+  return (
     findDictionaryPhonemes(word) ??
-    findDictionaryPhonemes(withoutElongation('$1')) ??
-    findDictionaryPhonemes(withoutElongation('$1$1'));
-  if (knownPhonemes) return knownPhonemes;
-  if (spokenWord === spokenWord.toUpperCase() && word.length <= MAX_INITIALISM_LENGTH) {
-    return spellLetters(word);
-  }
-  const phonemes = predictPhonemes(withoutElongation('$1$1').slice(0, MAX_PREDICTED_WORD_LENGTH));
-  return phonemes.some(isVowel) ? addStress(phonemes) : [...phonemes, 'ah1'];
+    findDictionaryPhonemes(removeElongation(word, 1)) ??
+    findDictionaryPhonemes(removeElongation(word, 2)) ??
+    (isInitialism ? spellLetters(word) : undefined)
+  );
+}
+
+/** Maps each of `spokenWords`, from `convertToSpokenWords`, to phonemes with at least one vowel. */
+export function createLexicon(spokenWords: string[]): Map<string, string[]> {
+  const lexicon = new Map(spokenWords.map((word) => [word, findKnownPhonemes(word) ?? []]));
+  const unknownWords = [...lexicon.keys()].filter((word) => lexicon.get(word)!.length === 0);
+  const predictions = predictPhonemes(
+    unknownWords.map((word) =>
+      removeElongation(word.toLowerCase(), 2).slice(0, MAX_PREDICTED_WORD_LENGTH),
+    ),
+  );
+  predictions.forEach((phonemes, index) => {
+    lexicon.set(
+      unknownWords[index]!,
+      phonemes.some(isVowel) ? addStress(phonemes) : [...phonemes, 'ah1'],
+    );
+  });
+  return lexicon;
 }
 
 /** Returns the phonemes from the last stressed vowel on; equal results make a perfect rhyme. */

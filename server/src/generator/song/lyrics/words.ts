@@ -1,5 +1,5 @@
 import { isVowel, removeStress } from './phonemes.js';
-import { getRhymePhonemes, pronounceWord } from './pronunciation.js';
+import { createLexicon, getRhymePhonemes } from './pronunciation.js';
 import { convertToSpokenWords } from './spokenText.js';
 import { UNSTRESSED_WORDS } from './wordLists.js';
 
@@ -8,7 +8,7 @@ const MAX_WORD_SYLLABLE_COUNT = 10;
 /** Matches tokens that need splitting: scripts without spaces, and words joined by a dash or dots. */
 const COMPOUND_TOKEN =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]|\p{L}(?:—|--|…|\.{3})\p{L}/u;
-const VOCABLE = ['l', 'aa1'];
+const VOCABLES = 'La la la';
 
 export interface Word {
   /** The writer's own spelling, with adjacent punctuation. */
@@ -28,12 +28,11 @@ function splitToken(token: string): string[] {
   return Array.from(wordSegmenter.segment(token), ({ segment }) => segment);
 }
 
-function pronounceWithinLimit(spokenWords: string[]): string[][] {
+function limitSyllables(fullPronunciations: string[][]): string[][] {
   const pronunciations: string[][] = [];
   let remainingSyllableCount = MAX_WORD_SYLLABLE_COUNT;
-  for (const spokenWord of spokenWords) {
+  for (const phonemes of fullPronunciations) {
     if (remainingSyllableCount <= 0) break;
-    const phonemes = pronounceWord(spokenWord);
     const vowelIndexes = phonemes.flatMap((phoneme, index) => (isVowel(phoneme) ? index : []));
     pronunciations.push(phonemes.slice(0, vowelIndexes[remainingSyllableCount]));
     remainingSyllableCount -= vowelIndexes.length;
@@ -41,19 +40,7 @@ function pronounceWithinLimit(spokenWords: string[]): string[][] {
   return pronunciations;
 }
 
-function createWord(text: string, hasLeadingSpace: boolean): Word {
-  const spokenWords = convertToSpokenWords(text);
-  const spokenText = spokenWords.join(' ').toLowerCase();
-  return {
-    text,
-    hasLeadingSpace,
-    spokenText,
-    pronunciations: pronounceWithinLimit(spokenWords),
-    isFunctionWord: UNSTRESSED_WORDS.has(spokenText),
-  };
-}
-
-export function joinWords(words: Word[]): string {
+export function joinWords(words: Pick<Word, 'text' | 'hasLeadingSpace'>[]): string {
   return words
     .map(({ text, hasLeadingSpace }, index) => (hasLeadingSpace && index > 0 ? ` ${text}` : text))
     .join('');
@@ -67,17 +54,32 @@ export function parseWords(text: string): Word[] {
   const tokens = text
     .trim()
     .split(/\s+/)
-    .flatMap((token) => splitToken(token).map((part, index) => createWord(part, index === 0)));
-  const sungIndexes = tokens.flatMap((token, index) => (token.spokenText === '' ? [] : index));
-  if (sungIndexes.length === 0) {
-    const pronunciations = [VOCABLE, VOCABLE, VOCABLE];
-    return [{ ...createWord('la la la', true), text: text.trim() || 'La la la', pronunciations }];
+    .flatMap((token) =>
+      splitToken(token).map((part, index) => ({
+        text: part,
+        hasLeadingSpace: index === 0,
+        spokenWords: convertToSpokenWords(part),
+      })),
+    );
+  if (tokens.every(({ spokenWords }) => spokenWords.length === 0)) {
+    tokens[0]!.spokenWords = VOCABLES.split(' ');
   }
-  return sungIndexes.map((tokenIndex, index) => ({
-    ...tokens[tokenIndex]!,
-    text: joinWords(tokens.slice(index === 0 ? 0 : tokenIndex, sungIndexes[index + 1])),
-    hasLeadingSpace: index === 0 || tokens[tokenIndex]!.hasLeadingSpace,
-  }));
+  const lexicon = createLexicon(tokens.flatMap(({ spokenWords }) => spokenWords));
+  const sungIndexes = tokens.flatMap(({ spokenWords }, index) =>
+    spokenWords.length > 0 ? index : [],
+  );
+  return sungIndexes.map((tokenIndex, index) => {
+    const { spokenWords, hasLeadingSpace } = tokens[tokenIndex]!;
+    const spokenText = spokenWords.join(' ').toLowerCase();
+    return {
+      text:
+        joinWords(tokens.slice(index === 0 ? 0 : tokenIndex, sungIndexes[index + 1])) || VOCABLES,
+      hasLeadingSpace: index === 0 || hasLeadingSpace,
+      spokenText,
+      pronunciations: limitSyllables(spokenWords.map((word) => lexicon.get(word)!)),
+      isFunctionWord: UNSTRESSED_WORDS.has(spokenText),
+    };
+  });
 }
 
 export function countSyllables(words: Word[]): number {

@@ -46,11 +46,23 @@ function runFlite(commandArguments: string[], files = new Map<string, File>()): 
   return new TextDecoder().decode(output.data).trim();
 }
 
-/** Applies Flite's letter-to-sound rules to a lowercase ASCII `word`. Vowels carry no stress. */
-export function predictPhonemes(word: string): string[] {
-  return runFlite(['-voice', 'kal', '-ps', '-t', word, '-o', 'none'])
-    .split(' ')
-    .filter((phoneme) => phoneme !== PAUSE_PHONEME && phoneme !== '');
+/** Applies Flite's letter-to-sound rules to lowercase ASCII `words`. Vowels carry no stress. */
+export function predictPhonemes(words: string[]): string[][] {
+  if (words.length === 0) return [];
+  // Each comma becomes a pause that separates the output. The discarded audio is kept very short.
+  const output = runFlite([
+    '-voice',
+    'kal',
+    '-ps',
+    '--setf',
+    'duration_stretch=0.05',
+    '-t',
+    words.join(', '),
+    '-o',
+    'none',
+  ]);
+  const phrases = output.split(PAUSE_PHONEME).slice(1, -1);
+  return words.map((_, index) => phrases[index]?.match(/\S+/g) ?? []);
 }
 
 function parseSegments(output: string): PhonemeSegment[] {

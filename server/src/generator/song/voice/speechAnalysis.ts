@@ -91,7 +91,7 @@ function estimateEnvelope(
 function measureVoicing(samples: Float32Array, centerIndex: number): number {
   const startIndex = clampValue(centerIndex - PITCH_PERIOD, 0, samples.length - WINDOW_SIZE);
   let peakCorrelation = 0;
-  for (let lag = 0.7 * PITCH_PERIOD; lag <= 1.4 * PITCH_PERIOD; lag++) {
+  for (let lag = 0.7 * PITCH_PERIOD; lag <= 1.4 * PITCH_PERIOD; lag += 2) {
     let product = 0;
     let energy = POWER_FLOOR;
     for (let index = startIndex; index < startIndex + PITCH_PERIOD; index += 2) {
