@@ -220,6 +220,7 @@ CREATE TABLE "rooms" (
 	"status" "room_status" DEFAULT 'generating' NOT NULL,
 	"sentence_count" integer DEFAULT 0 NOT NULL,
 	"human_sentence_count" integer DEFAULT 0 NOT NULL,
+	"writer_count" integer DEFAULT 0 NOT NULL,
 	"twist_count" integer DEFAULT 0 NOT NULL,
 	"last_sentence_kind" "sentence_kind",
 	"last_sentence_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
