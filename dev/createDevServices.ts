@@ -25,9 +25,13 @@ function getDevServerUrl(): string {
 }
 
 export function createDevServices(): Services {
+  const fakeBilling = createFakeBilling();
+  // In the debugger's console, `fakeBilling.outcome = 'failed'` sets the next purchase's result.
+  Object.assign(globalThis, { fakeBilling });
+
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevServerUrl(),
-    billing: createFakeBilling(),
+    billing: fakeBilling,
     crashReporter: { reportError: (error) => console.error(error) },
     network: createDeviceNetwork(),
     photos: devicePhotos,

@@ -8,6 +8,7 @@ import { useRevealBanner } from '@/hooks/useRevealBanner';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { usePlayerEffects } from '@/player/usePlayerEffects';
 import { usePushNotifications } from '@/screens/Notifications/usePushNotifications';
+import { useUnfinishedPurchases } from '@/screens/Paywall/useUnfinishedPurchases';
 import { useRefundToast } from '@/screens/Reveal/useRefundToast';
 import { useServices } from '@/services/ServicesContext';
 import { useAppFonts, useIsThemeHydrated } from '@/theme';
@@ -18,6 +19,7 @@ function AppEffects(): null {
   useRefundToast();
   usePushNotifications();
   usePlayerEffects();
+  useUnfinishedPurchases();
   return null;
 }
 

@@ -1,15 +1,21 @@
+/** The product ids in both stores. The server lists the same in billing/storeClient.ts. */
+export const PLAN_IDS = { month: 'balladry_pro_monthly', year: 'balladry_pro_yearly' } as const;
+
 export interface Plan {
   id: string;
   /** Formatted by the store, in the user's currency. */
   displayPrice: string;
+  price: number;
+  /** ISO 4217. */
+  currencyCode: string;
   period: 'month' | 'year';
 }
 
 export interface StorePurchase {
-  planId: string;
-  /** What the server checks with the store: a transaction id or a purchase token. */
+  id: string;
+  /** What the server checks with the store: a signed transaction or a purchase token. */
   receipt: string;
-  store: 'appStore' | 'playStore' | 'dev';
+  store: 'appStore' | 'playStore';
   /** `false` until `finishPurchase` has been called. */
   isFinished: boolean;
 }

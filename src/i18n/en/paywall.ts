@@ -1,1 +1,69 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Balladry Pro',
+  headlines: {
+    general: 'Give every story an encore.',
+    remix: 'Same story. Now it’s jazz.',
+    illustration: 'See what you all wrote.',
+    video: 'Your story, now showing.',
+    autoDj: 'A station that knows you.',
+    backgroundPlay: 'The band plays on.',
+  },
+  benefits: {
+    credits: {
+      title: '{{count}} credits a month',
+      description: 'Enough for {{count}} remixes, or mix and match',
+      fallbackTitle: 'Ten times the credits',
+      fallbackDescription: 'A fresh supply every month',
+    },
+    remix: { title: 'Remix any song', description: 'Jazz, Metal, Lo-fi and more' },
+    illustration: {
+      title: 'Illustrate your stories',
+      description: 'Key scenes, drawn and captioned',
+    },
+    video: { title: 'Make video clips', description: 'With the song and lyrics, ready to share' },
+    radio: {
+      title: 'Auto-DJ and background play',
+      description: 'An endless mix, even with the screen off',
+    },
+  },
+  plans: {
+    label: 'Plan',
+    month: { name: 'Monthly', price: '{{price}} a month' },
+    year: { name: 'Yearly', price: '{{price}} a year' },
+    billedMonthly: 'Billed every month',
+    monthlyEquivalent: 'Just {{price}} a month',
+    saving: 'Save {{percent, number}}%',
+    missingTitle: 'No prices yet',
+    unavailable: 'The store didn’t answer. Check that you’re signed in to it.',
+    offline: 'They appear when you’re back online.',
+  },
+  subscribe: 'Get Pro',
+  subscribeForPrice: 'Get Pro for {{price}}',
+  renewalSummary: 'Renews automatically. Cancel any time.',
+  renewalTerms:
+    'Your store account is charged when you confirm. Pro renews at the same price each period unless you cancel in the store’s subscription settings at least 24 hours before the period ends. Credits reset monthly and don’t roll over.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  restore: 'Restore',
+  toasts: {
+    purchased: 'Welcome to Pro.',
+    restored: 'Pro is restored. Welcome back.',
+    nothingToRestore: 'This store account has no active subscription.',
+    restoreFailed: 'The store couldn’t be reached. Try again.',
+    failed: 'The purchase didn’t go through. Try again.',
+    unconfirmed: 'We couldn’t confirm your purchase yet. It’s safe: tap Restore in a moment.',
+  },
+  pending: {
+    title: 'Waiting for approval',
+    message: 'Pro starts by itself once the purchase is approved. You can close this.',
+  },
+  member: {
+    headline: 'You’re with the band.',
+    plan: { month: 'Monthly plan', year: 'Yearly plan' },
+    renews: 'Renews on {{date}}',
+    ends: 'Ends on {{date}}',
+    active: 'Active',
+    manage: 'Manage subscription',
+    manageFailed: 'Open Subscriptions in your store’s settings.',
+  },
+} as const;
