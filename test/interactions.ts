@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AppState, Modal, type AppStateStatus } from 'react-native';
 
 import type { SocketEvent } from '@/api/types';
 
@@ -28,4 +28,14 @@ export async function finishSheetDismissal(): Promise<void> {
   await act(async () =>
     screen.UNSAFE_getAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
   );
+}
+
+/** Fires the event for every current subscriber of the preset's `AppState` mock. */
+export async function changeAppState(state: AppStateStatus): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls
+    .filter((_call, index) => results[index]?.value.remove.mock.calls.length === 0)
+    .map(([, listener]) => listener);
+  act(() => listeners.forEach((listener) => listener(state)));
+  await advanceTime(SETTLE_DURATION_MS);
 }

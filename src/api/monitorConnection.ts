@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { onForeground } from '@/lib/onForeground';
 import type { Services } from '@/services/services';
 
 import type { Backend } from './backend';
@@ -32,10 +33,13 @@ export function monitorConnection({ network }: Services, { anonymousApi }: Backe
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
+  // A request that was in flight at suspension fails, although the server is reachable.
+  const unsubscribeFromForeground = onForeground(probeServer);
   const probeInterval = setInterval(probeServer, PROBE_INTERVAL_MS);
 
   return () => {
     unsubscribeFromNetwork();
+    unsubscribeFromForeground();
     appStateSubscription.remove();
     clearInterval(probeInterval);
   };

@@ -2,6 +2,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 
 import { useApi } from './BackendContext';
 import { unwrapResponse } from './client';
+import { CURSOR_PAGINATION } from './pagination';
 import { createQueryKey } from './queryKeys';
 import type { RoomSummary } from './types';
 
@@ -19,8 +20,7 @@ export function useOwnRoomsQuery(status: OwnRoomStatus): UseInfiniteQueryResult<
     queryKey: createQueryKey('rooms', 'own', status),
     queryFn: ({ pageParam }) =>
       unwrapResponse(api.GET('/me/rooms', { params: { query: { status, cursor: pageParam } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
     select: ({ pages }) => ({
       rooms: pages.flatMap((page) => page.items),
       unreadCount: pages[0]?.unreadCount ?? 0,

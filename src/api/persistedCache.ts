@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -11,6 +11,12 @@ import { milliseconds } from 'date-fns/milliseconds';
 const CACHE_VERSION = '1';
 const MAX_AGE_MS = milliseconds({ days: 30 });
 
+/** Android cannot read back a value above 2 MB, and a UTF-16 unit takes up to 3 bytes. */
+const MAX_CACHE_LENGTH = 650_000;
+/** Every stored page of a list is refetched at launch, one after another. */
+const MAX_PAGE_COUNT = 5;
+
+type StoredQuery = DehydratedState['queries'][number];
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
 /** A query opts out with `meta: { isPersisted: false }`. */
@@ -19,12 +25,39 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted !== false && state.data !== undefined && isRecent;
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
+
 /** A query whose last refetch failed is stored as the success that preceded it. */
-function serializeCache(cache: PersistedClient): string {
-  const queries = cache.clientState.queries.map((query) => ({
+function prepareQuery({ state, ...query }: StoredQuery): StoredQuery {
+  const data = truncatePages(state.data);
+  return {
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-  }));
+    state: { ...state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
+function serializeCache(cache: PersistedClient): string {
+  const candidates = cache.clientState.queries
+    .map(prepareQuery)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const queries: StoredQuery[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of candidates) {
+    remainingLength -= JSON.stringify(query).length;
+    if (remainingLength < 0) break;
+    queries.push(query);
+  }
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 

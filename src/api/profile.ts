@@ -1,20 +1,17 @@
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
-  useQueryClient,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useApi } from './BackendContext';
 import { unwrapResponse } from './client';
+import { CURSOR_PAGINATION } from './pagination';
 import { createQueryKey } from './queryKeys';
 import type { Schemas } from './types';
 
 export type LedgerEntry = Schemas['LedgerEntry'];
-export type Block = Schemas['Block'];
 
 /** Fetches only while `isVisible`, and again on each return once the figures are stale. */
 export function useStatisticsQuery(isVisible: boolean): UseQueryResult<Schemas['Statistics']> {
@@ -33,33 +30,7 @@ export function useLedgerQuery(): UseInfiniteQueryResult<LedgerEntry[]> {
     queryKey: createQueryKey('me', 'ledger'),
     queryFn: ({ pageParam }) =>
       unwrapResponse(api.GET('/me/ledger', { params: { query: { cursor: pageParam } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
-}
-
-export function useBlocksQuery(): UseInfiniteQueryResult<Block[]> {
-  const api = useApi();
-  return useInfiniteQuery({
-    queryKey: createQueryKey('blocks'),
-    queryFn: ({ pageParam }) =>
-      unwrapResponse(api.GET('/me/blocks', { params: { query: { cursor: pageParam } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
-}
-
-export function useUnblockWriterMutation(): UseMutationResult<unknown, Error, string> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (id) => unwrapResponse(api.DELETE('/me/blocks/{id}', { params: { path: { id } } })),
-    onSuccess() {
-      for (const resource of ['room', 'rooms', 'blocks'] as const) {
-        void queryClient.invalidateQueries({ queryKey: createQueryKey(resource) });
-      }
-    },
   });
 }

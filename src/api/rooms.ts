@@ -11,6 +11,7 @@ import {
 
 import { useApi } from './BackendContext';
 import { unwrapResponse } from './client';
+import { CURSOR_PAGINATION } from './pagination';
 import { createQueryKey } from './queryKeys';
 import type { Room, RoomSummary, Schemas } from './types';
 
@@ -52,8 +53,7 @@ export function useOpenRoomsQuery(isVisible: boolean): UseInfiniteQueryResult<Op
     queryKey: createQueryKey('rooms', 'open'),
     queryFn: ({ pageParam }) =>
       unwrapResponse(api.GET('/rooms', { params: { query: { cursor: pageParam } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
     select: ({ pages }) => ({
       rooms: pages.flatMap((page) => page.items),
       waitingCount: pages[0]?.waitingCount ?? 0,

@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { handleAccountChange } from '@/auth/handleAccountChange';
+import { onForeground } from '@/lib/onForeground';
 import type { Services } from '@/services/services';
 
 import type { Backend } from './backend';
@@ -65,8 +66,11 @@ export function synchronizeCache(services: Services, backend: Backend): () => vo
   const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
     if (selectIsOffline(previousState) && !selectIsOffline(state)) reopenSocket();
   });
+  // The system can drop the socket of a suspended app without a close event.
+  const unsubscribeFromForeground = onForeground(reopenSocket);
 
   return () => {
+    unsubscribeFromForeground();
     unsubscribeFromSession();
     unsubscribeFromConnection();
     closeSocket();

@@ -12,12 +12,27 @@ function isGatewayFailure({ status, headers }: Response): boolean {
   return GATEWAY_STATUSES.includes(status) && !headers.get('Content-Type')?.includes('json');
 }
 
+/** `fetch` resolves with the headers, and the body can still stall or break off. */
+async function fetchCompleteResponse(
+  network: NetworkService,
+  request: Request,
+  signal: AbortSignal,
+): Promise<Response> {
+  const response = await network.fetch(request, signal);
+  const body = await response.text();
+  return new Response(body || null, { status: response.status, headers: response.headers });
+}
+
 /** Sends `request` with a timeout, and records whether the server was reachable. */
 export async function sendRequest(network: NetworkService, request: Request): Promise<Response> {
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const response = await network.fetch(request, controller.signal);
+    const response = await new Promise<Response>((resolve, reject) => {
+      // On Android, `text()` of expo/fetch never settles after an abort or a broken connection.
+      controller.signal.addEventListener('abort', reject);
+      fetchCompleteResponse(network, request, controller.signal).then(resolve, reject);
+    });
     useConnectionStore.setState({ isServerUnreachable: isGatewayFailure(response) });
     return response;
   } catch {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { usePushSettingsQuery, useSavePushTokenMutation } from '@/api/notifications';
 import { showToast } from '@/components';
-import { navigationRef } from '@/navigation/navigationRef';
+import { isRoomShown, navigationRef } from '@/navigation/navigationRef';
 import type { PushMessage } from '@/services/push';
 import { useServices } from '@/services/ServicesContext';
 
@@ -23,10 +23,8 @@ function openRoom(message: PushMessage): void {
 /** In the foreground, a reveal needs no banner here, because its socket event shows one. */
 function handleMessage(message: PushMessage): void {
   if (message.isTapped) return openRoom(message);
-  if (message.type !== 'turn' || !navigationRef.isReady()) return;
+  if (message.type !== 'turn' || !navigationRef.isReady() || isRoomShown(message.roomId)) return;
 
-  const params = navigationRef.getCurrentRoute()?.params;
-  if (params && 'roomId' in params && params.roomId === message.roomId) return;
   showToast({
     message: t('notifications.turnBanner'),
     action: { label: t('notifications.turnBannerAction'), onPress: () => openRoom(message) },

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
 import { showErrorToast } from '@/api/errorMessage';
-import { useBlocksQuery, useUnblockWriterMutation, type Block } from '@/api/profile';
+import { useBlocksQuery, useUnblockWriterMutation, type Block } from '@/api/blocks';
 import {
   Avatar,
   Button,

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBlockWriterMutation } from '@/api/blocks';
 import { showErrorToast } from '@/api/errorMessage';
-import { useBlockWriterMutation, useCreateReportMutation, type ReportReason } from '@/api/reports';
+import { useCreateReportMutation, type ReportReason } from '@/api/reports';
 import { BottomSheet, Button, RadioOption, showToast } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
