@@ -9,7 +9,7 @@ import type { AssetKind, AssetRow } from './tables.js';
 
 const renderAssetJob: Job<StoryRevision & { assetId: string }> = {
   name: 'renderAsset',
-  lane: 'asset',
+  queue: 'asset',
   maxAttempts: 3,
 
   async run(context, { assetId, ...storyRevision }) {

@@ -4,7 +4,7 @@ import type { Executor } from '../db/database.js';
 import { workerHeartbeats } from './tables.js';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
-const silenceThreshold = sql`now() - interval '25 seconds'`;
+const heartbeatExpiryTime = sql`now() - interval '25 seconds'`;
 
 async function recordHeartbeat(executor: Executor, poolId: string): Promise<void> {
   await executor
@@ -15,11 +15,11 @@ async function recordHeartbeat(executor: Executor, poolId: string): Promise<void
 
 /** graphile-worker itself keeps a dead worker's jobs locked for 4 hours. */
 async function unlockDeadWorkers(executor: Executor): Promise<void> {
-  await executor.delete(workerHeartbeats).where(lt(workerHeartbeats.seenAt, silenceThreshold));
+  await executor.delete(workerHeartbeats).where(lt(workerHeartbeats.seenAt, heartbeatExpiryTime));
   await executor.execute(sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
-    where locked_at < ${silenceThreshold}
+    where locked_at < ${heartbeatExpiryTime}
       and locked_by not in (select pool_id from worker_heartbeats)
     having count(*) > 0`);
 }

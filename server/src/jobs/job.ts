@@ -6,13 +6,13 @@ import type { Executor } from '../db/database.js';
 /** Extra queue attempts, in which a job that has used `maxAttempts` runs only `handleFailure`. */
 const FAILURE_HANDLER_ATTEMPT_COUNT = 10;
 
-/** Each lane has its own workers, so a long video never delays an opener or an original song. */
-export type JobLane = 'default' | 'song' | 'asset';
+/** Each queue has its own workers, so slow storage or a long video never delays an opener or a song. */
+export type JobQueue = 'default' | 'media' | 'song' | 'asset';
 
 /** A job can run more than once, so `run` and `handleFailure` must be idempotent. */
 export interface Job<Payload = unknown> {
   name: string;
-  lane: JobLane;
+  queue: JobQueue;
   maxAttempts: number;
   /** A crontab pattern in UTC. One instance runs each occurrence. */
   schedule?: string;
@@ -23,7 +23,7 @@ export interface Job<Payload = unknown> {
 
 interface EnqueueOptions {
   delaySec?: number;
-  /** A user's nth waiting job in a lane ranks behind every other user's earlier ones. */
+  /** A user's nth waiting job in a queue ranks behind every other user's earlier ones. */
   userId?: string | null;
 }
 
@@ -34,7 +34,7 @@ export async function enqueueJob<Payload>(
   { delaySec = 0, userId }: EnqueueOptions = {},
 ): Promise<void> {
   const maxAttempts = job.maxAttempts + (job.handleFailure ? FAILURE_HANDLER_ATTEMPT_COUNT : 0);
-  const keyPrefix = userId ? `${job.lane}:${userId}:` : null;
+  const keyPrefix = userId ? `${job.queue}:${userId}:` : null;
   await executor.execute(sql`select graphile_worker.add_job(
     ${job.name},
     ${JSON.stringify(payload)}::json,

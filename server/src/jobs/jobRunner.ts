@@ -13,22 +13,23 @@ import type { Pool } from 'pg';
 import type { AppContext } from '../context.js';
 import { createDatabase } from '../db/database.js';
 import { startHeartbeat } from './heartbeat.js';
-import type { JobLane } from './job.js';
+import type { JobQueue } from './job.js';
 import { jobTable } from './jobTable.js';
 import { createTaskList } from './taskList.js';
 
-const DEFAULT_LANE_CONCURRENCY = 4;
+const QUEUES: JobQueue[] = ['default', 'media', 'song', 'asset'];
+const DEFAULT_QUEUE_CONCURRENCY = 4;
 /** A song renders its band and its vocal in parallel. */
 const THREADS_PER_SONG = 2;
 const POLL_INTERVAL_MS = 1000;
 const RESTART_DELAY_MS = 1000;
-/** Each lane holds one connection for LISTEN. */
-const QUEUE_POOL_SIZE = 6;
+/** Each queue holds one connection for LISTEN. */
+const QUEUE_POOL_SIZE = 7;
 
-function createLaneOptions(context: AppContext, queuePool: Pool, lane: JobLane): RunnerOptions {
+function createQueueOptions(context: AppContext, queuePool: Pool, queue: JobQueue): RunnerOptions {
   const threadCount = context.config.RENDER_THREAD_COUNT ?? availableParallelism();
   const renderConcurrency = Math.max(1, Math.floor(threadCount / THREADS_PER_SONG));
-  const jobs = jobTable.filter((job) => job.lane === lane);
+  const jobs = jobTable.filter((job) => job.queue === queue);
   const cronItems = jobs.flatMap(({ name, schedule, maxAttempts }) =>
     schedule ? [{ task: name, match: schedule, options: { maxAttempts } }] : [],
   );
@@ -36,7 +37,7 @@ function createLaneOptions(context: AppContext, queuePool: Pool, lane: JobLane):
     pgPool: queuePool,
     taskList: createTaskList(context, jobs),
     parsedCronItems: parseCronItems(cronItems),
-    concurrency: lane === 'default' ? DEFAULT_LANE_CONCURRENCY : renderConcurrency,
+    concurrency: queue === 'default' ? DEFAULT_QUEUE_CONCURRENCY : renderConcurrency,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger: new WorkerLogger(() => (level, message) => {
@@ -45,7 +46,7 @@ function createLaneOptions(context: AppContext, queuePool: Pool, lane: JobLane):
   };
 }
 
-/** Returns a function that stops the lanes after the jobs in progress finish. */
+/** Returns a function that stops the queues after the jobs in progress finish. */
 export function startJobRunner(context: AppContext): () => Promise<void> {
   const { config, logger } = context;
   const queuePool = createDatabase(config.DATABASE_URL, QUEUE_POOL_SIZE, logger).$client;
@@ -53,13 +54,13 @@ export function startJobRunner(context: AppContext): () => Promise<void> {
   const runners = new Set<Runner>();
   let isStopping = false;
 
-  async function runLaneUntilExit(lane: JobLane): Promise<void> {
+  async function runQueueUntilExit(queue: JobQueue): Promise<void> {
     let poolId = '';
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => {
       poolId = workerPool.id;
     });
-    const runner = await run({ ...createLaneOptions(context, queuePool, lane), events });
+    const runner = await run({ ...createQueueOptions(context, queuePool, queue), events });
     livePoolIds.add(poolId);
     runners.add(runner);
     events.on('stop', () => runners.delete(runner));
@@ -71,17 +72,17 @@ export function startJobRunner(context: AppContext): () => Promise<void> {
   }
 
   /** A runner exits when a database outage keeps it from releasing a job. */
-  async function superviseLane(lane: JobLane): Promise<void> {
+  async function superviseQueue(queue: JobQueue): Promise<void> {
     while (!isStopping) {
-      await runLaneUntilExit(lane).catch((error: unknown) =>
-        logger.warn({ err: error, lane }, 'Job lane failed'),
+      await runQueueUntilExit(queue).catch((error: unknown) =>
+        logger.warn({ err: error, queue }, 'Job queue failed'),
       );
       if (!isStopping) await setTimeout(RESTART_DELAY_MS);
     }
   }
 
   const stopHeartbeat = startHeartbeat(context, livePoolIds);
-  const supervisors = [superviseLane('default'), superviseLane('song'), superviseLane('asset')];
+  const supervisors = QUEUES.map(superviseQueue);
   return async () => {
     isStopping = true;
     await Promise.all([...[...runners].map((runner) => runner.stop()), ...supervisors]);

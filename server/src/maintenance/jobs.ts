@@ -34,7 +34,7 @@ function deleteUnattachedUploads({ database }: AppContext): Promise<void> {
 export const maintenanceJobs: Job[] = [
   {
     name: 'deleteExpiredData',
-    lane: 'default',
+    queue: 'default',
     maxAttempts: 3,
     schedule: '17 * * * *',
     async run(context) {

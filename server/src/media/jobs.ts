@@ -3,7 +3,7 @@ import { enqueueJob, type Job } from '../jobs/job.js';
 
 const deleteMediaJob: Job<{ mediaIds: string[] }> = {
   name: 'deleteMedia',
-  lane: 'default',
+  queue: 'media',
   maxAttempts: 20,
   async run({ mediaStorage }, { mediaIds }) {
     for (const mediaId of mediaIds) await mediaStorage.deleteObject(mediaId);

@@ -10,7 +10,7 @@ export function getCoverMediaIds(cover: StoredCover): string[] {
 
 export const drawCoverJob: Job<StoryRevision> = {
   name: 'drawCover',
-  lane: 'default',
+  queue: 'media',
   maxAttempts: 4,
 
   async run(context, storyRevision) {

@@ -67,7 +67,6 @@ export async function getReveal(
     listLikes(database, roomId, userId),
     listRoomTracks(database, roomId),
   ]);
-  const hasStoryPage = (room.visibility === 'open' || room.isPublished) && room.hiddenAt === null;
   return {
     roomId,
     status: getRevealStatus(reveal),
@@ -85,6 +84,6 @@ export async function getReveal(
     likes,
     tracks,
     assets,
-    shareUrl: hasStoryPage ? getStoryUrl(config, roomId) : null,
+    shareUrl: room.isListed ? getStoryUrl(config, roomId) : null,
   };
 }

@@ -48,7 +48,7 @@ function recordSongFailure(
 
 export const composeSongJob: Job<StoryRevision> = {
   name: 'composeSong',
-  lane: 'song',
+  queue: 'song',
   maxAttempts: 1 + SONG_RETRY_COUNT,
 
   async run(context, storyRevision) {

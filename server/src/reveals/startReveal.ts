@@ -8,7 +8,7 @@ import { REVEAL_DEADLINE_SEC, updateReveal } from './updateReveal.js';
 
 export const enforceRevealDeadlineJob: Job<{ roomId: string }> = {
   name: 'enforceRevealDeadline',
-  lane: 'default',
+  queue: 'default',
   maxAttempts: 20,
   async run(context, { roomId }) {
     const reveal = await getRevealRow(context.database, roomId);
@@ -22,7 +22,7 @@ export const enforceRevealDeadlineJob: Job<{ roomId: string }> = {
 export async function startReveal(transaction: Executor, roomId: string): Promise<void> {
   await transaction.insert(reveals).values({
     roomId,
-    writerCount: sql`(select count(*) from participants where room_id = ${roomId} and has_written)`,
+    writerCount: sql`(select writer_count from rooms where id = ${roomId})`,
   });
   await enqueueJob(transaction, writeSummaryJob, { roomId, revision: 0 });
   await enqueueJob(

@@ -29,7 +29,7 @@ async function describeSeedPhoto(
 
 export const writeOpenerJob: Job<{ roomId: string }> = {
   name: 'writeOpener',
-  lane: 'default',
+  queue: 'default',
   maxAttempts: 2,
 
   async run(context, { roomId }) {

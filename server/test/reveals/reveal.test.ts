@@ -49,6 +49,26 @@ describe('completion', () => {
     expect(await getReveal(story)).toMatchObject({ title: 'Fake Title', songStatus: 'pending' });
   });
 
+  it('reveals the story with its awards when the narrator keeps failing', async () => {
+    server.generator.generateCitation.mockRejectedValue(new Error('Narrator failure'));
+    const story = await createCompleteStory(server);
+
+    await server.jobs.drain();
+
+    expect(await getReveal(story)).toMatchObject({
+      status: 'ready',
+      awards: { bronze: expect.any(String) },
+    });
+  });
+
+  it('still counts a writer who has deleted their data', async () => {
+    const { room, creator, writer } = await createCompleteStory(server);
+
+    await writer.delete('/me');
+
+    expect((await creator.get(`/rooms/${room.id}`)).body.writerCount).toBe(2);
+  });
+
   it('writes a summary without the story when moderation rejects every other', async () => {
     server.generator.generateSummary.mockImplementation(async ({ sentences }) => ({
       title: sentences.length > 0 ? REJECTED_WORD : 'Untitled',

@@ -1,11 +1,13 @@
 import { makeWorkerUtils, runTaskListOnce } from 'graphile-worker';
 import type { AppContext } from '../../src/context.js';
+import { createDatabase } from '../../src/db/database.js';
 import { jobTable } from '../../src/jobs/jobTable.js';
 import { silentWorkerLogger } from '../../src/jobs/silentWorkerLogger.js';
 import { createTaskList } from '../../src/jobs/taskList.js';
 
 export async function createJobQueue(context: AppContext) {
-  const pgPool = context.database.$client;
+  // A run holds a connection while its jobs need others, so it must not use the server's pool.
+  const pgPool = createDatabase(context.config.DATABASE_URL, 4, context.logger).$client;
   const options = { pgPool, logger: silentWorkerLogger, noHandleSignals: true };
   const workerUtils = await makeWorkerUtils(options);
 
@@ -40,6 +42,9 @@ export async function createJobQueue(context: AppContext) {
     /** Runs one occurrence of a scheduled job. */
     runScheduled: (name: string) => jobTable.find((job) => job.name === name)!.run(context, {}),
     clear: async () => workerUtils.completeJobs(await listJobIds('true')),
-    release: () => workerUtils.release(),
+    async release() {
+      await workerUtils.release();
+      await pgPool.end();
+    },
   };
 }
