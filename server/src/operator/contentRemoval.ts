@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 import { listPendingAssets, refundAsset } from '../assets/pendingAssets.js';
 import { assetKind, assets } from '../assets/tables.js';
 import type { AppContext } from '../context.js';
@@ -19,16 +19,20 @@ import { resolveReports } from './reportReview.js';
 export async function removeSentence(context: AppContext, request: OperatorRequest): Promise<void> {
   const { targetId } = request;
   const roomId = await runAuditedAction(context, 'removeSentence', request, async (transaction) => {
-    const { roomId } = getTargetRow(
-      await transaction
-        .update(sentences)
-        .set({ removedAt: sql`now()` })
-        .where(eq(sentences.id, targetId))
-        .returning(),
+    const { roomId, index } = getTargetRow(
+      await transaction.select().from(sentences).where(eq(sentences.id, targetId)),
       'sentence',
       targetId,
     );
     await lockRoomRow(transaction, roomId);
+    // The narrator's later sentences can repeat the removed words.
+    const isLaterNarratorSentence = and(gt(sentences.index, index), ne(sentences.kind, 'human'));
+    await transaction
+      .update(sentences)
+      .set({ removedAt: sql`now()` })
+      .where(
+        and(eq(sentences.roomId, roomId), or(eq(sentences.id, targetId), isLaterNarratorSentence)),
+      );
     const newRevision = await withdrawDerivedContent(transaction, roomId);
     if (newRevision) await enqueueJob(transaction, writeSummaryJob, newRevision);
     await resolveReports(transaction, roomId, 'removed', eq(reports.targetId, targetId));

@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import type { Executor } from '../db/database.js';
-import { updateHiddenState } from '../reports/createReport.js';
+import { hasEnoughReportsToHide } from '../reports/createReport.js';
 import { reports } from '../reports/tables.js';
 import { lockRoomRow } from '../rooms/access.js';
 import { rooms, sentences } from '../rooms/tables.js';
+import { updateRadioListing } from '../tracks/radioListing.js';
 import { getTargetRow, runAuditedAction, type OperatorRequest } from './audit.js';
 
 /** `text` and `authorId` belong to the reported sentence, or else to the room's seed. */
@@ -50,7 +51,11 @@ export async function resolveReports(
     .update(reports)
     .set({ resolution, resolvedAt: sql`now()` })
     .where(and(eq(reports.roomId, roomId), isNull(reports.resolvedAt), condition));
-  await updateHiddenState(transaction, roomId);
+  await transaction
+    .update(rooms)
+    .set({ hiddenAt: null })
+    .where(and(eq(rooms.id, roomId), not(hasEnoughReportsToHide)));
+  await updateRadioListing(transaction, roomId);
 }
 
 /** Also dismisses the other reports of the same content. */

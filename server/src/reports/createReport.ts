@@ -1,11 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Executor } from '../db/database.js';
-import { createRoomNotFoundError, getVisibleRoom, lockRoomRow } from '../rooms/access.js';
+import { getVisibleRoom, lockRoomRow } from '../rooms/access.js';
 import { getVisibleSentence } from '../rooms/sentenceAccess.js';
 import { rooms } from '../rooms/tables.js';
 import { updateRadioListing } from '../tracks/radioListing.js';
-import { tracks } from '../tracks/tables.js';
+import { getVisibleTrack } from '../tracks/trackAccess.js';
 import type { ReportRequest } from './schemas.js';
 import { reports } from './tables.js';
 
@@ -16,20 +16,10 @@ const isEstablishedReporter = sql`users.banned_at is null
   and users.created_at <= reports.created_at - interval '1 day'
   and exists (select from sentences where sentences.author_id = users.id)`;
 
-/** Call it with the room's row locked, after a report is added or resolved. */
-export async function updateHiddenState(transaction: Executor, roomId: string): Promise<void> {
-  const reporterCount = sql`(select count(distinct users.id)
-    from reports join users on users.id = reports.reporter_id
-    where reports.room_id = rooms.id and reports.resolved_at is null and ${isEstablishedReporter})`;
-  await transaction
-    .update(rooms)
-    .set({
-      hiddenAt: sql`case when ${reporterCount} >= ${REPORTER_COUNT_TO_HIDE}
-        then coalesce(rooms.hidden_at, now()) end`,
-    })
-    .where(eq(rooms.id, roomId));
-  await updateRadioListing(transaction, roomId);
-}
+export const hasEnoughReportsToHide = sql`((select count(distinct users.id)
+  from reports join users on users.id = reports.reporter_id
+  where reports.room_id = rooms.id and reports.resolved_at is null and ${isEstablishedReporter})
+  >= ${REPORTER_COUNT_TO_HIDE})`;
 
 async function getTargetRoomId(
   executor: Executor,
@@ -38,14 +28,8 @@ async function getTargetRoomId(
 ): Promise<string> {
   if (targetType === 'sentence')
     return (await getVisibleSentence(executor, targetId, userId)).roomId;
-  if (targetType !== 'track') return (await getVisibleRoom(executor, targetId, userId)).id;
-
-  const [track] = await executor
-    .select({ roomId: tracks.roomId })
-    .from(tracks)
-    .where(eq(tracks.id, targetId));
-  if (!track) throw createRoomNotFoundError();
-  return (await getVisibleRoom(executor, track.roomId, userId)).id;
+  if (targetType === 'track') return (await getVisibleTrack(executor, targetId, userId)).roomId;
+  return (await getVisibleRoom(executor, targetId, userId)).id;
 }
 
 export async function createReport(
@@ -60,6 +44,11 @@ export async function createReport(
       .insert(reports)
       .values({ ...request, reporterId, roomId })
       .onConflictDoNothing();
-    await updateHiddenState(transaction, roomId);
+    // Only an operator's review lists the story again.
+    await transaction
+      .update(rooms)
+      .set({ hiddenAt: sql`now()` })
+      .where(and(eq(rooms.id, roomId), isNull(rooms.hiddenAt), hasEnoughReportsToHide));
+    await updateRadioListing(transaction, roomId);
   });
 }

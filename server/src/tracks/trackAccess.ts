@@ -15,7 +15,10 @@ export function createTrackNotFoundError(): ApiError {
   return new ApiError('NOT_FOUND', 'No track that this user can view has this id');
 }
 
-export type VisibleTrack = Pick<typeof tracks.$inferSelect, 'id' | 'mood' | 'durationSec'>;
+export type VisibleTrack = Pick<
+  typeof tracks.$inferSelect,
+  'id' | 'roomId' | 'mood' | 'durationSec'
+>;
 
 export async function getVisibleTrack(
   executor: Executor,
@@ -23,7 +26,12 @@ export async function getVisibleTrack(
   userId: string,
 ): Promise<VisibleTrack> {
   const [track] = await executor
-    .select({ id: tracks.id, mood: tracks.mood, durationSec: tracks.durationSec })
+    .select({
+      id: tracks.id,
+      roomId: tracks.roomId,
+      mood: tracks.mood,
+      durationSec: tracks.durationSec,
+    })
     .from(tracks)
     .where(and(eq(tracks.id, trackId), canViewTrack(userId)));
   if (!track) throw createTrackNotFoundError();

@@ -1,7 +1,14 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { createOperatorProgram } from '../../src/operator/program.js';
-import { createCompleteStory, createRevealedStory, makePro, STORY_TEXTS } from '../support/game.js';
+import { PREDICTABLE_WORD } from '../support/fakeGenerator.js';
+import {
+  createCompleteStory,
+  createOpenRoom,
+  createRevealedStory,
+  makePro,
+  STORY_TEXTS,
+} from '../support/game.js';
 import { openSocket } from '../support/socket.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -60,6 +67,19 @@ describe('remove-sentence', () => {
 
     const { body } = await creator.get(`/rooms/${room.id}`);
     expect(body.sentences[1]).toMatchObject({ text: '', isRemoved: true });
+  });
+
+  it("withholds the narrator's later sentences, which can repeat it", async () => {
+    const { room, creator } = await createRevealedStory(server, {}, [
+      PREDICTABLE_WORD,
+      'Four',
+      'Five',
+    ]);
+
+    await runAction('remove-sentence', room.sentences[1]!.id);
+
+    const { body } = await creator.get(`/rooms/${room.id}`);
+    expect(body.sentences[2]).toMatchObject({ isTwist: true, text: '' });
   });
 
   it('deletes the old song', async () => {
@@ -166,6 +186,15 @@ describe('ban-user', () => {
     await runAction('ban-user', user.id);
 
     expect((await user.get('/me').expect(403)).body.code).toBe('BANNED');
+  });
+
+  it("stops offering the user's rooms", async () => {
+    const user = await server.createUser();
+    await createOpenRoom(server, user);
+
+    await runAction('ban-user', user.id);
+
+    expect((await (await server.createUser()).get('/rooms')).body.items).toEqual([]);
   });
 
   it("closes the user's socket", async () => {

@@ -42,6 +42,15 @@ describe('POST /reports', () => {
     expect(await countRadioTracksAfterReports(server.createUser, 5)).toBe(1);
   });
 
+  it('never lists a hidden story again', async () => {
+    const { room, creator } = await createRevealedStory(server);
+    await server.query('update rooms set hidden_at = now()');
+
+    await creator.post('/reports', { targetType: 'story', targetId: room.id, reason: 'spam' });
+
+    await server.anonymous.get(`/stories/${room.id}`).expect(404);
+  });
+
   it('rejects a target that the reporter cannot view', async () => {
     const { room } = await createRevealedStory(server, { visibility: 'invite' });
     const report = { targetType: 'sentence', targetId: room.sentences[1]!.id, reason: 'spam' };
