@@ -11,7 +11,7 @@ export const isPublicRoom = sql`(rooms.removed_at is null
   and (rooms.visibility = 'open' or rooms.is_published))`;
 
 /** Stories that the radio and the story pages may show. */
-export const isListedStory = sql`(${isPublicRoom}
+export const isListedStory = sql<boolean>`(${isPublicRoom}
   and rooms.status = 'revealed' and rooms.hidden_at is null)`;
 
 export function isParticipant(userId: UserIdParameter): SQL<boolean> {
@@ -36,7 +36,7 @@ export function createRoomNotFoundError(): ApiError {
   return new ApiError('NOT_FOUND', 'No room that this user can view has this id');
 }
 
-export type VisibleRoom = RoomRow & { isParticipant: boolean };
+export type VisibleRoom = RoomRow & { isParticipant: boolean; isListed: boolean };
 
 export async function getVisibleRoom(
   executor: Executor,
@@ -44,11 +44,11 @@ export async function getVisibleRoom(
   userId: string,
 ): Promise<VisibleRoom> {
   const [row] = await executor
-    .select({ room: rooms, isParticipant: isParticipant(userId) })
+    .select({ room: rooms, isParticipant: isParticipant(userId), isListed: isListedStory })
     .from(rooms)
     .where(and(eq(rooms.id, roomId), canViewRoom(userId)));
   if (!row) throw createRoomNotFoundError();
-  return { ...row.room, isParticipant: row.isParticipant };
+  return { ...row.room, isParticipant: row.isParticipant, isListed: row.isListed };
 }
 
 export async function getRevealedRoom(

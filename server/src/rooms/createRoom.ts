@@ -71,8 +71,9 @@ export async function createRoom(
 ): Promise<Room> {
   const { cap, visibleCount, narratorOn, previousRoomId } = request;
   const seed = await parseSeed(context, userId, request);
-  const isPrivateByDefault = seed.seedType === 'photo' || previousRoomId !== undefined;
-  const visibility = request.visibility ?? (isPrivateByDefault ? 'invite' : 'open');
+  const defaultVisibility = seed.seedType === 'photo' ? 'invite' : 'open';
+  // A private group is never enrolled in a public room.
+  const visibility = previousRoomId ? 'invite' : (request.visibility ?? defaultVisibility);
   return startRoom(
     context,
     userId,

@@ -1,17 +1,26 @@
-import { and, eq, isNull, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, notInArray, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { runInTransaction } from '../db/database.js';
 import { isUniqueViolation } from '../db/errors.js';
 import { ApiError } from '../http/problem.js';
 import { INVITE_CODE_LENGTH, parseInviteCode } from '../text/inviteCode.js';
-import { releaseLock } from '../turns/releaseLocks.js';
+import { revokeLock } from '../turns/releaseLocks.js';
 import { users } from '../users/tables.js';
-import { assertInviteOnlyCreator, assertParticipant, getVisibleRoom } from './access.js';
+import {
+  assertInviteOnlyCreator,
+  assertParticipant,
+  canViewRoom,
+  getVisibleRoom,
+} from './access.js';
 import { generateInviteCode } from './insertRoom.js';
 import { publishCurrentProgress } from './roomEvents.js';
 import { getRoom } from './roomView.js';
 import type { Participant, Room } from './schemas.js';
 import { participants, ROOM_CODE_INDEX, rooms } from './tables.js';
+
+/** Codes expire, so that guessing one rarely opens a private story. */
+const acceptsNewParticipants = sql`(rooms.status <> 'revealed'
+  or rooms.last_sentence_at > now() - interval '7 days')`;
 
 export async function joinRoom(context: AppContext, userId: string, input: string): Promise<Room> {
   const code = parseInviteCode(input);
@@ -32,6 +41,7 @@ export async function joinRoom(context: AppContext, userId: string, input: strin
           ne(rooms.status, 'failed'),
           notInArray(rooms.kind, ['solo', 'starter']),
           isNull(rooms.removedAt),
+          or(acceptsNewParticipants, canViewRoom(userId)),
         ),
       )
       .for('share');
@@ -67,15 +77,14 @@ export async function listParticipants(
     .orderBy(participants.joinedAt);
 }
 
-/** Returns the removed user's id. */
 async function deleteParticipantAndChangeCode(
   context: AppContext,
   creatorId: string,
   roomId: string,
   participantId: string,
-): Promise<string> {
+): Promise<void> {
   try {
-    return await runInTransaction(context.database, async (transaction) => {
+    await runInTransaction(context.database, async (transaction) => {
       await transaction
         .update(rooms)
         .set({ code: generateInviteCode() })
@@ -91,7 +100,8 @@ async function deleteParticipantAndChangeCode(
         )
         .returning({ userId: participants.userId });
       if (!removed) throw new ApiError('NOT_FOUND', 'No other participant has this participantId');
-      return removed.userId;
+      // A submit under the old lock would make the writer a participant again.
+      await revokeLock(transaction, removed.userId, eq(rooms.id, roomId));
     });
   } catch (error) {
     if (!isUniqueViolation(error, ROOM_CODE_INDEX)) throw error;
@@ -106,13 +116,7 @@ export async function removeParticipant(
   participantId: string,
 ): Promise<Room> {
   assertInviteOnlyCreator(await getVisibleRoom(context.database, roomId, userId), userId);
-  const removedUserId = await deleteParticipantAndChangeCode(
-    context,
-    userId,
-    roomId,
-    participantId,
-  );
-  await releaseLock(context, removedUserId, roomId);
+  await deleteParticipantAndChangeCode(context, userId, roomId, participantId);
   await publishCurrentProgress(context, roomId);
   return getRoom(context, userId, roomId);
 }

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, ne, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { getSingleRow } from '../db/database.js';
-import { isOfferedTo, isWaitingOn } from '../turns/eligibility.js';
+import { isOfferedTo, isLockableBy } from '../turns/eligibility.js';
 import { canViewRoom } from './access.js';
 import { listRooms } from './roomView.js';
 import type { OpenRoomPage, OwnRoomPage, OwnRoomsQuery } from './schemas.js';
@@ -19,7 +19,7 @@ export async function listOpenRooms(
     context.database
       .select({ id: rooms.id })
       .from(rooms)
-      .where(isWaitingOn(userId))
+      .where(isLockableBy(userId))
       .orderBy(desc(rooms.lastSentenceAt))
       .limit(MAX_WAITING_COUNT),
   ]);

@@ -19,7 +19,6 @@ interface RoomViewRow {
   reveal: RevealRow | null;
   isLockLive: boolean;
   participantCount: number;
-  writerCount: number;
   writerNames: string[];
   sentences: Sentence[];
   ownSentenceIndexes: number[];
@@ -40,8 +39,6 @@ function selectRoomViews(
       isLockLive: sql<boolean>`coalesce(rooms.lock_expires_at > now(), false)`,
       participantCount: sql<number>`(select count(*)::int from participants member
         where member.room_id = rooms.id)`,
-      writerCount: sql<number>`coalesce(reveals.writer_count, (select count(*)::int
-        from participants member where member.room_id = rooms.id and member.has_written))`,
       writerNames: sql<string[]>`array(select users.display_name
         from participants member join users on users.id = member.user_id
         where member.room_id = rooms.id and member.has_written
@@ -86,7 +83,7 @@ function toRoomSummary(config: Config, viewerId: string, row: RoomViewRow): Room
     status: room.status === 'locked' && !isLockLive ? 'open' : room.status,
     sentenceCount: room.sentenceCount,
     participantCount: row.participantCount,
-    writerCount: row.writerCount,
+    writerCount: room.writerCount,
     writerNames: row.writerNames,
     isCreator,
     isParticipant: membership !== null,

@@ -101,7 +101,9 @@ export const createRoomSchema = z
     previousRoomId: z
       .uuid()
       .optional()
-      .describe('A revealed invite-only room whose participants join the new one.'),
+      .describe(
+        'A revealed invite-only room whose participants join the new one, which is invite-only too.',
+      ),
   })
   .meta({ id: 'CreateRoomRequest' });
 

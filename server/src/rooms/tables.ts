@@ -61,6 +61,8 @@ export const rooms = pgTable(
     status: roomStatus().notNull().default('generating'),
     sentenceCount: integer().notNull().default(0),
     humanSentenceCount: integer().notNull().default(0),
+    /** Keeps counting a writer who is later removed or deleted. */
+    writerCount: integer().notNull().default(0),
     twistCount: integer().notNull().default(0),
     lastSentenceKind: sentenceKind(),
     lastSentenceAt: createCreatedAtColumn(),

@@ -37,6 +37,8 @@ const insertSentences = prepareStatement<Record<string, unknown>, RoomProgress>(
   sql`with advanced as (
         update rooms set sentence_count = ${sentenceCount},
           human_sentence_count = human_sentence_count + num_nonnulls(${authorId}),
+          writer_count = writer_count + (${authorId} is not null and not exists (
+            select from participants where room_id = rooms.id and user_id = ${authorId} and has_written))::int,
           twist_count = twist_count + (${lastKind} = 'twist')::int,
           status = (case when ${sentenceCount} = cap then 'complete' else 'open' end)::room_status,
           last_author_id = case when ${lastKind} <> 'continuation' then ${authorId} end,

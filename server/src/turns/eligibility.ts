@@ -12,12 +12,13 @@ export function hasReachedLockLimit(userId: UserIdParameter): SQL<boolean> {
 
 /** The rooms of the open list. */
 export function isOfferedTo(userId: string): SQL<boolean> {
-  return sql`(${isOfferedRoom} and not exists (select from blocks
-    where blocker_id = ${userId} and blocked_id = rooms.creator_id))`;
+  return sql`(${isOfferedRoom}
+    and not exists (select from blocks where blocker_id = ${userId} and blocked_id = rooms.creator_id)
+    and (select banned_at from users where users.id = rooms.creator_id) is null)`;
 }
 
 /** The rooms that "Write next" chooses from. It skips those that the user just left. */
-export function isWaitingOn(userId: string): SQL<boolean> {
+export function isLockableBy(userId: string): SQL<boolean> {
   return sql`(${isOfferedTo(userId)}
     and coalesce(rooms.lock_expires_at <= now(), true)
     and rooms.lock_holder_id is distinct from ${userId}

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { isUniqueViolation } from '../db/errors.js';
 import { shuffleItems } from '../generator/random.js';
 import { ApiError } from '../http/problem.js';
 import { createRoomNotFoundError } from '../rooms/access.js';
 import { publishProgress } from '../rooms/roomEvents.js';
+import { holdsLiveLock } from '../rooms/sentenceView.js';
 import { LOCK_HOLDER_INDEX, rooms } from '../rooms/tables.js';
-import { isWaitingOn, MAX_ABANDONED_LOCKS_PER_DAY } from './eligibility.js';
+import { isOfferedTo, isLockableBy, MAX_ABANDONED_LOCKS_PER_DAY } from './eligibility.js';
 import { grantLock, selectLockState, type LockState } from './lockQueries.js';
 import { releaseExpiredLocks, releaseUserLock } from './releaseLocks.js';
 import type { Lock } from './schemas.js';
@@ -90,7 +91,7 @@ async function sampleWaitingRoomIds(context: AppContext, userId: string): Promis
     context.database
       .select({ id: rooms.id })
       .from(rooms)
-      .where(and(isWaitingOn(userId), idCondition))
+      .where(and(isLockableBy(userId), idCondition))
       .orderBy(rooms.id)
       .limit(limit);
 
@@ -108,5 +109,11 @@ export async function lockRandomRoom(context: AppContext, userId: string): Promi
     const lock = await tryGrantLock(context, userId, roomId);
     if (lock) return lock;
   }
+  // A retry after a lost response must not be refused because of the lock that it took.
+  const [heldRoom] = await context.database
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(and(eq(rooms.lockHolderId, userId), holdsLiveLock(userId), isOfferedTo(userId)));
+  if (heldRoom) return lockRoom(context, userId, heldRoom.id);
   throw new ApiError('NO_ROOM_AVAILABLE', 'No open room is waiting for this user');
 }

@@ -1,7 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
+import type { Executor } from '../db/database.js';
 import { eventRecipientIds } from '../rooms/access.js';
 import { publishProgress } from '../rooms/roomEvents.js';
+import { rooms } from '../rooms/tables.js';
 
 type ReleasedLock = {
   roomId: string;
@@ -62,4 +64,21 @@ export function releaseUserLock(
 export function releaseExpiredLocks(context: AppContext, roomId?: string): Promise<void> {
   const roomCondition = roomId ? sql`id = ${roomId}` : sql`true`;
   return releaseLocks(context, sql`lock_expires_at <= now() and ${roomCondition}`);
+}
+
+/**
+ * Ends the user's lock as part of another change, if its room matches `condition`, and does not
+ * count it as abandoned. Returns the room's id; the caller publishes its progress.
+ */
+export async function revokeLock(
+  transaction: Executor,
+  userId: string,
+  condition: SQL,
+): Promise<string | undefined> {
+  const [room] = await transaction
+    .update(rooms)
+    .set({ status: 'open', lockHolderId: null, lockExpiresAt: null })
+    .where(and(eq(rooms.lockHolderId, userId), condition))
+    .returning({ id: rooms.id });
+  return room?.id;
 }

@@ -6,6 +6,7 @@ import { uploads } from '../media/tables.js';
 import { moveListeningData } from '../radio/moveListeningData.js';
 import { rooms, sentences } from '../rooms/tables.js';
 import { tracks } from '../tracks/tables.js';
+import { revokeLock } from '../turns/releaseLocks.js';
 import { abandonedLocks } from '../turns/tables.js';
 import { isRoomJoinedBy } from './deleteUser.js';
 import { users, type UserRow } from './tables.js';
@@ -14,17 +15,12 @@ import { users, type UserRow } from './tables.js';
  * Releases the account's lock on a room whose last sentence is the guest's, since one person
  * would otherwise write twice in a row. Returns that room's id.
  */
-export async function releaseConflictingLock(
+export function releaseConflictingLock(
   transaction: Executor,
   guestId: string,
   accountId: string,
 ): Promise<string | undefined> {
-  const [room] = await transaction
-    .update(rooms)
-    .set({ status: 'open', lockHolderId: null, lockExpiresAt: null })
-    .where(and(eq(rooms.lockHolderId, accountId), eq(rooms.lastAuthorId, guestId)))
-    .returning({ id: rooms.id });
-  return room?.id;
+  return revokeLock(transaction, accountId, eq(rooms.lastAuthorId, guestId));
 }
 
 async function moveOwnership(

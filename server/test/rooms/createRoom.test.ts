@@ -151,6 +151,14 @@ describe('playing again', () => {
     expect((await story.creator.get(`/rooms/${room.id}`)).body.isParticipant).toBe(true);
   });
 
+  it('keeps the group out of an open room', async () => {
+    const { writer, room } = await createRevealedStory(server, { visibility: 'invite' });
+
+    const settings = { previousRoomId: room.id, visibility: 'open' } as const;
+
+    expect((await createOpenRoom(server, writer, settings)).visibility).toBe('invite');
+  });
+
   it('leaves out a participant who blocked the new creator', async () => {
     const story = await createRevealedStory(server, { visibility: 'invite' });
     await story.creator.post('/me/blocks', { sentenceId: story.room.sentences[2]!.id });

@@ -24,8 +24,8 @@ describe('GET /rooms', () => {
   });
 
   it('pages through rooms with equal times without gaps or repeats', async () => {
-    const rooms = await Promise.all(Array.from({ length: 21 }, () => createOpenRoom(server, user)));
-    await server.jobs.drain();
+    const rooms = [];
+    while (rooms.length < 21) rooms.push(await createOpenRoom(server, user));
     await server.query('update rooms set last_sentence_at = now()');
 
     const { body: firstPage } = await user.get('/rooms');

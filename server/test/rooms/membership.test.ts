@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Room } from '../../src/rooms/schemas.js';
 import type { TestUser } from '../support/apiClient.js';
-import { createOpenRoom, joinRoom } from '../support/game.js';
+import { createOpenRoom, createRevealedStory, joinRoom } from '../support/game.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
@@ -20,6 +20,13 @@ describe('POST /rooms/join', () => {
     const { body } = await friend.post('/rooms/join', { code: `Join me: ${room.inviteUrl}.` });
 
     expect(body).toMatchObject({ id: room.id, isParticipant: true, participantCount: 2 });
+  });
+
+  it('refuses a newcomer a week after the reveal', async () => {
+    const story = await createRevealedStory(server, { visibility: 'invite' });
+    await server.query(`update rooms set last_sentence_at = now() - interval '8 days'`);
+
+    await creator.post('/rooms/join', { code: story.room.code }).expect(404);
   });
 
   it('distinguishes a malformed code from an unknown one', async () => {
@@ -51,6 +58,16 @@ describe('DELETE /rooms/:id/participants/:participantId', () => {
     const { body } = await removeParticipant(creator, 1);
 
     expect(body.status).toBe('open');
+  });
+
+  it('keeps out a writer whose submit is in progress', async () => {
+    const friend = await joinRoom(server, room);
+    await friend.post(`/rooms/${room.id}/lock`);
+    server.generator.moderateText.mockImplementationOnce(async () => ({
+      isAllowed: (await removeParticipant(creator, 1)).ok,
+    }));
+
+    await friend.post(`/rooms/${room.id}/sentences`, { text: 'Still here.' }).expect(404);
   });
 
   it('rejects a caller who is not the creator', async () => {

@@ -161,6 +161,12 @@ describe('POST /rooms/lock-random', () => {
     expect((await lockRandomRoom()).roomId).toBe(room.id);
   });
 
+  it('returns the held lock to a retry when no other room is waiting', async () => {
+    await lockRandomRoom();
+
+    expect((await lockRandomRoom()).roomId).toBe(room.id);
+  });
+
   it.each([
     ['is locked', () => creator.post(lockPath)],
     ['the user just wrote in', () => takeTurn(stranger, room.id)],
