@@ -51,8 +51,9 @@ export async function sendEmailCode(
     attemptCount: 0,
     expiresAt: sql`now() + make_interval(mins => ${EMAIL_CODE_LIFETIME_MINUTES})`,
   };
-  await mailer.sendMail(buildCodeMessage(email, code)).catch((error: unknown) => {
+  await mailer.sendMail(buildCodeMessage(email, code)).catch(async (error: unknown) => {
     logger.error({ err: error }, 'Email delivery failed');
+    for (const limit of RECIPIENT_RATE_LIMITS) await rateLimiter.refundKey(limit, recipientKey);
     throw new ApiError('EMAIL_UNAVAILABLE', 'The mail server did not accept the message');
   });
   await database

@@ -25,6 +25,8 @@ export interface RateLimit extends RateLimitWindow {
 export interface RateLimiter {
   /** Throws `RATE_LIMITED` once `key` has exceeded the window's count on any instance. */
   consumeKey(window: RateLimitWindow, key: string): Promise<void>;
+  /** Returns one count that an action consumed but could not use. */
+  refundKey(window: RateLimitWindow, key: string): Promise<void>;
   consumeRequest(limit: RateLimit, request: Request, userId: string | undefined): Promise<void>;
 }
 
@@ -72,6 +74,9 @@ export function createRateLimiter(database: Database, multiplier: number): RateL
 
   return {
     consumeKey,
+    async refundKey(window, key) {
+      await getLimiter(window).reward(key);
+    },
     consumeRequest: (limit, request, userId) =>
       consumeKey(limit, limit.scope === 'user' && userId ? userId : getAddressKey(request.ip)),
   };

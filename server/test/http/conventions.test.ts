@@ -69,6 +69,15 @@ describe('rate limits', () => {
     expect(responses.flat().filter(({ status }) => status === 429)).toEqual([]);
   });
 
+  it("does not count undelivered email against the recipient's limit", async () => {
+    const guest = await server.createUser();
+    const requestCode = () =>
+      guest.post('/auth/email/request', { email: 'reader@balladry.example' });
+    for (let index = 0; index < 5; index++) await requestCode().expect(503);
+
+    expect((await requestCode()).body.code).toBe('EMAIL_UNAVAILABLE');
+  });
+
   it('ignores X-Forwarded-For when no proxy is trusted', async () => {
     const createGuest = (index: number) =>
       server.anonymous.post('/auth/guest').set('X-Forwarded-For', `203.0.113.${index}`);
