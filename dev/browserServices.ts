@@ -7,7 +7,7 @@ import type { Services } from '@/services/services';
 const TOKEN_KEY = 'balladry.token';
 
 /** Stand-ins for the services whose native modules do not work in a browser. */
-export const browserServices: Pick<Services, 'photos' | 'sharing' | 'tokenStorage'> = {
+export const browserServices: Pick<Services, 'photos' | 'sharing' | 'systemUi' | 'tokenStorage'> = {
   photos: {
     ...devicePhotos,
     async uploadPhoto(photo, { url, fieldName, headers, onProgress }) {
@@ -27,6 +27,8 @@ export const browserServices: Pick<Services, 'photos' | 'sharing' | 'tokenStorag
       window.open(url, '_blank');
     },
   },
+  // react-native-web has no `setColorScheme`, and always reports a screen reader.
+  systemUi: { setColorScheme() {}, onScreenReaderChange: () => () => {} },
   tokenStorage: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

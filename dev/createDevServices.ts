@@ -5,6 +5,7 @@ import { createDeviceNetwork } from '@/services/network';
 import { devicePhotos } from '@/services/photos';
 import type { Services } from '@/services/services';
 import { deviceSharing } from '@/services/sharing';
+import { deviceSystemUi } from '@/services/systemUi';
 import { secureTokenStorage } from '@/services/tokenStorage';
 
 import { browserServices } from './browserServices';
@@ -37,6 +38,7 @@ export function createDevServices(): Services {
     photos: devicePhotos,
     push: createFakePush(),
     sharing: deviceSharing,
+    systemUi: deviceSystemUi,
     tokenStorage: secureTokenStorage,
     ...(isBrowser ? browserServices : {}),
   };

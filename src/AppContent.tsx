@@ -3,8 +3,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { CrashScreen } from '@/components';
+import { CrashScreen, useAnnouncement } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRevealBanner } from '@/hooks/useRevealBanner';
+import { useSystemUi } from '@/hooks/useSystemUi';
+import { useTranslation } from '@/i18n';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { usePlayerEffects } from '@/player/usePlayerEffects';
 import { usePushNotifications } from '@/screens/Notifications/usePushNotifications';
@@ -15,6 +18,11 @@ import { useAppFonts, useIsThemeHydrated } from '@/theme';
 
 /** Holds the effects that run for the app's lifetime, whichever screen is shown. */
 function AppEffects(): null {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  // Every mounted screen draws the banner, so it is announced once from here.
+  useAnnouncement(isOffline && t('common.offline.banner'));
+  useSystemUi();
   useRevealBanner();
   useRefundToast();
   usePushNotifications();

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { deviceSystemUi } from '@/services/systemUi';
 
 import { createFakeBilling } from '../dev/fakeBilling';
 import { createFakePush } from '../dev/fakePush';
@@ -28,6 +29,7 @@ export function createTestServices(
     },
     push: createFakePush(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    systemUi: deviceSystemUi,
     tokenStorage: {
       readToken: async () => token,
       writeToken: async (newToken) => void (token = newToken),

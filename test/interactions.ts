@@ -1,5 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Modal, type AppStateStatus } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Dimensions,
+  Modal,
+  Platform,
+  type AppStateStatus,
+} from 'react-native';
 
 import type { SocketEvent } from '@/api/types';
 
@@ -37,5 +45,30 @@ export async function changeAppState(state: AppStateStatus): Promise<void> {
     .filter((_call, index) => results[index]?.value.remove.mock.calls.length === 0)
     .map(([, listener]) => listener);
   act(() => listeners.forEach((listener) => listener(state)));
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** What the screen reader was asked to say, oldest first. */
+export function getAnnouncements(): string[] {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
+  const announce =
+    Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility;
+  return jest.mocked(announce).mock.calls.map(([message]) => message);
+}
+
+/** Applies to the next `renderApp`. */
+export function enableScreenReader(): void {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+}
+
+/** Sets the system's text size, where 2 is 200%. Call it before rendering. */
+export function setFontScale(fontScale: number): void {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+/** Calls the newest `BackHandler` listener, which is React Navigation's. */
+export async function pressAndroidBack(): Promise<void> {
+  const [, listener] = jest.mocked(BackHandler.addEventListener).mock.lastCall ?? [];
+  act(() => void listener?.({ type: 'hardwareBackPress', timeStamp: Date.now() }));
   await advanceTime(SETTLE_DURATION_MS);
 }

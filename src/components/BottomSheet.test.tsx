@@ -3,6 +3,7 @@ import '@/i18n';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -52,4 +53,12 @@ it('calls onDismissed once, and on iOS only after the native dismissal', () => {
   sendModalEvent('onDismiss');
 
   expect(onDismissed).toHaveBeenCalledTimes(1);
+});
+
+it('lifts its content by the height of the keyboard', () => {
+  jest.mocked(useReanimatedKeyboardAnimation().height.get).mockReturnValue(-300);
+
+  render(<SheetOwner />);
+
+  expect(screen.getByTestId('sheet-bottom-inset')).toHaveStyle({ height: 300 });
 });

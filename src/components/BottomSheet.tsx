@@ -14,16 +14,19 @@ import {
   spacing,
 } from '@/theme';
 
+import { announceMessage } from './announceMessage';
 import { IconButton } from './IconButton';
+import { SheetBottomInset } from './SheetBottomInset';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 const SLIDE_DISTANCE = 280;
 const SLIDE_DURATION_MS = 280;
 
 interface BottomSheetProps {
   isOpen: boolean;
-  /** Asks the owner to set `isOpen` to false: after a drag, Android back, or a tap outside. */
+  /** Asks the owner to set `isOpen` to false: after a drag, Android back, a tap outside or a blur. */
   onClose: () => void;
   /** Runs once the sheet has left the screen. iOS can present another sheet only from then on. */
   onDismissed?: () => void;
@@ -72,6 +75,7 @@ export function BottomSheet({
   const slideOffset = useSlideOffset(isOpen);
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const isPresentedRef = useRef(false);
+  useCloseOnBlur(isOpen, onClose);
 
   // RBSheet's drag handler keeps the `onClose` of its first render.
   const latestPropsRef = useRef({ isOpen, onClose, onDismissed });
@@ -106,9 +110,11 @@ export function BottomSheet({
         animationType: 'fade',
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
+        onShow: () => announceMessage(title),
         onDismiss: Platform.OS === 'ios' ? onDismissed : undefined,
       }}
-      customAvoidingViewProps={{ behavior: 'padding', keyboardVerticalOffset: -insets.bottom }}
+      // Its avoiding view follows the activity's window, and an Android modal has its own.
+      customAvoidingViewProps={{ enabled: false, behavior: 'padding' }}
       customStyles={{
         wrapper: styles.scrim,
         container: [
@@ -116,7 +122,6 @@ export function BottomSheet({
           {
             top: slideOffset,
             maxHeight: windowHeight - insets.top - spacing.xl,
-            paddingBottom: insets.bottom + spacing.lg,
           },
         ],
         draggableIcon: styles.handle,
@@ -146,6 +151,7 @@ export function BottomSheet({
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
+      <SheetBottomInset />
     </RBSheet>
   );
 }
@@ -156,6 +162,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     // Overrides the fixed height that RBSheet would animate.
     height: 'auto',
     flexShrink: 1,
+    paddingBottom: spacing.lg,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     borderTopWidth: 1,

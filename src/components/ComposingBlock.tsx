@@ -21,7 +21,7 @@ export function ComposingBlock({ title, message, style }: ComposingBlockProps): 
   return (
     <Card style={[styles.card, style]}>
       <ActivityIndicator color={colors.accentFill} aria-hidden />
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <Text variant="bodyStrong">{title ?? t('common.composing')}</Text>
         {message !== undefined && (
           <Text variant="caption" color="textSecondary">

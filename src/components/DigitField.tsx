@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 /** iOS delivers no touches, and so offers no paste, to a view with an opacity of 0.01 or less. */
@@ -64,11 +65,7 @@ export function DigitField({
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error !== undefined && (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactNode {
 
   if (!isOffline) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="accent" />
       <Text variant="label" style={styles.message}>
         {t('common.offline.banner')}

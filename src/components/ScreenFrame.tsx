@@ -80,6 +80,8 @@ export function ScreenFrame({
         )}
         {/* Both offsets cancel the bottom inset, which the keyboard covers. */}
         <KeyboardAvoidingView
+          // Reanimated keeps the last padding of a view that is disabled while the keyboard is open.
+          key={String(isContentKeyboardAware)}
           enabled={!isContentKeyboardAware}
           behavior="padding"
           keyboardVerticalOffset={-bottomInset}

@@ -3,6 +3,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 
 import { createStylesHook, radii, spacing, typography, useTheme, type TextVariant } from '@/theme';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export type TextFieldRef = TextInput;
@@ -90,9 +91,7 @@ export function TextField({
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
       {error ? (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
+        <FieldError message={error} />
       ) : (
         hint !== undefined && (
           <Text variant="caption" color="textSecondary">

@@ -1,15 +1,16 @@
 import '@/i18n';
 
+import { getAnnouncements } from '@test/interactions';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { useScreenReaderStore } from './screenReaderStore';
 import { ToastHost } from './ToastHost';
 import { showToast } from './toastStore';
 
 it('announces a toast to screen readers', () => {
   showToast({ message: 'Passed on.' });
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Passed on.');
+  expect(getAnnouncements()).toEqual(['Passed on.']);
 });
 
 it('dismisses a toast after its duration', () => {
@@ -44,4 +45,14 @@ it('draws a toast once when several hosts are mounted', () => {
   act(() => showToast({ message: 'Copied.' }));
 
   expect(screen.getAllByText('Copied.')).toHaveLength(1);
+});
+
+it('keeps a toast with an action while a screen reader is on', () => {
+  useScreenReaderStore.setState({ isEnabled: true });
+  render(<ToastHost />);
+  act(() => showToast({ message: 'Time is up.', action: { label: 'Retry', onPress() {} } }));
+
+  act(() => jest.advanceTimersByTime(60_000));
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { applyOpacity, createStylesHook, radii, SCREEN_GUTTER, spacing } from '@
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useScreenReaderStore } from './screenReaderStore';
 import { Text } from './Text';
 import { dismissToast, registerToastHost, useToastStore } from './toastStore';
 
@@ -30,16 +31,18 @@ export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNo
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
+  const isScreenReaderEnabled = useScreenReaderStore((state) => state.isEnabled);
+
   useEffect(() => registerToastHost(hostId), [hostId]);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || (toast.action && isScreenReaderEnabled)) return;
     const timer = setTimeout(
       dismissToast,
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [isScreenReaderEnabled, toast]);
 
   if (!toast) return null;
   const { id, message, tone = 'info', action } = toast;

@@ -1,9 +1,4 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  type InitialState,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -16,11 +11,10 @@ import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
 interface AppNavigatorProps {
-  initialState?: InitialState;
-  onReady?: () => void;
+  onReady: () => void;
 }
 
-export function AppNavigator({ initialState, onReady }: AppNavigatorProps): ReactNode {
+export function AppNavigator({ onReady }: AppNavigatorProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [linking] = useState(createLinkingOptions);
   const navigationTheme = useMemo(() => {
@@ -38,7 +32,7 @@ export function AppNavigator({ initialState, onReady }: AppNavigatorProps): Reac
       ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
-      initialState={initialState}
+
       onReady={onReady}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />

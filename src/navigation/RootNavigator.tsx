@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CreateRoomScreen } from '@/screens/CreateRoom/CreateRoomScreen';
 import { JoinRoomScreen } from '@/screens/JoinRoom/JoinRoomScreen';
@@ -31,6 +32,8 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   gestureDirection: 'vertical',
 };
 
+const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade' };
+
 /** Remounts a screen when `navigate` changes its `roomId`, so that no state carries over. */
 function renderRoomLayout({
   route,
@@ -43,8 +46,9 @@ function renderRoomLayout({
 }
 
 export function RootNavigator(): ReactNode {
+  const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, ...(isMotionReduced && FADE_OPTIONS) }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Turn" component={TurnScreen} layout={renderRoomLayout} />
       <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
@@ -56,8 +60,9 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
       <Stack.Screen name="BlockedWriters" component={BlockedWritersScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
-      <Stack.Group screenOptions={MODAL_OPTIONS}>
-        <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Group screenOptions={isMotionReduced ? FADE_OPTIONS : MODAL_OPTIONS}>
+        {/* The player has its own swipe on both platforms. With the native one it would pop twice. */}
+        <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>

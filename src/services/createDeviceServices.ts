@@ -7,6 +7,7 @@ import { devicePhotos } from './photos';
 import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { createStoreBilling } from './storeBilling';
+import { deviceSystemUi } from './systemUi';
 import { secureTokenStorage } from './tokenStorage';
 
 export function createDeviceServices(): Services {
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     photos: devicePhotos,
     push: createDevicePush(),
     sharing: deviceSharing,
+    systemUi: deviceSystemUi,
     tokenStorage: secureTokenStorage,
   };
 }

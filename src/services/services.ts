@@ -4,6 +4,7 @@ import type { NetworkService } from './network';
 import type { PhotoService } from './photos';
 import type { PushService } from './push';
 import type { SharingService } from './sharing';
+import type { SystemUiService } from './systemUi';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that the app takes from the device. The entry point decides on the implementations. */
@@ -16,5 +17,6 @@ export interface Services {
   photos: PhotoService;
   push: PushService;
   sharing: SharingService;
+  systemUi: SystemUiService;
   tokenStorage: TokenStorage;
 }

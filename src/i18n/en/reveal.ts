@@ -94,6 +94,7 @@ export const reveal = {
     cover: 'Cover',
     song: 'Song',
     remix: '{{style}} remix',
+    preparing: 'Getting it ready to share…',
     failed: 'That couldn’t be shared. Try again.',
   },
   publish: {

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { Button, ComposingBlock, Screen, StackHeader } from '@/components';
+import { Button, ComposingBlock, Screen, StackHeader, useAnnouncement } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -31,6 +31,8 @@ export function CreateRoomScreen({ navigation, route }: RootScreenProps<'CreateR
     navigation.replace('Progress', { roomId, isInviteOpen: true }),
   );
   const fieldProps = { control, isDisabled: isOffline || phase !== 'idle' };
+
+  useAnnouncement(phase !== 'idle' && t('createRoom.composing'));
 
   function submitForm(): void {
     Keyboard.dismiss();

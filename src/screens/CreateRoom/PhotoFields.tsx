@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Icon, IconButton, PressableScale, Text, TextField } from '@/components';
+import { FieldError, Icon, IconButton, PressableScale, Text, TextField } from '@/components';
 import { useTranslation } from '@/i18n';
 import { createStylesHook, radii, spacing } from '@/theme';
 
@@ -55,11 +55,7 @@ export function PhotoFields({ control, isDisabled, onPick }: PhotoFieldsProps): 
           </Text>
         </PressableScale>
       )}
-      {photoError && (
-        <Text variant="caption" color="error" role="alert">
-          {photoError}
-        </Text>
-      )}
+      {photoError && <FieldError message={photoError} />}
       <TextField
         isLabelHidden
         label={t('createRoom.photo.caption')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { SegmentedControl, Text } from '@/components';
+import { SegmentedControl, Text, useAnnouncement } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import type { RoomFieldProps } from './roomForm';
@@ -20,6 +20,8 @@ export function VisibilityField({
   const { field } = useController({ control, name: 'visibility' });
   const seedType = useWatch({ control, name: 'seedType' });
   const isPhotoPublic = seedType === 'photo' && field.value === 'open';
+
+  useAnnouncement(isPhotoPublic && t('createRoom.visibility.openPhotoHint'));
 
   function getHint(): string {
     if (isGroupRoom) return t('createRoom.visibility.groupHint');
@@ -45,12 +47,7 @@ export function VisibilityField({
           onChange={field.onChange}
         />
       )}
-      <Text
-        variant="caption"
-        color={isPhotoPublic ? 'accent' : 'textSecondary'}
-        align="center"
-        aria-live="polite"
-      >
+      <Text variant="caption" color={isPhotoPublic ? 'accent' : 'textSecondary'} align="center">
         {getHint()}
       </Text>
     </>

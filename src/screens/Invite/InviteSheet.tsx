@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessage';
 import type { Room } from '@/api/types';
 import { BottomSheet, Button, Text } from '@/components';
+import { useDismissalAction } from '@/hooks/useDismissalAction';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -28,18 +29,10 @@ export function InviteSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { sharing } = useServices();
-  const [isShareRequested, setIsShareRequested] = useState(false);
+  const { runAfterDismissal, handleDismissed } = useDismissalAction(onClose);
   const characters = [...code];
 
-  function requestShare(): void {
-    setIsShareRequested(true);
-    onClose();
-  }
-
-  // iOS presents the system share dialog only once this sheet has gone.
-  function shareIfRequested(): void {
-    if (!isShareRequested) return;
-    setIsShareRequested(false);
+  function shareInvite(): void {
     sharing.shareText(t('invite.message', { code, url: inviteUrl })).catch(showErrorToast);
   }
 
@@ -47,10 +40,16 @@ export function InviteSheet({
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
-      onDismissed={shareIfRequested}
+      onDismissed={handleDismissed}
       title={t('invite.title')}
       subtitle={t(`invite.${visibility}Subtitle`)}
-      footer={<Button icon="share-outline" label={t('invite.share')} onPress={requestShare} />}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t('invite.share')}
+          onPress={() => runAfterDismissal(shareInvite)}
+        />
+      }
     >
       <View
         accessible

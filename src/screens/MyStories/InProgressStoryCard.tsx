@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RoomSummary } from '@/api/types';
 import { Card, Icon, SegmentedProgress, Text, type IconName } from '@/components';
 import { useTranslation } from '@/i18n';
+import { isLockedByOther } from '@/lib/roomStatus';
 import { WriterSummary } from '@/screens/Write/WriterSummary';
 import { spacing, type ColorName } from '@/theme';
 
@@ -17,11 +18,12 @@ const STAGES = {
   waiting: { icon: 'hourglass-outline', color: 'textSecondary' },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
-function getStage({ status, isLastAuthor, isLockHolder }: RoomSummary): keyof typeof STAGES {
+function getStage(room: RoomSummary): keyof typeof STAGES {
+  const { status, isLastAuthor } = room;
   if (status === 'generating') return 'opening';
   if (status === 'failed') return 'failed';
   if (status === 'complete') return 'composing';
-  if (status === 'locked' && !isLockHolder) return 'writing';
+  if (isLockedByOther(room)) return 'writing';
   return isLastAuthor ? 'waiting' : 'yourTurn';
 }
 

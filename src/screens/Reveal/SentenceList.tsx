@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { showErrorToast } from '@/api/errorMessage';
 import { useSetLikeMutation, type Reveal } from '@/api/reveals';
 import type { Sentence } from '@/api/types';
-import { announceMessage } from '@/components';
+import { useAnnouncement } from '@/components';
 import { createSentenceTarget, type ReportTarget } from '@/screens/Report/reportTarget';
 import { spacing } from '@/theme';
 
@@ -31,11 +31,7 @@ export function SentenceList({
 }: SentenceListProps): ReactNode {
   const setLike = useSetLikeMutation(reveal.roomId);
   const newestSentence = sentences.at(-1);
-  const announcedText = isPlaying && !newestSentence?.author.isBlocked && newestSentence?.text;
-
-  useEffect(() => {
-    if (announcedText) announceMessage(announcedText);
-  }, [announcedText]);
+  useAnnouncement(isPlaying && !newestSentence?.author.isBlocked && newestSentence?.text);
 
   return (
     <View style={styles.list}>

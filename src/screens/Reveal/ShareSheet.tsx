@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import type { Reveal } from '@/api/reveals';
 import type { Room } from '@/api/types';
 import { BottomSheet, ListRow, RowGroup } from '@/components';
+import { useDismissalAction } from '@/hooks/useDismissalAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 
@@ -25,25 +26,14 @@ export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetP
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { shareMedia, shareText } = useStorySharing();
-  const pendingShareRef = useRef<(() => void) | null>(null);
+  const { runAfterDismissal, handleDismissed } = useDismissalAction(onClose);
   const { coverUrl, shareUrl } = reveal;
-
-  // iOS presents the system dialog only after this sheet has gone.
-  function shareAfterDismissal(share: () => void) {
-    pendingShareRef.current = share;
-    onClose();
-  }
-
-  function runPendingShare() {
-    pendingShareRef.current?.();
-    pendingShareRef.current = null;
-  }
 
   return (
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
-      onDismissed={runPendingShare}
+      onDismissed={handleDismissed}
       title={t('reveal.share.title')}
       subtitle={shareUrl ? undefined : t('reveal.share.privateHint')}
     >
@@ -54,7 +44,7 @@ export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetP
             title={t('reveal.share.link')}
             subtitle={t('reveal.share.linkHint')}
             onPress={() =>
-              shareAfterDismissal(() =>
+              runAfterDismissal(() =>
                 shareText(t('reveal.share.linkMessage', { title, url: shareUrl })),
               )
             }
@@ -63,14 +53,14 @@ export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetP
         <ListRow
           icon="document-text-outline"
           title={t('reveal.share.text')}
-          onPress={() => shareAfterDismissal(() => shareText(formatStoryText(title, room)))}
+          onPress={() => runAfterDismissal(() => shareText(formatStoryText(title, room)))}
         />
         {coverUrl && (
           <ListRow
             icon="image-outline"
             title={t('reveal.share.cover')}
             isDisabled={isOffline}
-            onPress={() => shareAfterDismissal(() => shareMedia(coverUrl))}
+            onPress={() => runAfterDismissal(() => shareMedia(coverUrl))}
           />
         )}
         {reveal.tracks.map(({ id, styleName, audioUrl }) => (
@@ -81,7 +71,7 @@ export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetP
               styleName ? t('reveal.share.remix', { style: styleName }) : t('reveal.share.song')
             }
             isDisabled={isOffline}
-            onPress={() => shareAfterDismissal(() => shareMedia(audioUrl))}
+            onPress={() => runAfterDismissal(() => shareMedia(audioUrl))}
           />
         ))}
       </RowGroup>

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FakeServer } from '@test/api/fakeServer';
 import { addRevealedStory } from '@test/api/revealedStory';
-import { pressControl } from '@test/interactions';
+import { enableScreenReader, getAnnouncements, pressControl } from '@test/interactions';
 import { advanceTime } from '@test/renderApp';
 import { renderReveal } from '@test/renderReveal';
 
@@ -49,7 +48,16 @@ describe('the first view of a reveal', () => {
 
     await pressControl('Next');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Sentence 2.');
+    expect(getAnnouncements().at(-1)).toBe('Sentence 2.');
+  });
+
+  it('waits for "Next" while a screen reader is on', async () => {
+    enableScreenReader();
+    await renderUnreadReveal();
+
+    await advanceTime(READING_TIME_MS);
+
+    expect(countShownSentences()).toBe(1);
   });
 
   it('holds back the awards until after the last sentence', async () => {

@@ -16,6 +16,10 @@ export function useStorySharing(): StorySharing {
   const showFailure = () => showToast({ message: t('reveal.share.failed'), tone: 'error' });
   return {
     shareText: (text) => void sharing.shareText(text).catch(showFailure),
-    shareMedia: (path) => void sharing.shareFile(resolveMediaUrl(path)).catch(showFailure),
+    shareMedia(path) {
+      // The dialog opens only after the download, which takes seconds on a slow connection.
+      showToast({ message: t('reveal.share.preparing') });
+      sharing.shareFile(resolveMediaUrl(path)).catch(showFailure);
+    },
   };
 }

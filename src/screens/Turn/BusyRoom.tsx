@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { useRoomQuery } from '@/api/rooms';
-import { announceMessage, Button, EmptyState } from '@/components';
+import { Button, EmptyState, useAnnouncement } from '@/components';
 import { useTranslation } from '@/i18n';
 import { canTakeTurn, isLockedByOther, isStoryFinished } from '@/lib/roomStatus';
 
@@ -29,9 +29,7 @@ export function BusyRoom({ roomId, code, onRetry, onTryAnother }: BusyRoomProps)
   const isFree = room !== undefined && canTakeTurn(room);
   const anotherRoom = { label: t('turn.anotherRoom'), onPress: onTryAnother };
 
-  useEffect(() => {
-    if (isFree) announceMessage(t('turn.refusal.freeTitle'));
-  }, [isFree, t]);
+  useAnnouncement(t(isFree ? 'turn.refusal.freeTitle' : `errors.codes.${code}`));
 
   if (isFree) {
     return (

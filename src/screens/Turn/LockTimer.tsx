@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
-import { announceMessage, ProgressRing, Text } from '@/components';
+import { ProgressRing, Text, useAnnouncement } from '@/components';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
+import { formatDuration } from '@/player/trackLabels';
 import { MIN_TOUCH_TARGET } from '@/theme';
 
 const LOCK_DURATION_SECONDS = 180;
@@ -14,12 +15,10 @@ export function LockTimer({ deadlineMs }: { deadlineMs: number }): ReactNode {
   const now = useNow(TICK_INTERVAL_MS);
   const unclampedSeconds = Math.round((deadlineMs - now) / 1000);
   const seconds = Math.min(LOCK_DURATION_SECONDS, Math.max(0, unclampedSeconds));
-  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const time = formatDuration(seconds);
   const isUrgent = seconds <= WARNING_SECONDS;
 
-  useEffect(() => {
-    if (isUrgent) announceMessage(t('turn.timeWarning', { count: WARNING_SECONDS }));
-  }, [isUrgent, t]);
+  useAnnouncement(isUrgent && t('turn.timeWarning', { count: WARNING_SECONDS }));
 
   return (
     <ProgressRing

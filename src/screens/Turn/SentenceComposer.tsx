@@ -1,12 +1,14 @@
+import * as Haptics from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getErrorMessage, showErrorToast } from '@/api/errorMessage';
 import { getErrorCode } from '@/api/failure';
-import { announceMessage, Button, Text, TextField } from '@/components';
+import { Button, Text, TextField } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { writeDraft } from '@/lib/drafts';
+import { useIsLargeText } from '@/theme';
 import { MAX_SENTENCE_CODE_POINTS, MAX_SENTENCE_WORDS, parseSentence } from '@rules/sentence';
 
 import { RulesSheet } from './RulesSheet';
@@ -32,7 +34,8 @@ export function SentenceComposer({
   onSubmit,
 }: SentenceComposerProps): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isOffline = useIsOffline();
   const rulesGate = useRulesGate();
   const [input, setInput] = useState(draft);
@@ -55,7 +58,7 @@ export function SentenceComposer({
     } catch (error) {
       if (getErrorCode(error) !== 'CONTENT_REJECTED') return showErrorToast(error);
       setRejection(getErrorMessage(error));
-      announceMessage(getErrorMessage(error));
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
     }
   }
 
@@ -99,15 +102,15 @@ export function SentenceComposer({
         variant="story"
         label={t('turn.label')}
         placeholder={t(isEnding ? 'turn.endingPlaceholder' : 'turn.placeholder')}
-        autoFocus={height >= MIN_AUTO_FOCUS_HEIGHT}
+        autoFocus={height / fontScale >= MIN_AUTO_FOCUS_HEIGHT}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         value={input}
         onChangeText={changeInput}
         error={getFieldError()}
         footer={footer}
-        style={styles.field}
-        inputStyle={styles.input}
+        style={!isLargeText && styles.field}
+        inputStyle={!isLargeText && styles.input}
       />
       <RulesSheet {...rulesGate.sheetProps} />
     </>

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { HeldLock } from '@/api/turns';
-import { Badge, SegmentedProgress } from '@/components';
+import { Badge, SegmentedProgress, useAnnouncement } from '@/components';
 import { useTranslation } from '@/i18n';
 import { ReportSheet } from '@/screens/Report/ReportSheet';
 import { createSentenceTarget, type ReportTarget } from '@/screens/Report/reportTarget';
@@ -27,6 +27,9 @@ export function TurnEditor({ lock, ...composerProps }: TurnEditorProps): ReactNo
   const [blockedNames, setBlockedNames] = useState<string[]>([]);
   const { roomId, sentenceCount, cap, sentences } = lock;
   const isEnding = sentenceCount + 1 === cap;
+
+  // In a solo room the narrator's answer arrives on the same screen.
+  useAnnouncement(lock.roomKind === 'solo' && sentences.at(-1)?.text);
 
   function openReport(target: ReportTarget): void {
     Keyboard.dismiss();

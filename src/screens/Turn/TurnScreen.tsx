@@ -4,6 +4,7 @@ import { EmptyState, Screen, StackHeader } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
+import { useIsLargeText } from '@/theme';
 
 import { LockTimer } from './LockTimer';
 import { PassedOn } from './PassedOn';
@@ -15,6 +16,7 @@ import { useTurn } from './useTurn';
 export function TurnScreen({ route }: RootScreenProps<'Turn'>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { state, isSubmitting, retryTurn, submitText } = useTurn(route.params.roomId);
   const lock = state.status === 'writing' ? state.lock : undefined;
 
@@ -54,7 +56,8 @@ export function TurnScreen({ route }: RootScreenProps<'Turn'>): ReactNode {
   return (
     <Screen
       testID="turn-screen"
-      isScrollable={!lock}
+      // Large text leaves no room for both the context and the composer above the keyboard.
+      isScrollable={!lock || isLargeText}
       header={
         <StackHeader
           backIcon="close"

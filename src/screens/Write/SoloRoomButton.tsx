@@ -9,7 +9,7 @@ import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
 interface SoloRoomButtonProps {
-  variant?: 'primary' | 'secondary';
+  variant?: 'primary' | 'secondary' | 'ghost';
   /** Called once the new room has its opener. */
   onOpen: (roomId: string) => void;
 }
@@ -30,6 +30,7 @@ export function SoloRoomButton({ variant = 'primary', onOpen }: SoloRoomButtonPr
   return (
     <Button
       variant={variant}
+      size={variant === 'ghost' ? 'small' : 'regular'}
       icon="sparkles"
       label={t('write.writeWithNarrator')}
       isDisabled={isOffline}

@@ -101,3 +101,23 @@ it('loads the list again after an error', async () => {
 
   expect(screen.getByText(room.seedText)).toBeOnTheScreen();
 });
+
+it('offers the narrator while rooms are open too', async () => {
+  const server = new FakeServer();
+  server.addRoom();
+
+  await renderApp({ server });
+
+  expect(screen.getByRole('button', { name: 'Write with the narrator' })).toBeEnabled();
+});
+
+it('shows cached rooms at a warm start before the server answers', async () => {
+  const server = new FakeServer();
+  const room = server.addRoom();
+  const { restartApp, services } = await renderApp({ server });
+  services.network.fetch = () => new Promise(() => {});
+
+  await restartApp();
+
+  expect(screen.getByText(room.seedText)).toBeOnTheScreen();
+});

@@ -50,7 +50,10 @@ export function WriteScreen(): ReactNode {
       listHeader={
         <>
           <WriteHero waitingCount={waitingCount}>
-            {waitingCount === 0 && <SoloRoomButton variant="secondary" onOpen={openTurn} />}
+            <SoloRoomButton
+              variant={waitingCount === 0 ? 'secondary' : 'ghost'}
+              onOpen={openTurn}
+            />
           </WriteHero>
           <HowItWorksCard />
           <SectionHeader title={t('write.openStories')} />
