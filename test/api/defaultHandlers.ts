@@ -1,4 +1,5 @@
 import { accountHandlers } from './accountHandlers';
+import { billingHandlers } from './billingHandlers';
 import { radioHandlers } from './radioHandlers';
 import { revealHandlers } from './revealHandlers';
 import { roomHandlers } from './roomHandlers';
@@ -12,4 +13,5 @@ export const defaultHandlers = [
   ...turnHandlers,
   ...revealHandlers,
   ...radioHandlers,
+  ...billingHandlers,
 ];

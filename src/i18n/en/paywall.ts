@@ -11,7 +11,7 @@ export const paywall = {
   benefits: {
     credits: {
       title: '{{count}} credits a month',
-      description: 'Enough for {{count}} remixes, or mix and match',
+      description: 'Enough for {{count}} remixes',
       fallbackTitle: 'Ten times the credits',
       fallbackDescription: 'A fresh supply every month',
     },
@@ -20,18 +20,18 @@ export const paywall = {
       title: 'Illustrate your stories',
       description: 'Key scenes, drawn and captioned',
     },
-    video: { title: 'Make video clips', description: 'With the song and lyrics, ready to share' },
+    video: { title: 'Make video clips', description: 'With song and lyrics, to share' },
     radio: {
       title: 'Auto-DJ and background play',
-      description: 'An endless mix, even with the screen off',
+      description: 'An endless mix, screen on or off',
     },
   },
   plans: {
     label: 'Plan',
     month: { name: 'Monthly', price: '{{price}} a month' },
     year: { name: 'Yearly', price: '{{price}} a year' },
-    billedMonthly: 'Billed every month',
-    monthlyEquivalent: 'Just {{price}} a month',
+    billedMonthly: 'Billed monthly',
+    monthlyEquivalent: '{{price}} a month',
     saving: 'Save {{percent, number}}%',
     missingTitle: 'No prices yet',
     unavailable: 'The store didn’t answer. Check that you’re signed in to it.',
@@ -50,7 +50,7 @@ export const paywall = {
     restored: 'Pro is restored. Welcome back.',
     nothingToRestore: 'This store account has no active subscription.',
     restoreFailed: 'The store couldn’t be reached. Try again.',
-    failed: 'The purchase didn’t go through. Try again.',
+    failed: 'The purchase didn’t go through.',
     unconfirmed: 'We couldn’t confirm your purchase yet. It’s safe: tap Restore in a moment.',
   },
   pending: {
@@ -60,8 +60,8 @@ export const paywall = {
   member: {
     headline: 'You’re with the band.',
     plan: { month: 'Monthly plan', year: 'Yearly plan' },
-    renews: 'Renews on {{date}}',
-    ends: 'Ends on {{date}}',
+    renews: 'Renews {{date}}',
+    ends: 'Ends {{date}}',
     active: 'Active',
     manage: 'Manage subscription',
     manageFailed: 'Open Subscriptions in your store’s settings.',

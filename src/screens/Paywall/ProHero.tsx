@@ -26,6 +26,6 @@ export function ProHero({ headline }: { headline: string }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.sm },
-  headline: { fontSize: 26, lineHeight: 34 },
+  headline: { fontSize: 25, lineHeight: 34 },
   compactHeadline: { fontSize: 21, lineHeight: 28 },
 });

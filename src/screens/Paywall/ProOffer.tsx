@@ -126,7 +126,7 @@ export function ProOffer({ feature, checkout }: ProOfferProps): ReactNode {
       <ProHero headline={t(`paywall.headlines.${feature ?? 'general'}`)} />
       {!arePlansInFooter && renderPlans()}
       <BenefitList feature={feature} />
-      <RenewalTerms />
+      {selectedPlan && !checkout.isAwaitingApproval && <RenewalTerms />}
       {isCompact && links}
     </Screen>
   );
