@@ -39,10 +39,11 @@ function waitForPort(output: Readable): Promise<string> {
   });
 }
 
-/** Runs the server's dev entry on a free port and a database of its own, without demo data. */
+/** Runs the server's dev entry on a free port and a database of its own. */
 export async function startApiServer(
   mediaDirectory: string,
   logPath: string,
+  hasDemoData: boolean,
 ): Promise<RunningServer> {
   const databaseUrl = createDatabaseUrl();
   const child = spawn('npm', ['run', '--silent', 'dev'], {
@@ -50,7 +51,7 @@ export async function startApiServer(
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
-      DEMO_DATA_ENABLED: 'false',
+      DEMO_DATA_ENABLED: String(hasDemoData),
       MEDIA_DIRECTORY: mediaDirectory,
       PORT: '0',
     },

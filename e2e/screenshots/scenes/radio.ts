@@ -1,0 +1,68 @@
+import { longestTrack, track, tracks } from '../samples';
+import { createRequestScenes, type Scene } from '../scene';
+import { disconnectNetwork, pressControl, waitForText, type Step } from '../steps';
+import { patchBody, sendBody, sendPage } from '../stubs';
+
+const path = '/radio';
+const playTrack = pressControl(`Play ${track.title}`);
+const openPlayer = pressControl(/^Open the player/);
+const openFavorites = pressControl('Favorites');
+const longestStubs = {
+  'GET /radio': sendPage([longestTrack, ...tracks.filter(({ id }) => id !== track.id)]),
+  'GET /tracks/*': patchBody({ ...longestTrack, isFavorite: true }),
+};
+
+/** Seeks past the introduction, to where a line is being sung. */
+const seekToLyrics: Step = (page) =>
+  page.getByRole('slider', { name: 'Position in the song' }).click();
+
+function createPlayerScene(...steps: Step[]): Scene {
+  return { path, steps: [playTrack, openPlayer, ...steps] };
+}
+
+export const RADIO_SCENES: Record<string, Scene> = {
+  radio: { path },
+  'radio-playing': { path, steps: [playTrack], anchorText: 'Auto-DJ' },
+  'radio-pro': { path, stubs: { 'GET /me': patchBody({ pro: true }) } },
+  ...createRequestScenes('radio', 'GET /radio', { path }),
+  'radio-empty': { path, stubs: { 'GET /radio': sendPage([]) } },
+  'radio-longest': {
+    path,
+    stubs: longestStubs,
+    steps: [pressControl(`Play ${longestTrack.title}`)],
+  },
+  'radio-taste-sheet': {
+    path,
+    stubs: {
+      'GET /me/taste': sendBody({
+        happy: 0.1,
+        dark: 0.05,
+        absurd: 0.4,
+        tender: 0.2,
+        epic: 0.15,
+        chill: 0.1,
+      }),
+    },
+    steps: [pressControl('Your taste')],
+  },
+
+  favorites: { path, stubs: { 'GET /me/favorites': sendPage(tracks) }, steps: [openFavorites] },
+  ...createRequestScenes('favorites', 'GET /me/favorites', { path, steps: [openFavorites] }),
+  'favorites-empty': { path, steps: [openFavorites] },
+
+  player: createPlayerScene(waitForText('0:01'), seekToLyrics),
+  ...createRequestScenes('player', 'GET /tracks/*', createPlayerScene()),
+  'player-offline-cached': createPlayerScene(disconnectNetwork),
+  'player-lyrics': createPlayerScene(
+    waitForText('0:01'),
+    seekToLyrics,
+    pressControl('Show all lyrics'),
+  ),
+  'player-longest': {
+    path,
+    stubs: longestStubs,
+    steps: [pressControl(`Play ${longestTrack.title}`), openPlayer],
+  },
+  'player-menu-sheet': createPlayerScene(pressControl('More')),
+  'player-versions-sheet': createPlayerScene(pressControl(/^Versions/)),
+};
