@@ -17,6 +17,8 @@ import {
 const FIRST_HELD_OUT_INDEX = 24;
 const CAPS = [5, 20, 50];
 const SCORE_COUNT = 100;
+/** Rendered in the original style, besides one remix in each style. */
+const ORIGINAL_COUNT = 12;
 const THREAD_COUNT = 2;
 
 /** Titles come from the narrator, moods take turns, and three random sentences are awarded. */
@@ -122,9 +124,12 @@ export async function evaluateSongs({ dataDirectory }: { dataDirectory: string }
   const pool = createWorkerPool(THREAD_COUNT);
   const generator = createSongGenerator(pool);
   const remixStyles = await generator.listRemixStyles();
-  const remixes = remixStyles.map(({ id }, index) => ({ ...inputs.at(-1 - index)!, style: id }));
+  const remixes = remixStyles.map(({ id }, index) => ({
+    ...inputs[ORIGINAL_COUNT + index]!,
+    style: id,
+  }));
   const measurements: SongMeasurement[] = [];
-  for (const input of [...inputs.slice(0, stories.length), ...remixes]) {
+  for (const input of [...inputs.slice(0, ORIGINAL_COUNT), ...remixes]) {
     measurements.push(await measureSong(input, generator));
   }
   await pool.destroy();

@@ -8,9 +8,7 @@ import type { TimedText } from '../../../src/generator/generator.js';
 const ACOUSTIC_MODEL_DIRECTORY = '/usr/share/pocketsphinx/model/en-us';
 const MAX_OUTPUT_BYTES = 64 * 2 ** 20;
 const RECOGNIZER_FRAME_MS = 10;
-/** Consonants are sung before a line's first note. */
-const LINE_MARGIN_BEFORE_MS = 280;
-const LINE_MARGIN_AFTER_MS = 120;
+const LINE_MARGIN_MS = 120;
 
 const executeFile = promisify(execFile);
 
@@ -49,8 +47,8 @@ export function transcribeLines(vocalStem: Uint8Array, lines: TimedText[]): Prom
       cwd,
     });
     const utterances = lines.map(({ startMs, endMs }, index) => {
-      const startFrame = Math.round((startMs - LINE_MARGIN_BEFORE_MS) / RECOGNIZER_FRAME_MS);
-      const endFrame = Math.round((endMs + LINE_MARGIN_AFTER_MS) / RECOGNIZER_FRAME_MS);
+      const startFrame = Math.round((startMs - LINE_MARGIN_MS) / RECOGNIZER_FRAME_MS);
+      const endFrame = Math.round((endMs + LINE_MARGIN_MS) / RECOGNIZER_FRAME_MS);
       return `stem ${startFrame} ${endFrame} line${index}\n`;
     });
     await writeFile(join(cwd, 'lines.ctl'), utterances.join(''));

@@ -32,9 +32,9 @@ const CHORDS_PER_LINE = STEPS_PER_LINE / STEPS_PER_CHORD;
 const KEY_RANGE_SEMITONES = 2;
 /** A title of at most this many syllables fits in one bar, so the hook sings it twice. */
 const MAX_SHORT_HOOK_SYLLABLE_COUNT = 7;
-const VERSE_RHYTHM = { stepCount: STEPS_PER_LINE, maxStretch: 1.2, finalNoteSteps: 4 };
-const CHORUS_RHYTHM = { stepCount: STEPS_PER_LINE, maxStretch: 1.35, finalNoteSteps: 4 };
-const CADENCE_NOTE_STEPS = 7;
+const VERSE_RHYTHM = { stepCount: STEPS_PER_LINE, maxStretch: 1.15, finalNoteSteps: 4 };
+const CHORUS_RHYTHM = { stepCount: STEPS_PER_LINE, maxStretch: 1.25, finalNoteSteps: 4 };
+const CADENCE_NOTE_STEPS = 6;
 
 /** A section whose steps count from its own start. */
 interface Passage {

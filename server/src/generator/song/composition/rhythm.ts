@@ -11,6 +11,8 @@ const FIRST_PICKUP_STEP = -2;
 /** A line ends this long before the next downbeat, which leaves a breath before its pickup. */
 const BREATH_STEPS = 4;
 const MIN_FINAL_NOTE_STEPS = 4;
+/** A line that ends on an unstressed syllable, as in "morning", releases it sooner. */
+const UNSTRESSED_HOLD_RATIO = 0.7;
 /** Added if a stressed syllable is only a sixteenth note long. */
 const CLIPPED_STRESS_COST = 0.8;
 const TEMPLATE_BONUS = 0.5;
@@ -112,9 +114,12 @@ export function composeRhythm(words: Word[], options: RhythmOptions): RhythmNote
       getDurationCost(syllables[index - 1]!, step - previousStep, stretch),
   });
 
+  const holdSteps = syllables[lastIndex]!.isStressed
+    ? finalNoteSteps
+    : Math.round(UNSTRESSED_HOLD_RATIO * finalNoteSteps);
   return onsets.map((step, index) => ({
     step,
-    durationSteps: (onsets[index + 1] ?? Math.min(step + finalNoteSteps, endStep)) - step,
+    durationSteps: (onsets[index + 1] ?? Math.min(step + holdSteps, endStep)) - step,
     isStressed: syllables[index]!.isStressed,
   }));
 }

@@ -4,7 +4,9 @@ import type { PhonemeSegment } from './flite.js';
 
 /** Consonants are compressed if they would take more of a note than this. */
 const MAX_CONSONANT_SHARE = 0.68;
-const MAX_CONSONANT_STRETCH = 1.6;
+const MAX_CONSONANT_STRETCH = 2;
+/** Consonants take this much more than their spoken share of a syllable, for clear diction. */
+const CONSONANT_EMPHASIS = 1.2;
 /** Speech kept before the first phoneme and after the last, for their attack and release. */
 const MARGIN_SEC = 0.04;
 
@@ -17,7 +19,10 @@ export interface TimeAnchor {
 function mapSyllable(vowel: PhonemeSegment, consonantSec: number, note: TimeSpan): TimeAnchor[] {
   const noteSec = note.endSec - note.startSec;
   const vowelSec = vowel.endSec - vowel.startSec;
-  const stretch = Math.min(noteSec / (vowelSec + consonantSec), MAX_CONSONANT_STRETCH);
+  const stretch = Math.min(
+    (CONSONANT_EMPHASIS * noteSec) / (vowelSec + consonantSec),
+    MAX_CONSONANT_STRETCH,
+  );
   const sungConsonantSec = Math.min(consonantSec * stretch, MAX_CONSONANT_SHARE * noteSec);
   return [
     { sungSec: note.startSec, spokenSec: vowel.startSec },
