@@ -1,12 +1,11 @@
 import {
   useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useApi } from './BackendContext';
@@ -29,7 +28,6 @@ export interface TrackList {
 export const MOODS: Mood[] = ['happy', 'dark', 'absurd', 'tender', 'epic', 'chill'];
 
 export const FAVORITES_KEY = createQueryKey('radio', 'favorites');
-export const TASTE_KEY = createQueryKey('radio', 'taste');
 
 export function fetchTrackPage(
   api: ApiClient,
@@ -74,9 +72,9 @@ export function useTrackListQuery(
   });
 }
 
-export function useTasteQuery(): UseQueryResult<TasteVector> {
-  const api = useApi();
-  return useQuery({ queryKey: TASTE_KEY, queryFn: () => unwrapResponse(api.GET('/me/taste')) });
+/** The taste is a field of the current user. */
+export function invalidateTaste(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: createQueryKey('me'), exact: true });
 }
 
 export function useResetTasteMutation(): UseMutationResult<unknown, Error, void> {
@@ -84,6 +82,6 @@ export function useResetTasteMutation(): UseMutationResult<unknown, Error, void>
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => unwrapResponse(api.DELETE('/me/taste')),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: TASTE_KEY }),
+    onSuccess: () => invalidateTaste(queryClient),
   });
 }

@@ -12,7 +12,7 @@ import type { Backend } from './backend';
 import { useApi } from './BackendContext';
 import { unwrapResponse, type ApiClient } from './client';
 import { createQueryKey } from './queryKeys';
-import { FAVORITES_KEY, TASTE_KEY } from './radio';
+import { FAVORITES_KEY, invalidateTaste } from './radio';
 import type { Schemas } from './types';
 
 export type LyricLine = Schemas['LyricLine'];
@@ -45,7 +45,7 @@ export async function reportPlay(
   body: PlayRequest,
 ): Promise<void> {
   await unwrapResponse(api.POST('/tracks/{id}/plays', { params: { path: { id } }, body }));
-  if (body.event !== 'started') await queryClient.invalidateQueries({ queryKey: TASTE_KEY });
+  if (body.event !== 'started') await invalidateTaste(queryClient);
 }
 
 interface FavoriteChange {

@@ -56,7 +56,8 @@ export function SeekBar({ track }: { track: Track }): ReactNode {
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          // On iOS, `role="slider"` does not give VoiceOver the adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t('player.position')}
           aria-disabled={isOffline}
           aria-valuemin={0}

@@ -5,6 +5,7 @@ import type { SocketListeners } from '@/services/network';
 
 import { defaultHandlers } from './defaultHandlers';
 import { matchPath, Refusal, type Handler } from './handler';
+import { buildDefaultTaste } from './radioHandlers';
 import { appendSentence, buildStoredRoom, type StoredRoom } from './storedRoom';
 
 interface RecordedRequest {
@@ -44,6 +45,7 @@ export class FakeServer {
       pro: false,
       credits: 25,
       creditsResetAt: '2099-02-01T00:00:00.000Z',
+      tasteVector: buildDefaultTaste(),
       hasAcceptedRules: true,
       createdAt: new Date().toISOString(),
       ...overrides,

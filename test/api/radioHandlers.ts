@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { TasteVector } from '@/api/radio';
 import type { LyricLine } from '@/api/tracks';
-import type { Track } from '@/api/types';
+import type { Track, User } from '@/api/types';
 
 import { FAKE_AUDIO_DURATION_SEC } from '../fakeAudio';
 import type { FakeServer } from './fakeServer';
@@ -16,13 +15,12 @@ interface StoredRadio {
   /** Newest first. */
   tracks: Track[];
   favoriteIds: Set<string>;
-  tasteVector: TasteVector;
   autoDjPickCount: number;
 }
 
 const radiosByServer = new WeakMap<FakeServer, StoredRadio>();
 
-function buildDefaultTaste(): TasteVector {
+export function buildDefaultTaste(): User['tasteVector'] {
   return { happy: 1, dark: 1, absurd: 1, tender: 1, epic: 1, chill: 1 };
 }
 
@@ -48,11 +46,10 @@ const LYRICS = [
   buildLyricLine('She counted every teapot', 10),
 ];
 
-export function getStoredRadio(server: FakeServer): StoredRadio {
+function getStoredRadio(server: FakeServer): StoredRadio {
   const radio = radiosByServer.get(server) ?? {
     tracks: [],
     favoriteIds: new Set(),
-    tasteVector: buildDefaultTaste(),
     autoDjPickCount: 0,
   };
   radiosByServer.set(server, radio);
@@ -125,9 +122,8 @@ export const radioHandlers = [
       query,
     ),
   ),
-  defineHandler('get', '/me/taste', ({ server }) => getStoredRadio(server).tasteVector),
-  defineHandler('delete', '/me/taste', ({ server }) => {
-    getStoredRadio(server).tasteVector = buildDefaultTaste();
+  defineHandler('delete', '/me/taste', ({ user }) => {
+    user.tasteVector = buildDefaultTaste();
     return undefined;
   }),
 ];

@@ -1,7 +1,7 @@
 import { longestTrack, track, tracks } from '../samples';
 import { createRequestScenes, type Scene } from '../scene';
 import { disconnectNetwork, pressControl, waitForText, type Step } from '../steps';
-import { patchBody, sendBody, sendPage } from '../stubs';
+import { patchBody, sendPage } from '../stubs';
 
 const path = '/radio';
 const playTrack = pressControl(`Play ${track.title}`);
@@ -34,13 +34,8 @@ export const RADIO_SCENES: Record<string, Scene> = {
   'radio-taste-sheet': {
     path,
     stubs: {
-      'GET /me/taste': sendBody({
-        happy: 0.1,
-        dark: 0.05,
-        absurd: 0.4,
-        tender: 0.2,
-        epic: 0.15,
-        chill: 0.1,
+      'GET /me': patchBody({
+        tasteVector: { happy: 0.6, dark: 0.3, absurd: 2.4, tender: 1.2, epic: 1, chill: 0.8 },
       }),
     },
     steps: [pressControl('Your taste')],

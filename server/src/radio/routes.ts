@@ -7,13 +7,8 @@ import { pickAutoDjTracks } from './autoDj.js';
 import { listFavorites, setFavorite } from './favorites.js';
 import { listRadioTracks } from './radioLists.js';
 import { recordPlay } from './recordPlay.js';
-import {
-  playRequestSchema,
-  radioQuerySchema,
-  tasteVectorSchema,
-  trackPageSchema,
-} from './schemas.js';
-import { getTasteVector, resetTaste } from './taste.js';
+import { playRequestSchema, radioQuerySchema, trackPageSchema } from './schemas.js';
+import { resetTaste } from './taste.js';
 import { getTrackDetail } from './trackDetail.js';
 
 export const radioRoutes: Route[] = [
@@ -75,14 +70,6 @@ export const radioRoutes: Route[] = [
     query: pageQuerySchema,
     response: { status: 200, schema: trackPageSchema },
     handle: ({ context, user, query }) => listFavorites(context.database, user.id, query.cursor),
-  }),
-  defineRoute({
-    operationId: 'getTaste',
-    summary: "Get the listener's weight for each mood",
-    method: 'get',
-    path: '/me/taste',
-    response: { status: 200, schema: tasteVectorSchema },
-    handle: ({ context, user }) => getTasteVector(context.database, user.id),
   }),
   defineRoute({
     operationId: 'resetTaste',

@@ -8,11 +8,16 @@ const DEFAULT_WEIGHT = 1;
 const MIN_WEIGHT = 0.1;
 const MAX_WEIGHT = 3;
 
+export const DEFAULT_TASTE_VECTOR = Object.fromEntries(
+  MOODS.map((mood) => [mood, DEFAULT_WEIGHT]),
+) as TasteVector;
+
 export async function getTasteVector(executor: Executor, userId: string): Promise<TasteVector> {
   const rows = await executor.select().from(tasteWeights).where(eq(tasteWeights.userId, userId));
-  const getWeight = (mood: Mood): number =>
-    rows.find((row) => row.mood === mood)?.weight ?? DEFAULT_WEIGHT;
-  return Object.fromEntries(MOODS.map((mood) => [mood, getWeight(mood)])) as TasteVector;
+  return {
+    ...DEFAULT_TASTE_VECTOR,
+    ...Object.fromEntries(rows.map(({ mood, weight }) => [mood, weight])),
+  };
 }
 
 export async function adjustTasteWeight(

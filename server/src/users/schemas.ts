@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tasteVectorSchema } from '../radio/schemas.js';
 
 export const userSchema = z
   .object({
@@ -9,6 +10,7 @@ export const userSchema = z
     pro: z.boolean(),
     credits: z.int(),
     creditsResetAt: z.iso.datetime(),
+    tasteVector: tasteVectorSchema,
     hasAcceptedRules: z.boolean(),
     createdAt: z.iso.datetime(),
   })

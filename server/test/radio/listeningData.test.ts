@@ -50,7 +50,7 @@ describe('listening data', () => {
 
     await moveListeningData(server.context.database, guest.id, account.id);
 
-    expect((await account.get('/me/taste')).body.dark).toBe(1.2);
+    expect((await account.get('/me')).body.tasteVector.dark).toBe(1.2);
     expect(await listTrackIds(account, '/me/favorites')).toEqual([trackId]);
   });
 });

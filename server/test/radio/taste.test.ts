@@ -8,7 +8,7 @@ const server = await setUpTestServer();
 const DEFAULT_TASTE = { happy: 1, dark: 1, absurd: 1, tender: 1, epic: 1, chill: 1 };
 
 async function getTaste(user: TestUser) {
-  return (await user.get('/me/taste').expect(200)).body;
+  return (await user.get('/me').expect(200)).body.tasteVector;
 }
 
 describe('tasteVector', () => {

@@ -10,7 +10,7 @@ import { getCoverColor } from '@/player/coverColor';
 import { LyricsPreview } from '@/player/LyricsPreview';
 import { usePlayerStore } from '@/player/playerStore';
 import { SeekBar } from '@/player/SeekBar';
-import { spacing, useTheme } from '@/theme';
+import { spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { CoverStage } from './CoverStage';
 import { FullLyrics } from './FullLyrics';
@@ -36,6 +36,7 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
   const { t } = useTranslation();
   const theme = useTheme('radio');
   const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const sourceKind = usePlayerStore((state) => state.source.kind);
   const lyrics = useTrackQuery(track.id).data?.lyrics;
   const [areLyricsExpanded, setAreLyricsExpanded] = useState(false);
@@ -69,7 +70,9 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
           <CoverStage track={track} />
         )}
         <TrackHeading track={track} />
-        {!areLyricsExpanded && <LyricsPreview trackId={track.id} rowCount={layout.lyricRowCount} />}
+        {!areLyricsExpanded && !isLargeText && (
+          <LyricsPreview trackId={track.id} rowCount={layout.lyricRowCount} />
+        )}
         <View>
           <SeekBar track={track} />
           <TransportControls playButtonSize={layout.playButtonSize} />

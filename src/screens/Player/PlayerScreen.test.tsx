@@ -44,7 +44,9 @@ describe('lyrics', () => {
 describe('controls', () => {
   test('seek to where a drag on the waveform ends', async () => {
     await renderPlayer();
-    fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    fireEvent(screen.getByRole('adjustable'), 'layout', {
+      nativeEvent: { layout: { width: 300 } },
+    });
     await advanceTime(50);
 
     await performDrag('seek-drag', { x: 200 });
@@ -55,7 +57,7 @@ describe('controls', () => {
   test('let a screen reader seek by 10 s', async () => {
     await renderPlayer();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { FakeServer } from '@test/api/fakeServer';
 import { defineRefusal } from '@test/api/handler';
-import { addRadioTrack, getStoredRadio, RADIO_PAGE_SIZE } from '@test/api/radioHandlers';
+import { addRadioTrack, RADIO_PAGE_SIZE } from '@test/api/radioHandlers';
 import { pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName } from '@test/renderApp';
 import { finishTrack, getAudibleSong, renderRadio } from '@test/renderRadio';
@@ -129,7 +129,7 @@ describe('Auto-DJ', () => {
 describe('taste', () => {
   async function openTaste() {
     const server = new FakeServer();
-    getStoredRadio(server).tasteVector.dark = 3;
+    server.user.tasteVector.dark = 3;
     await renderRadio({ server });
     await pressControl('Your taste');
   }

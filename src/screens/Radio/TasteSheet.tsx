@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessage';
-import { MOODS, useResetTasteMutation, useTasteQuery, type TasteVector } from '@/api/radio';
+import { MOODS, useResetTasteMutation, type TasteVector } from '@/api/radio';
+import { useCurrentUserQuery } from '@/api/users';
 import {
   BottomSheet,
   Button,
@@ -55,7 +56,8 @@ function TasteContent() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const { data: tasteVector, isFetching, refetch } = useTasteQuery();
+  const { data: user, isFetching, refetch } = useCurrentUserQuery();
+  const tasteVector = user?.tasteVector;
   const resetTaste = useResetTasteMutation();
 
   function handleReset() {
