@@ -24,11 +24,6 @@ const effectSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('pump'), depth: fractionSchema }),
   z.strictObject({ type: z.literal('crackle'), levelDb: z.number().negative() }),
   z.strictObject({
-    type: z.literal('compress'),
-    thresholdDb: z.number(),
-    ratio: z.number().min(1),
-  }),
-  z.strictObject({
     type: z.literal('wobble'),
     rateHz: z.number().positive(),
     depthCents: z.number().positive(),

@@ -2,7 +2,6 @@ import { createRandomSource } from '../../random.js';
 import type { Effect } from '../arrangement/style.js';
 import { STEPS_PER_BEAT } from '../composition/score.js';
 import { convertStepToSeconds, type Timeline } from '../composition/timeline.js';
-import { applyCompressor } from './dynamics.js';
 import { applyFilter } from './filters.js';
 import {
   addSignal,
@@ -87,7 +86,7 @@ function addCrackle(samples: Float32Array, levelDb: number, randomSeed: number):
   }
 }
 
-/** Processes `signal` in place. Thresholds assume a signal near -20 LUFS. */
+/** Processes `signal` in place. `drive` and `crackle` assume a signal near -20 LUFS. */
 export function applyEffect(signal: StereoSignal, effect: Effect, timeline: Timeline): void {
   switch (effect.type) {
     case 'drive':
@@ -102,8 +101,6 @@ export function applyEffect(signal: StereoSignal, effect: Effect, timeline: Time
       return addEchoes(signal, signal[0].slice(), effect.steps * timeline.stepSec, effect.gain);
     case 'pump':
       return applyPump(signal, effect.depth, timeline);
-    case 'compress':
-      return applyCompressor(signal, signal[0], { ...effect, attackSec: 0.01, releaseSec: 0.06 });
     default:
       return signal.forEach((samples) => applyFilter(samples, effect));
   }

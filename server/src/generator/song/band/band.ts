@@ -15,7 +15,7 @@ import type { SongPlan } from '../songPlan.js';
 import { playOscillator } from './oscillator.js';
 import { playSamples } from './sampler.js';
 
-/** The loudness at which each part enters its effects, and of a part whose `levelDb` is 0. */
+/** The loudness at which a part enters `drive`, and of a part whose `levelDb` is 0. */
 const PART_LUFS = -20;
 /** A panned part reaches the far channel up to this much later, which widens it (Haas effect). */
 const MAX_PAN_DELAY_SEC = 0.02;
@@ -27,7 +27,7 @@ function renderTrack(output: StereoSignal, track: Track, timeline: Timeline): nu
   if (typeof instrument === 'number') playSamples(output, track, instrument);
   else playOscillator(output, events, instrument);
 
-  if (part.effects.some(({ type }) => type === 'drive' || type === 'compress')) {
+  if (part.effects.some(({ type }) => type === 'drive')) {
     const inputGain = computeNormalizationGain(output, PART_LUFS, ESTIMATION_HOP_STRIDE);
     for (const samples of output) applyGain(samples, inputGain);
   }

@@ -1,4 +1,5 @@
 import { Interval, RomanNumeral, Scale } from 'tonal';
+import { clampValue } from '../audio/signal.js';
 import { type Chord, type Note, STEPS_PER_CHORD } from './score.js';
 
 export const DEGREES_PER_OCTAVE = 7;
@@ -36,7 +37,7 @@ export function parseProgression(progression: string, modeName: string): Chord[]
 
 export function getChordAtStep(chords: Chord[], step: number): Chord {
   const chordIndex = Math.floor(step / STEPS_PER_CHORD);
-  return chords[Math.min(Math.max(chordIndex, 0), chords.length - 1)]!;
+  return chords[clampValue(chordIndex, 0, chords.length - 1)]!;
 }
 
 export function getNoteChord(chords: Chord[], note: Omit<Note, 'pitch'>): Chord {

@@ -1,3 +1,4 @@
+import { clampValue } from '../audio/signal.js';
 import { type Note, type Score, STEPS_PER_BAR, STEPS_PER_BEAT } from './score.js';
 
 const MIN_DURATION_SEC = 61;
@@ -33,7 +34,7 @@ export function createTimeline(score: Score, tempoBpm: number, swing: Swing): Ti
   const stepCount = score.finalChordStep + STEPS_PER_BAR + RITARDANDO_STEPS;
   const paddingSec = LEAD_IN_SEC + RING_OUT_SEC;
   const requestedSec = (stepCount * 60) / (tempoBpm * STEPS_PER_BEAT) + paddingSec;
-  const durationSec = Math.min(Math.max(requestedSec, MIN_DURATION_SEC), MAX_DURATION_SEC);
+  const durationSec = clampValue(requestedSec, MIN_DURATION_SEC, MAX_DURATION_SEC);
   const stepSec = (durationSec - paddingSec) / stepCount;
   return { stepSec, swing, finalChordStep: score.finalChordStep, durationSec };
 }
@@ -45,10 +46,7 @@ function applySwing(step: number, { noteSteps, ratio }: Swing): number {
 }
 
 export function convertStepToSeconds(timeline: Timeline, step: number): number {
-  const ritardandoProgress = Math.min(
-    Math.max((step - timeline.finalChordStep) / STEPS_PER_BAR + 1, 0),
-    1,
-  );
+  const ritardandoProgress = clampValue((step - timeline.finalChordStep) / STEPS_PER_BAR + 1, 0, 1);
   const delaySteps = RITARDANDO_STEPS * ritardandoProgress ** 2;
   return LEAD_IN_SEC + (applySwing(step, timeline.swing) + delaySteps) * timeline.stepSec;
 }
