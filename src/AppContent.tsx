@@ -11,6 +11,7 @@ import { useTranslation } from '@/i18n';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { usePlayerEffects } from '@/player/usePlayerEffects';
 import { usePushNotifications } from '@/screens/Notifications/usePushNotifications';
+import { useTurnBanner } from '@/screens/Notifications/useTurnBanner';
 import { useUnfinishedPurchases } from '@/screens/Paywall/useUnfinishedPurchases';
 import { useRefundToast } from '@/screens/Reveal/useRefundToast';
 import { useServices } from '@/services/ServicesContext';
@@ -24,6 +25,7 @@ function AppEffects(): null {
   useAnnouncement(isOffline && t('common.offline.banner'));
   useSystemUi();
   useRevealBanner();
+  useTurnBanner();
   useRefundToast();
   usePushNotifications();
   usePlayerEffects();

@@ -1,9 +1,7 @@
-import { t } from 'i18next';
 import { useEffect } from 'react';
 
 import { usePushSettingsQuery, useSavePushTokenMutation } from '@/api/notifications';
-import { showToast } from '@/components';
-import { isRoomShown, navigationRef } from '@/navigation/navigationRef';
+import { navigationRef } from '@/navigation/navigationRef';
 import type { PushMessage } from '@/services/push';
 import { useServices } from '@/services/ServicesContext';
 
@@ -20,15 +18,9 @@ function openRoom(message: PushMessage): void {
   });
 }
 
-/** In the foreground, a reveal needs no banner here, because its socket event shows one. */
+/** A message that arrives in the foreground is ignored, because its socket event shows a banner. */
 function handleMessage(message: PushMessage): void {
-  if (message.isTapped) return openRoom(message);
-  if (message.type !== 'turn' || !navigationRef.isReady() || isRoomShown(message.roomId)) return;
-
-  showToast({
-    message: t('notifications.turnBanner'),
-    action: { label: t('notifications.turnBannerAction'), onPress: () => openRoom(message) },
-  });
+  if (message.isTapped) openRoom(message);
 }
 
 /** Handles notifications, and sends the push token at each launch, since the system can change it. */

@@ -41,7 +41,8 @@ export function RevealFrame({
   const buttonVariant = isOnArtwork ? 'overlay' : 'surface';
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
-    setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset);
+    // A screen that another one covers can report an offset of 0.
+    if (isFocused) setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset);
   }
 
   const shareButton = onShare && (
