@@ -1,15 +1,25 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const LINK_PATH_PREFIXES = ['/join/', '/stories/'];
 
+/** The app is in English only, but Android would mirror it on a phone set to Arabic or Hebrew. */
+function disableRightToLeftLayout(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return mod;
+  });
+}
+
 /** Adds the settings that depend on the deployment to those of app.json. */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
   // Invite and story links use the server's host, which serves the universal-link association files.
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
-  return {
-    ...config,
+  return disableRightToLeftLayout({
+    ...(config as ExpoConfig),
     ios: { ...config.ios, associatedDomains: linkHosts.map((host) => `applinks:${host}`) },
     android: {
       ...config.android,
@@ -22,5 +32,5 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       })),
     },
     extra: { bugsnag: { apiKey: process.env.BUGSNAG_API_KEY } },
-  };
+  });
 }

@@ -19,6 +19,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ granted: false }),
 }));
+jest.mock('@bugsnag/delivery-expo', () => () => ({ sendEvent() {}, sendSession() {} }));
 jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
@@ -40,10 +41,11 @@ async function launchProductionApp(): Promise<void> {
 
 process.env.EXPO_PUBLIC_API_URL = API_URL;
 Object.assign(globalThis, {
-  fetch: async (request: Request | string) =>
-    typeof request === 'string' ? new Response() : server.handleRequest(request),
+  fetch: (request: Request) => server.handleRequest(request),
   WebSocket: jest.fn(() => ({ close() {} })),
 });
+// Bugsnag logs that it has loaded.
+jest.spyOn(console, 'debug').mockImplementation(() => {});
 jest.requireActual('../index');
 const [App] = jest.mocked(registerRootComponent).mock.calls[0]!;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, Icon, IconButton, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing, useIsLargeText } from '@/theme';
 
 const DISMISSED_KEY = 'balladry.howItWorksDismissed.v1';
 
@@ -17,6 +17,7 @@ const STEPS = [
 export function HowItWorksCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -34,13 +35,13 @@ export function HowItWorksCard(): ReactNode {
       <Text variant="eyebrow" color="primaryText" role="heading">
         {t('write.howItWorks.title')}
       </Text>
-      <View style={styles.steps}>
+      <View style={[styles.steps, isLargeText && styles.stackedSteps]}>
         {STEPS.map(({ id, icon }) => (
-          <View key={id} style={styles.step}>
+          <View key={id} style={isLargeText ? styles.stackedStep : styles.step}>
             <View style={styles.iconFrame}>
               <Icon name={icon} size={20} color="primaryText" />
             </View>
-            <Text variant="label" align="center">
+            <Text variant="label" align={isLargeText ? 'left' : 'center'} style={styles.label}>
               {t(`write.howItWorks.${id}`)}
             </Text>
           </View>
@@ -63,6 +64,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: { gap: spacing.md },
   steps: { flexDirection: 'row', gap: spacing.lg },
   step: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  stackedSteps: { flexDirection: 'column' },
+  stackedStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flexShrink: 1 },
   iconFrame: {
     width: 42,
     height: 42,
