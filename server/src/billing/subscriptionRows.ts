@@ -10,6 +10,14 @@ export function hasStoreId(store: Store, storeId: string): SQL | undefined {
   return and(eq(subscriptions.store, store), eq(subscriptions.storeId, storeId));
 }
 
+export async function isKnownSubscription(
+  executor: Executor,
+  store: Store,
+  storeId: string,
+): Promise<boolean> {
+  return (await executor.$count(subscriptions, hasStoreId(store, storeId))) > 0;
+}
+
 /** Runs subscription changes one at a time. They are rare, and no store request is made inside. */
 export async function lockBilling(transaction: Executor): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(${BILLING_ADVISORY_LOCK_CLASS}, 0)`);
@@ -40,7 +48,7 @@ export async function insertMissingSubscription(
   store: Store,
   { storeId, replacedStoreId, ...columns }: StoreReport,
 ): Promise<void> {
-  if ((await transaction.$count(subscriptions, hasStoreId(store, storeId))) > 0) return;
+  if (await isKnownSubscription(transaction, store, storeId)) return;
   if (replacedStoreId) {
     await transaction
       .update(subscriptions)

@@ -143,6 +143,13 @@ describe('a plan change on Google Play', () => {
     expect((await redeemReceipt(subscriber, newReceipt)).body.credits).toBe(50);
   });
 
+  it('does not refill credits when an intermediate token was never sent', async () => {
+    const unsentReceipt = store.sellSubscription({ replacedStoreId: receipt });
+    const newReceipt = store.sellSubscription({ replacedStoreId: unsentReceipt });
+
+    expect((await redeemReceipt(otherUser, newReceipt)).body.credits).toBe(50);
+  });
+
   it('invalidates the previous token', async () => {
     await redeemReceipt(subscriber, store.sellSubscription({ replacedStoreId: receipt }));
 
