@@ -47,7 +47,7 @@ export const legal = {
     },
     writing: {
       title: 'Your writing',
-      body: 'You keep the rights to your sentences, prompts and photos, and you may only add what you have the right to add. You give us a free, worldwide, lasting licence to store them, show them as part of their story, and turn them into songs, pictures and clips. Other people may share those and the story, outside the app too.',
+      body: 'You keep the rights to your sentences, prompts and photos, and you may only add what you have the right to add. You give us a free, worldwide, lasting license to store them, show them as part of their story, and turn them into songs, pictures and clips. Other people may share those and the story, outside the app too.',
     },
     visibility: {
       title: 'Who sees it',
@@ -59,7 +59,7 @@ export const legal = {
     },
     moderation: {
       title: 'Moderation',
-      body: 'There is no tolerance for abusive content or behaviour. Sentences and photos are screened automatically, which sometimes refuses a harmless one. We may remove content and ban anyone who breaks the rules.',
+      body: 'There is no tolerance for abusive content or behavior. Sentences and photos are screened automatically, which sometimes refuses a harmless one. We may remove content and ban anyone who breaks the rules.',
     },
     credits: {
       title: 'Credits',
