@@ -21,7 +21,7 @@ interface Samples {
 const SAMPLES_PATH = path.join(__dirname, '../../.artifacts/screenshot-samples.json');
 const DEMO_SONG_COUNT = 5;
 const DEMO_TIMEOUT_MS = 300_000;
-const FEATURED_SEED_PATTERN = /octopus/;
+const FEATURED_SEED_PATTERN = /dragon/;
 
 async function fetchDemoTracks({ api }: Guest): Promise<Track[]> {
   const { items } = await getBody(api.GET('/radio', { params: { query: { sort: 'new' } } }));

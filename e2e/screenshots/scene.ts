@@ -1,5 +1,6 @@
 import type { Browser, CDPSession, Page } from '@playwright/test';
 
+import { installColorScheme, setColorScheme } from './colorScheme';
 import { lock, openRoom, token } from './samples';
 import { disconnectNetwork, type Step } from './steps';
 import { leavePending, sendBody, sendError, sendNoContent, type Stubs } from './stubs';
@@ -71,7 +72,6 @@ export async function openScene(
   ];
   const context = await browser.newContext({
     baseURL: origin,
-    colorScheme: 'dark',
     deviceScaleFactor,
     reducedMotion: scene.hasMotion ? 'no-preference' : 'reduce',
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
@@ -79,6 +79,7 @@ export async function openScene(
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await emulateDevice(page, session, DEVICES.medium);
+  await installColorScheme(page);
   await interceptRequests(page, { ...DEFAULT_STUBS, ...scene.stubs });
   await page.goto(scene.path ?? '/');
   await page.getByRole('heading').or(page.getByRole('button')).first().waitFor();
@@ -89,7 +90,7 @@ export async function openScene(
     page,
     async captureScreenshot(device, theme) {
       await emulateDevice(page, session, device);
-      await page.emulateMedia({ colorScheme: theme });
+      await setColorScheme(page, theme);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       if (scene.anchorText) {
         const anchor = page.getByText(scene.anchorText).filter({ visible: true }).first();

@@ -34,6 +34,18 @@ export function choosePhoto(name: string, mediaPath: string | null): Step {
   };
 }
 
+/** Drops timeouts of `minDelayMs` or more from now on, so that a timed state stays on screen. */
+export function dropLongTimeouts(minDelayMs: number): Step {
+  return (page) =>
+    page.evaluate((limitMs) => {
+      const { setTimeout } = window;
+      Object.assign(window, {
+        setTimeout: (callback: () => void, delayMs = 0) =>
+          delayMs < limitMs ? setTimeout(callback, delayMs) : 0,
+      });
+    }, minDelayMs);
+}
+
 export const disconnectNetwork: Step = async (page) => {
   await page.waitForLoadState('networkidle', { timeout: 2000 }).catch(() => {
     // A scene that leaves a request pending never becomes idle.

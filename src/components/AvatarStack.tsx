@@ -30,5 +30,5 @@ export function AvatarStack({
 const useStyles = createStylesHook(({ colors }) => ({
   stack: { flexDirection: 'row' },
   outline: { borderWidth: 2, borderColor: colors.surface, borderRadius: radii.full },
-  overlapping: { marginLeft: -9 },
+  overlapping: { marginLeft: -6 },
 }));

@@ -15,6 +15,7 @@ import {
 } from '@/theme';
 
 import { announceMessage } from './announceMessage';
+import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { IconButton } from './IconButton';
 import { SheetBottomInset } from './SheetBottomInset';
 import { Text } from './Text';
@@ -144,12 +145,17 @@ export function BottomSheet({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
         >
           {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <FooterFade />
+            {footer}
+          </View>
+        )}
       </View>
       <SheetBottomInset />
     </RBSheet>
@@ -170,9 +176,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.background,
   },
   handle: { width: 40, backgroundColor: applyOpacity(colors.textSecondary, 0.5) },
-  body: { flexShrink: 1, gap: spacing.sm },
-  header: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
+  body: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
   title: { flex: 1, paddingTop: 7 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
+  contentAboveFooter: { paddingBottom: FOOTER_FADE_HEIGHT },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: SCREEN_GUTTER },
 }));

@@ -43,10 +43,10 @@ interface ButtonProps {
 
 function useButtonAppearance(variant: ButtonVariant, isDisabled: boolean): ButtonAppearance {
   const { colors } = useTheme();
-  const createTintedFrame = (color: string): ViewStyle => ({
+  const createFrame = (borderTint: string, backgroundColor: string): ViewStyle => ({
     borderWidth: 1,
-    borderColor: applyOpacity(color, 0.2),
-    backgroundColor: applyOpacity(color, 0.08),
+    borderColor: applyOpacity(borderTint, 0.2),
+    backgroundColor,
   });
 
   // A faded gradient looks muddy, so a disabled button loses it.
@@ -62,9 +62,12 @@ function useButtonAppearance(variant: ButtonVariant, isDisabled: boolean): Butto
     case 'pro':
       return { contentColor: fixedColors.white, gradient: fixedColors.proGradient };
     case 'secondary':
-      return { contentColor: colors.text, frame: createTintedFrame(colors.primaryText) };
+      return { contentColor: colors.text, frame: createFrame(colors.primaryText, colors.control) };
     case 'danger':
-      return { contentColor: colors.error, frame: createTintedFrame(colors.error) };
+      return {
+        contentColor: colors.error,
+        frame: createFrame(colors.error, applyOpacity(colors.error, 0.08)),
+      };
     case 'ghost':
       return { contentColor: colors.accent };
   }

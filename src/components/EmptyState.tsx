@@ -33,8 +33,12 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
           {message}
         </Text>
       )}
-      {action && <Button {...action} style={styles.action} />}
-      {children}
+      {(action || children) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -62,6 +66,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.accentSoft,
   },
-  message: { maxWidth: 300 },
-  action: { minWidth: 180, marginTop: spacing.md },
+  message: { maxWidth: 280 },
+  actions: { width: '100%', maxWidth: 260, gap: spacing.sm, marginTop: spacing.md },
 }));

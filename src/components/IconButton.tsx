@@ -53,8 +53,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: radii.control,
   },
-  surface: { backgroundColor: colors.surfaceRaised },
-  round: { backgroundColor: colors.surfaceRaised, borderRadius: radii.full },
+  surface: { backgroundColor: colors.control },
+  round: { backgroundColor: colors.control, borderRadius: radii.full },
   plain: { borderWidth: 0 },
   overlay: {
     backgroundColor: applyOpacity(fixedColors.ink, 0.65),

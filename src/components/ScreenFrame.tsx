@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AreaContext, SCREEN_GUTTER, spacing, useTheme, type Area } from '@/theme';
 
+import { FooterFade } from './FooterFade';
 import { OfflineBanner } from './OfflineBanner';
 
 const BACKDROP_START = { x: 1, y: 0 };
@@ -103,6 +104,7 @@ export function ScreenFrame({
                   },
                 ]}
               >
+                {!backdrop && <FooterFade />}
                 {footer}
               </View>
             </KeyboardStickyView>

@@ -138,8 +138,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
   },
 }));

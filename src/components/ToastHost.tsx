@@ -50,7 +50,10 @@ export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNo
     <Animated.View
       key={id}
       entering={FadeInUp.duration(200)}
-      style={[styles.toast, !isInline && [styles.floating, { top: insets.top + HEADER_CLEARANCE }]]}
+      style={[
+        styles.toast,
+        isInline ? styles.inline : [styles.floating, { top: insets.top + HEADER_CLEARANCE }],
+      ]}
     >
       <Pressable
         role="alert"
@@ -89,6 +92,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
     boxShadow: `0 10px 30px ${applyOpacity('#08051A', isDark ? 0.6 : 0.2)}`,
   },
+  inline: { marginBottom: spacing.sm },
   floating: { position: 'absolute', left: 0, right: 0 },
   body: {
     flex: 1,

@@ -10,6 +10,8 @@ const schemeColors = {
     background: '#14102A',
     surface: '#1E1740',
     surfaceRaised: '#251B4D',
+    /** Translucent, so that a control suits a card, a gradient or a cover's color behind it. */
+    control: applyOpacity('#C4B5FD', 0.1),
     text: '#F5F3FF',
     textSecondary: '#B0A6D9',
     border: applyOpacity('#C4B5FD', 0.16),
@@ -23,6 +25,7 @@ const schemeColors = {
     background: '#F3F0FC',
     surface: '#FFFFFF',
     surfaceRaised: '#EDE4FB',
+    control: applyOpacity('#FFFFFF', 0.7),
     text: '#211B3D',
     textSecondary: '#5F5685',
     border: applyOpacity('#7C3AED', 0.16),

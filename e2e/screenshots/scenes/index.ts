@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { PAYWALL_SCENES } from './paywall';
 import { PROFILE_SCENES } from './profile';
 import { RADIO_SCENES } from './radio';
 import { REVEAL_SCENES } from './reveal';
@@ -12,5 +13,6 @@ export const SCENES: Record<string, Scene> = {
   ...REVEAL_SCENES,
   ...RADIO_SCENES,
   ...PROFILE_SCENES,
+  ...PAYWALL_SCENES,
   ...WEB_PAGE_SCENES,
 };

@@ -66,9 +66,9 @@ const readyAssets = {
 
 export const REVEAL_SCENES: Record<string, Scene> = {
   reveal: { path },
-  'reveal-awards': { path, anchorText: 'Silver' },
+  'reveal-awards': { path, anchorText: 'Awards' },
   'reveal-recap': createRevealScene({ anchorText: 'The narrator’s recap' }),
-  'reveal-actions': createRevealScene({ room: privateRoom, anchorText: 'Write another story' }),
+  'reveal-actions': createRevealScene({ room: privateRoom, anchorText: 'Report this story' }),
   ...createRequestScenes('reveal', 'GET /rooms/*', { path }),
   'reveal-offline-cached': { path, steps: [disconnectNetwork] },
   'reveal-unavailable': { path, stubs: { 'GET /rooms/*': sendProblem(404, 'NOT_FOUND') } },

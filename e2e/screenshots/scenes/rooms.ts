@@ -11,7 +11,14 @@ import {
   story,
 } from '../samples';
 import { createRequestScenes, type Scene } from '../scene';
-import { choosePhoto, disconnectNetwork, fillField, pressControl, type Step } from '../steps';
+import {
+  choosePhoto,
+  disconnectNetwork,
+  dropLongTimeouts,
+  fillField,
+  pressControl,
+  type Step,
+} from '../steps';
 import { leavePending, sendBody, sendPage, sendProblem, type Stubs } from '../stubs';
 
 const openForm = pressControl('Create room');
@@ -21,7 +28,7 @@ const fillPrompt = [
   openForm,
   fillField('Your prompt', 'A town elects a goose to the harbor board.'),
 ];
-const submitForm = [...fillPrompt, pressControl('Create room')];
+const submitForm = [...fillPrompt, dropLongTimeouts(4000), pressControl('Create room')];
 const showRevealed = pressControl(/^Revealed/, 'radio');
 
 const participants = [...story.writerNames, LONGEST_NAME].map((displayName, index) => ({

@@ -8,7 +8,14 @@ import {
   story,
 } from '../samples';
 import { createRequestScenes, type Scene } from '../scene';
-import { disconnectNetwork, fillField, pressControl, waitForText, type Step } from '../steps';
+import {
+  disconnectNetwork,
+  dropLongTimeouts,
+  fillField,
+  pressControl,
+  waitForText,
+  type Step,
+} from '../steps';
 import { leavePending, patchBody, sendBody, sendPage, sendProblem, type Stubs } from '../stubs';
 
 const openTurn = pressControl('Write next');
@@ -90,7 +97,7 @@ export const WRITE_SCENES: Record<string, Scene> = {
         isStoryComplete: false,
       }),
     },
-    submitSentence,
+    [dropLongTimeouts(1000), ...submitSentence],
   ),
   'turn-no-room': createTurnScene({
     'POST /rooms/lock-random': sendProblem(404, 'NO_ROOM_AVAILABLE'),

@@ -37,11 +37,14 @@
   margin: 0;
 }
 
+html {
+  background: linear-gradient(205deg, #3a1f12, transparent 24rem) no-repeat var(--background);
+}
+
 body {
   max-width: 36rem;
   min-height: 100vh;
   margin: 0 auto;
-  background: var(--background);
   color: var(--text);
   font:
     1rem/1.5 Inter,
@@ -112,7 +115,7 @@ footer a {
 }
 
 .notice {
-  padding-top: 14vh;
+  padding-top: min(14vh, 20vw);
   text-align: center;
 }
 
@@ -136,8 +139,8 @@ footer a {
   display: block;
   width: 100%;
   aspect-ratio: 1;
-  margin-bottom: -5.5rem;
-  mask-image: linear-gradient(#000 55%, transparent 90%);
+  margin-bottom: -22%;
+  mask-image: linear-gradient(#000 55%, transparent 84%);
 }
 
 .story h1 {
@@ -148,6 +151,12 @@ footer a {
 
 audio {
   width: 100%;
+}
+
+audio::-webkit-media-controls-enclosure {
+  border: 1px solid var(--border);
+  border-radius: 22px;
+  background: var(--surface);
 }
 
 ol {

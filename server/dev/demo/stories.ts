@@ -18,7 +18,7 @@ export const DEMO_STORIES: DemoStory[] = [
     ],
   },
   {
-    prompt: 'A town elects a goose to the harbour board.',
+    prompt: 'A town elects a goose to the harbor board.',
     cap: 10,
     sentences: [
       'Her first act in office was to bite the minutes.',
@@ -38,12 +38,12 @@ export const DEMO_STORIES: DemoStory[] = [
     prompt: 'An octopus is sent to audit the aquarium it escaped from.',
     cap: 8,
     sentences: [
-      'She arrived with eight pens and a moustache that fooled everyone.',
+      'She arrived with eight pens and a mustache that fooled everyone.',
       'The manager offered her a seat and, out of habit, a shrimp.',
       'She counted every teapot in the gift shop twice.',
       'The penguins turned out to be one penguin and a mirror.',
       'Under missing assets she found a photograph of herself.',
-      'She valued it at four million pounds.',
+      'She valued it at four million dollars.',
       'The aquarium now belongs to her, and the manager has a lovely tank.',
     ],
   },
@@ -66,7 +66,7 @@ export const DEMO_STORIES: DemoStory[] = [
     sentences: [
       'The family came to argue and stayed for tea.',
       'Every evening the cat walked the keys, looking for her hands.',
-      'It only ever found four notes of her favourite song.',
+      'It only ever found four notes of her favorite song.',
       'Grandfather, who had not sung since the wedding, supplied the fifth.',
       'He was flat, and she would have loved it.',
       'They are working on the chorus now, slowly, with the window open.',
@@ -79,7 +79,7 @@ export const DEMO_STORIES: DemoStory[] = [
       'He wrote that the cellar was dark, cold and rarely screamed before midnight.',
       'The buyers asked about the blood on the stairs.',
       'It is original, said the ghost.',
-      'They moved in during a storm and tore out his favourite shadow to make an office.',
+      'They moved in during a storm and tore out his favorite shadow to make an office.',
       'Now something moans in the night about quarterly targets.',
       'The ghost sleeps in the graveyard, with a candle lit.',
     ],

@@ -109,7 +109,7 @@ export const INVENTED_HEADLINES: readonly string[] = [
   'Yeti spotted returning a fleece',
   'Hairdresser gives hedge a haircut, hedge books again',
   'Moose goes to night school and joins the debate team',
-  'Rocket launch cancelled after cat sits on the button',
+  'Rocket launch canceled after cat sits on the button',
   'Mushroom in cellar now eligible to vote',
   'Lifeguard rescues shark from toddler',
   'Clock tower strikes thirteen and stands by it',

@@ -13,7 +13,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   sentenceProgress: '{{sentenceCount, number}} of {{cap, number}} sentences',
   credits_one: '{{count}} credit',
-  credits_other: '{{count}} credits',
+  credits_other: '{{count, number}} credits',
   writers_one: '{{count}} writer',
   writers_other: '{{count}} writers',
   sentences_one: '{{count}} sentence',
@@ -29,9 +29,9 @@ export const common = {
   tabs: { Write: 'Write', Radio: 'Radio', MyStories: 'My Stories', Profile: 'Profile' },
   tabWithUnread: '{{label}}, {{count}} new',
   offline: {
-    banner: 'You’re offline. Writing will have to wait.',
+    banner: 'You’re offline. Reconnecting…',
     title: 'No connection',
-    message: 'This will load by itself when you’re back online.',
+    message: 'It loads once you’re back online.',
   },
   error: {
     title: 'That didn’t load',

@@ -11,13 +11,13 @@ export const myStories = {
     opening: 'The narrator is starting',
     failed: 'Never started',
     composing: 'Composing…',
-    writing: 'Someone’s writing',
+    writing: "Someone's writing",
     yourTurn: 'You can write',
     waiting: 'Passed on',
   },
   empty: {
     inProgress: {
-      title: 'Nothing on the go',
+      title: 'Nothing in progress',
       message: 'Stories you start or add to wait here until their last sentence.',
     },
     revealed: {

@@ -24,12 +24,12 @@ export const profile = {
     save: 'Save',
     saved: 'You’re now {{name}}.',
   },
-  signIn: { title: 'Sign in with email', subtitle: 'Keep your stories if you change phones' },
+  signIn: { title: 'Sign in with email', subtitle: 'Keep your stories on any phone' },
   credits: {
     reset: 'Resets on {{date}}',
     resetToAllowance: 'Resets to {{allowance, number}} on {{date}}',
     freeExplanation:
-      'Pro lets you spend credits on remixes, illustrations and video clips, and gives you ten times as many each month.',
+      'Pro gives you ten times the credits, to spend on remixes, illustrations and video clips.',
     getPro: 'Get Balladry Pro',
     proTitle: 'Balladry Pro',
     proActive: 'Your subscription is active',
@@ -50,8 +50,7 @@ export const profile = {
   },
   blocked: {
     title: 'Blocked writers',
-    explanation:
-      'Their sentences are folded away and their rooms aren’t offered to you. They aren’t told.',
+    explanation: 'Their sentences and rooms are hidden from you. They aren’t told.',
     unblock: 'Unblock',
     unblockWriter: 'Unblock {{name}}',
     unblocked: '{{name}} is unblocked.',

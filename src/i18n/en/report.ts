@@ -5,7 +5,7 @@ export const report = {
     story: 'Report this story',
     track: 'Report this song',
   },
-  subtitle: 'A moderator will look. The writer isn’t told who asked.',
+  subtitle: 'A moderator will look. You stay anonymous.',
   reasonsLabel: 'Reason',
   reasons: {
     hate: 'Hateful',

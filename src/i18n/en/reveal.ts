@@ -46,7 +46,7 @@ export const reveal = {
     actionLabel: '{{action}}, {{cost}}',
     needsSong: 'That needs the song first.',
     balance: 'You have {{credits}}. Failures are refunded.',
-    insufficient: 'You have {{credits}}, which isn’t enough. More arrive on {{date}}.',
+    insufficient: 'You have only {{credits}}. More arrive on {{date}}.',
     stylesLabel: 'Style',
     remix: {
       action: 'Remix',
@@ -67,7 +67,7 @@ export const reveal = {
     video: {
       action: 'Video clip',
       title: 'Make a video clip',
-      description: 'A short upright video with the song and its lyrics, ready to share.',
+      description: 'A short vertical video with the song and its lyrics, ready to share.',
       confirm: 'Make the clip for {{cost}}',
       composing: 'Your video clip',
       failed: 'The video clip didn’t work out.',
@@ -90,7 +90,7 @@ export const reveal = {
     linkHint: 'Opens in any browser',
     linkMessage: '“{{title}}”, written one sentence at a time on Balladry. {{url}}',
     privateHint: 'This story is private, so it has no link.',
-    text: 'The text',
+    text: 'Text',
     cover: 'Cover',
     song: 'Song',
     remix: '{{style}} remix',

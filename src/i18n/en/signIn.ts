@@ -3,8 +3,7 @@ export const signIn = {
   eyebrow: 'No password',
   email: {
     heading: 'Keep your stories',
-    message:
-      'Add an email and they follow you to any phone. Used it here before? We’ll put the two together.',
+    message: 'Add your email and they follow you to any phone, along with any you saved before.',
     label: 'Email',
     placeholder: 'you@example.com',
     hint: 'Only for sign-in codes. Nobody else sees it.',

@@ -15,14 +15,14 @@ export const write = {
   howItWorks: {
     title: 'How it works',
     dismiss: 'Dismiss how it works',
-    read: 'Read only the last lines',
+    read: 'Read the last lines',
     write: 'Add one sentence',
-    reveal: 'Hear it all as a song',
+    reveal: 'Hear it as a song',
   },
   openStories: 'Open stories',
   empty: {
     title: 'No open stories, start one.',
-    message: 'One word is enough. The narrator does the first sentence.',
+    message: 'One word is enough. The narrator writes the first sentence.',
     action: 'Start a story',
   },
   seed: {

@@ -17,7 +17,7 @@ export const ATTRIBUTION_GROUPS: {
       {
         name: 'Game-icons.net',
         credit:
-          'Silhouettes by Lorc, Delapouite and contributors, recoloured and arranged into scenes',
+          'Silhouettes by Lorc, Delapouite and contributors, recolored and arranged into scenes',
         license: 'CC BY 3.0',
         url: 'https://game-icons.net/about.html',
       },
@@ -79,7 +79,7 @@ export const ATTRIBUTION_GROUPS: {
       {
         name: 'WordNet',
         credit: 'Princeton University',
-        license: 'WordNet licence',
+        license: 'WordNet license',
         url: 'https://wordnet.princeton.edu/license-and-commercial-use',
       },
       {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOwnRoomsQuery, useUnreadRevealCount, type OwnRoomStatus } from '@/api/ownRooms';
 import { EmptyState, ListScreen, SegmentedControl, TabHeader } from '@/components';
 import { useTranslation } from '@/i18n';
+import { OpenRoomCardSkeleton } from '@/screens/Write/OpenRoomCard';
 import { SCREEN_GUTTER, spacing } from '@/theme';
 
 import { InProgressStoryCard } from './InProgressStoryCard';
@@ -60,7 +61,7 @@ export function MyStoriesScreen(): ReactNode {
       items={query.data?.rooms}
       keyExtractor={(room) => room.id}
       renderItem={({ item }) => <StoryCard room={item} />}
-      skeletonRow={<StoryCardSkeleton />}
+      skeletonRow={status === 'revealed' ? <StoryCardSkeleton /> : <OpenRoomCardSkeleton />}
       emptyState={
         <EmptyState
           icon={status === 'revealed' ? 'musical-notes-outline' : 'hourglass-outline'}

@@ -42,7 +42,7 @@ export function WritingStatistics(): ReactNode {
         {AWARD_NAMES.map((name) => (
           <View key={name} accessible testID={`statistic-${name}`} style={styles.award}>
             <View style={[styles.medal, { backgroundColor: fixedColors.awards[name] }]}>
-              <Icon name="trophy" size={15} tint={fixedColors.ink} />
+              <Icon name="medal" size={15} tint={fixedColors.ink} />
             </View>
             <View>
               <Text variant="bodyStrong">{formatCount(statistics?.awardCounts[name])}</Text>

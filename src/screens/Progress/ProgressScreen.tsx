@@ -3,15 +3,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { getErrorCode } from '@/api/failure';
 import { useRoomQuery } from '@/api/rooms';
-import { Button, EmptyState, ErrorState, IconButton, Screen, StackHeader } from '@/components';
+import { EmptyState, ErrorState, IconButton, Screen, StackHeader } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
-import { canTakeTurn, isStoryFinished } from '@/lib/roomStatus';
+import { isStoryFinished } from '@/lib/roomStatus';
 import type { RootScreenProps } from '@/navigation/routes';
 import { InviteSheet } from '@/screens/Invite/InviteSheet';
 
 import { ProgressDetails } from './ProgressDetails';
 import { ProgressSkeleton } from './ProgressSkeleton';
+import { TurnAction } from './TurnAction';
 
 /** The invite sheet waits until this screen has slid in. */
 const TRANSITION_DURATION_MS = 500;
@@ -74,17 +75,7 @@ export function ProgressScreen({ navigation, route }: RootScreenProps<'Progress'
           }
         />
       }
-      footer={
-        room && (
-          <Button
-            icon={canTakeTurn(room) ? 'create-outline' : 'hourglass-outline'}
-            variant={canTakeTurn(room) ? 'primary' : 'secondary'}
-            label={t(canTakeTurn(room) ? 'turn.takeTurn' : 'progress.waiting')}
-            isDisabled={isOffline || !canTakeTurn(room)}
-            onPress={() => navigation.navigate('Turn', { roomId })}
-          />
-        )
-      }
+      footer={room && <TurnAction room={room} />}
       onRefresh={query.refetch}
     >
       {renderContent()}

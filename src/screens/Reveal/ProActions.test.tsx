@@ -116,7 +116,7 @@ describe('a Pro user', () => {
 
     await pressControl('Video clip, 20 credits');
 
-    expect(screen.getByText(/You have 15 credits, which isn’t enough/)).toBeOnTheScreen();
+    expect(screen.getByText(/You have only 15 credits/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Make the clip for 20 credits' })).toBeDisabled();
   });
 

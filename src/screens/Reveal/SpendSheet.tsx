@@ -55,7 +55,7 @@ export function SpendSheet({ isOpen, onClose, kind, roomId, user }: SpendSheetPr
       <Text variant="caption" align="center" color={hasEnoughCredits ? 'textSecondary' : 'error'}>
         {hasEnoughCredits
           ? t('reveal.pro.balance', { credits })
-          : t('reveal.pro.insufficient', { credits, date: format(user.creditsResetAt, 'd MMMM') })}
+          : t('reveal.pro.insufficient', { credits, date: format(user.creditsResetAt, 'MMMM d') })}
       </Text>
       <Button
         label={t(`reveal.pro.${kind}.confirm`, { cost: t('common.credits', { count: cost }) })}

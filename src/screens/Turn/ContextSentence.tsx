@@ -31,15 +31,17 @@ export function ContextSentence({
     if (sentence.isRemoved) return <Text color="textSecondary">{t('turn.removedSentence')}</Text>;
     if (isCollapsed) {
       return (
-        <>
-          <Text color="textSecondary">{t('turn.blockedSentence')}</Text>
+        <View style={styles.collapsed}>
+          <Text color="textSecondary" style={styles.collapsedNotice}>
+            {t('turn.blockedSentence')}
+          </Text>
           <Button
-            variant="secondary"
+            variant="ghost"
             size="small"
             label={t('turn.showSentence')}
             onPress={() => setIsShownAnyway(true)}
           />
-        </>
+        </View>
       );
     }
     return (
@@ -78,4 +80,12 @@ const styles = StyleSheet.create({
   position: { minWidth: 18, marginRight: spacing.md, lineHeight: typography.story.lineHeight },
   content: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   text: { alignSelf: 'stretch' },
+  // The margin cancels the button's extra height, which keeps the notice level with its number.
+  collapsed: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    marginVertical: -spacing.sm,
+  },
+  collapsedNotice: { flex: 1 },
 });

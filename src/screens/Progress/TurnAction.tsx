@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Room } from '@/api/types';
+import { Button, Icon, Text } from '@/components';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/i18n';
+import { canTakeTurn } from '@/lib/roomStatus';
+import { spacing } from '@/theme';
+
+/** The height of a `Button`, so that the footer does not jump when the turn becomes available. */
+const STATUS_HEIGHT = 50;
+
+export function TurnAction({ room }: { room: Room }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  if (canTakeTurn(room)) {
+    return (
+      <Button
+        icon="create-outline"
+        label={t('turn.takeTurn')}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('Turn', { roomId: room.id })}
+      />
+    );
+  }
+  return (
+    <View style={styles.status}>
+      <Icon name="hourglass-outline" size={18} color="accent" />
+      <Text variant="bodyStrong" color="textSecondary" style={styles.label}>
+        {t('progress.waiting')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: STATUS_HEIGHT,
+  },
+  label: { flexShrink: 1 },
+});
