@@ -6,7 +6,7 @@ import { type Score, STEPS_PER_CHORD } from '../../../src/generator/song/composi
 import { getNoteSpan } from '../../../src/generator/song/composition/timeline.js';
 import type { SongPlan } from '../../../src/generator/song/songPlan.js';
 
-const PITCH_WINDOW_SIZE = 2048;
+const PITCH_WINDOW_SIZE = 1536;
 const PITCH_HOP_SEC = 0.01;
 const MIN_PITCH_CLARITY = 0.85;
 

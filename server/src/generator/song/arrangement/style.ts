@@ -14,7 +14,7 @@ const fractionSchema = z.number().min(0).max(1);
 const effectSchema = z.discriminatedUnion('type', [
   z.strictObject({
     type: z.enum(FILTER_TYPES),
-    frequencyHz: z.number().min(20).max(20_000),
+    frequencyHz: z.number().min(20).max(15_000),
     gainDb: z.number().optional(),
     q: z.number().positive().optional(),
   }),

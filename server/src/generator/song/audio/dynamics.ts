@@ -7,7 +7,7 @@ import {
   type StereoSignal,
 } from './signal.js';
 
-/** Gains are computed once per block of about 1.5 ms. */
+/** Gains are computed once per block of 2 ms. */
 const BLOCK_SIZE = 64;
 const BLOCK_SEC = BLOCK_SIZE / SAMPLE_RATE;
 const LIMITER_ATTACK_SEC = 0.004;

@@ -13,7 +13,7 @@ import {
 } from 'mediabunny';
 import { SAMPLE_RATE, type StereoSignal } from './signal.js';
 
-const AAC_BITS_PER_SECOND = 160_000;
+const AAC_BITS_PER_SECOND = 128_000;
 const AAC_FRAME_SIZE = 1024;
 /** Each encoder has its own thread, so the song is encoded as this many concurrent segments. */
 const SEGMENT_COUNT = 2;

@@ -1,4 +1,5 @@
-export const SAMPLE_RATE = 44100;
+/** Keeps content up to 16 kHz, in 73% of the rendering time and memory of 44.1 kHz. */
+export const SAMPLE_RATE = 32000;
 
 /** Left and right channels of equal length. */
 export type StereoSignal = [Float32Array, Float32Array];

@@ -3,8 +3,9 @@ import { createRandomSource } from '../../random.js';
 import { clampValue, interpolateValue, SAMPLE_RATE } from '../audio/signal.js';
 import type { SpeechFrame } from './speechAnalysis.js';
 
-export const HOP_SIZE = 256;
-const FFT_SIZE = 2 * HOP_SIZE;
+export const HOP_SIZE = 192;
+const NOISE_WINDOW_SIZE = 2 * HOP_SIZE;
+const FFT_SIZE = 512;
 const NOISE_BIN_WIDTH_HZ = SAMPLE_RATE / FFT_SIZE;
 /** Flite's speech holds nothing above this frequency. */
 const SPEECH_BANDWIDTH_HZ = 6800;
@@ -26,8 +27,8 @@ export interface VocoderFrame {
 const fft = new FFT(FFT_SIZE);
 const spectrum = new Float64Array(2 * FFT_SIZE);
 const waveform = new Float64Array(2 * FFT_SIZE);
-const sineWindow = Float64Array.from({ length: FFT_SIZE }, (_, index) =>
-  Math.sin((Math.PI * (index + 0.5)) / FFT_SIZE),
+const sineWindow = Float64Array.from({ length: NOISE_WINDOW_SIZE }, (_, index) =>
+  Math.sin((Math.PI * (index + 0.5)) / NOISE_WINDOW_SIZE),
 );
 const random = createRandomSource(0);
 const noisePhases = Float64Array.from({ length: PHASE_TABLE_SIZE }, () => 2 * Math.PI * random());
@@ -101,7 +102,7 @@ function addNoise(output: Float32Array, frames: VocoderFrame[]): void {
       spectrum[2 * bin + 1] = amplitude * noiseSines[phaseIndex]!;
     }
     fft.inverseTransform(waveform, spectrum);
-    for (let offset = 0; offset < FFT_SIZE; offset++) {
+    for (let offset = 0; offset < NOISE_WINDOW_SIZE; offset++) {
       output[frameIndex * HOP_SIZE + offset]! += sineWindow[offset]! * waveform[2 * offset]!;
     }
   }
