@@ -10,6 +10,7 @@ import {
 
 import { useApi } from './BackendContext';
 import { unwrapResponse, type ApiClient } from './client';
+import { CURSOR_PAGINATION } from './pagination';
 import { createQueryKey } from './queryKeys';
 import type { Schemas, Track } from './types';
 
@@ -63,8 +64,7 @@ export function useTrackListQuery(
         ? FAVORITES_KEY
         : createQueryKey('radio', listId.kind, listId.mood),
     queryFn: ({ pageParam }) => fetchTrackPage(api, listId, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
     select: mergePages,
     subscribed: isVisible,
     // No track can start offline, so stored lists would only take space from My Stories.

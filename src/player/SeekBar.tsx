@@ -6,11 +6,11 @@ import type { Track } from '@/api/types';
 import { Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
+import { formatDuration } from '@/lib/formatDuration';
 import { MIN_TOUCH_TARGET } from '@/theme';
 
 import { seekPlayback } from './playback';
 import { useProgressStore } from './playerStore';
-import { formatDuration } from './trackLabels';
 import { Waveform } from './Waveform';
 
 const WAVEFORM_HEIGHT = 32;

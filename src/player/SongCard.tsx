@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Track } from '@/api/types';
 import { Card, IconButton, Text } from '@/components';
 import { useTranslation } from '@/i18n';
+import { formatDuration } from '@/lib/formatDuration';
 import { fixedColors, spacing } from '@/theme';
 
 import { selectTrack } from './playback';
@@ -12,7 +13,7 @@ import { PlayButton } from './PlayButton';
 import { useTrackStatus } from './playerStore';
 import { SeekBar } from './SeekBar';
 import { LyricsPreview } from './LyricsPreview';
-import { formatDuration, formatVersionName } from './trackLabels';
+import { formatVersionName } from './trackLabels';
 import { Waveform } from './Waveform';
 
 const PLAY_BUTTON_SIZE = 52;

@@ -5,13 +5,15 @@ import { Text } from '@/components';
 
 import { useProgressStore } from './playerStore';
 
-function countStarted(timedTexts: { startMs: number }[], positionSec: number): number {
+function countStartedTexts(timedTexts: { startMs: number }[], positionSec: number): number {
   return timedTexts.filter(({ startMs }) => startMs <= positionSec * 1000).length;
 }
 
 /** The index of the line being sung. During the intro, that of the first line. */
 export function useActiveLineIndex(lyrics: LyricLine[]): number {
-  return useProgressStore(({ positionSec }) => Math.max(countStarted(lyrics, positionSec) - 1, 0));
+  return useProgressStore(({ positionSec }) =>
+    Math.max(countStartedTexts(lyrics, positionSec) - 1, 0),
+  );
 }
 
 /** A line of the current track, whose words take the accent colour as they are sung. */
@@ -23,7 +25,7 @@ export function SungLine({
   maxLineCount?: number;
 }): ReactNode {
   const sungWordCount = useProgressStore(({ positionSec }) =>
-    countStarted(line.wordTimings, positionSec),
+    countStartedTexts(line.wordTimings, positionSec),
   );
   const sungLength = line.wordTimings
     .slice(0, sungWordCount)

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Track } from '@/api/types';
 import { Icon, Skeleton, Text } from '@/components';
+import { formatDuration } from '@/lib/formatDuration';
 import { radii, spacing } from '@/theme';
 
 import { isActiveStatus, useTrackStatus } from './playerStore';
 import { TrackCover } from './TrackCover';
-import { formatDuration } from './trackLabels';
 import { TrackPressable } from './TrackPressable';
 
 const COVER_SIZE = 52;

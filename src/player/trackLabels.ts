@@ -7,12 +7,6 @@ const PLAY_COUNT_UNITS = [
   { size: 1000, key: 'player.plays.thousands' },
 ] as const;
 
-/** Formats seconds as `m:ss`. */
-export function formatDuration(durationSec: number): string {
-  const wholeSec = Math.floor(durationSec);
-  return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
-}
-
 export function formatVersionName({ styleName }: Track): string {
   return styleName === null ? t('player.original') : t('player.remix', { styleName });
 }

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { Track } from '@/api/types';
 import { BottomSheet, IconButton, ListRow, RowGroup } from '@/components';
+import { useDismissalAction } from '@/hooks/useDismissalAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { stopPlayback } from '@/player/playback';
 import { formatVersionName } from '@/player/trackLabels';
-import { ReportSheet } from '@/screens/Report/ReportSheet';
+import { ReportSheet, type ReportTarget } from '@/screens/Report/ReportSheet';
 import { useStorySharing } from '@/screens/Reveal/useStorySharing';
-
-type ReportTarget = ComponentProps<typeof ReportSheet>['target'];
 
 export function PlayerMenu({ currentTrack }: { currentTrack: Track }): ReactNode {
   const { t } = useTranslation();
@@ -20,18 +19,13 @@ export function PlayerMenu({ currentTrack }: { currentTrack: Track }): ReactNode
   const [isOpen, setIsOpen] = useState(false);
   // The menu stays about the track that it was opened for, even if the queue advances.
   const [track, setTrack] = useState(currentTrack);
-  const [reportTarget, setReportTarget] = useState<ReportTarget>(null);
-  const pendingActionRef = useRef<(() => void) | null>(null);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+  const { runAfterDismissal, handleDismissed } = useDismissalAction(() => setIsOpen(false));
 
   function openMenu() {
     setTrack(currentTrack);
-    pendingActionRef.current = null;
-    setIsOpen(true);
-  }
 
-  function runAfterDismissal(action: () => void) {
-    pendingActionRef.current = action;
-    setIsOpen(false);
+    setIsOpen(true);
   }
 
   function closePlayer() {
@@ -49,7 +43,7 @@ export function PlayerMenu({ currentTrack }: { currentTrack: Track }): ReactNode
       <BottomSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        onDismissed={() => pendingActionRef.current?.()}
+        onDismissed={handleDismissed}
         title={track.title}
         subtitle={formatVersionName(track)}
       >

@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { ProgressRing, Text, useAnnouncement } from '@/components';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
-import { formatDuration } from '@/player/trackLabels';
+import { formatDuration } from '@/lib/formatDuration';
 import { MIN_TOUCH_TARGET } from '@/theme';
 
 const LOCK_DURATION_SECONDS = 180;

@@ -13,11 +13,11 @@ const permissions = manifest['uses-permission']
   .filter(({ $ }: ManifestEntry) => $['tools:node'] !== 'remove')
   .map(({ $ }: ManifestEntry) => $['android:name']);
 
-test('iOS declares the audio background mode', () => {
+it('iOS declares the audio background mode', () => {
   expect(config.ios.infoPlist.UIBackgroundModes).toContain('audio');
 });
 
-test('Android declares a media playback foreground service with its permissions', () => {
+it('Android declares a media playback foreground service with its permissions', () => {
   const serviceTypes = manifest.application[0].service.map(
     ({ $ }: ManifestEntry) => $['android:foregroundServiceType'],
   );
@@ -27,7 +27,11 @@ test('Android declares a media playback foreground service with its permissions'
   expect(permissions).toContain('android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK');
 });
 
-test('neither platform asks for the microphone', () => {
+it('neither platform asks for the microphone', () => {
   expect(config.ios.infoPlist.NSMicrophoneUsageDescription).toBeUndefined();
   expect(permissions).not.toContain('android.permission.RECORD_AUDIO');
+});
+
+it('Android does not mirror the layout in a right-to-left locale', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
 });
