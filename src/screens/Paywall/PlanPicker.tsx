@@ -27,6 +27,7 @@ function PlanCard({
 }: PlanCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = t(`paywall.plans.${plan.period}.name`);
   const price = t(`paywall.plans.${plan.period}.price`, { price: plan.displayPrice });
   const saving =
@@ -60,7 +61,7 @@ function PlanCard({
           : t('paywall.plans.billedMonthly')}
       </Text>
       {saving && (
-        <View style={styles.saving}>
+        <View style={isLargeText ? styles.inlineSaving : styles.floatingSaving}>
           <Badge tone="gold" label={saving} />
         </View>
       )}
@@ -134,5 +135,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  saving: { position: 'absolute', top: -11, left: spacing.sm },
+  inlineSaving: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  floatingSaving: { position: 'absolute', top: -11, left: spacing.sm },
 }));
