@@ -4,7 +4,14 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
-import { applyOpacity, createStylesHook, radii, SCREEN_GUTTER, spacing } from '@/theme';
+import {
+  applyOpacity,
+  createStylesHook,
+  radii,
+  SCREEN_GUTTER,
+  spacing,
+  useIsLargeText,
+} from '@/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -28,6 +35,7 @@ export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
@@ -93,9 +101,11 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     boxShadow: `0 10px 30px ${applyOpacity('#08051A', isDark ? 0.6 : 0.2)}`,
   },
   inline: { marginBottom: spacing.sm },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   floating: { position: 'absolute', left: 0, right: 0 },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

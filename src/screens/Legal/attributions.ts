@@ -48,14 +48,15 @@ export const ATTRIBUTION_GROUPS: {
     attributions: [
       {
         name: 'MuseScore General',
-        credit: 'Sound font by S. Christian Collins, after Frank Wen and Michael Cowgill',
+        credit:
+          'Sound font by S. Christian Collins, after Frank Wen, Michael Cowgill, Ethan Winer and Michael Schorsch',
         license: 'MIT',
         url: 'https://musescore.org/en/handbook/3/soundfonts-and-sfz-files',
       },
       {
         name: 'Flite',
         credit: 'Language Technologies Institute, Carnegie Mellon University',
-        license: 'BSD-style',
+        license: 'BSD 4-Clause',
         url: 'https://github.com/festvox/flite',
       },
       {
@@ -89,6 +90,18 @@ export const ATTRIBUTION_GROUPS: {
         url: 'https://nlp.stanford.edu/projects/glove/',
       },
       {
+        name: 'winkNLP',
+        credit: 'GRAYPE Systems',
+        license: 'MIT',
+        url: 'https://github.com/winkjs/wink-nlp',
+      },
+      {
+        name: 'compromise',
+        credit: 'Spencer Kelly',
+        license: 'MIT',
+        url: 'https://github.com/spencermountain/compromise',
+      },
+      {
         name: 'DynaHate',
         credit: 'Vidgen, Thrush, Waseem and Kiela, 2021, used to train the moderation model',
         license: 'CC BY 4.0',
@@ -108,7 +121,7 @@ export const ATTRIBUTION_GROUPS: {
       },
       {
         name: 'NanoDet',
-        credit: 'Object detection by RangiLyu',
+        credit: 'Object detection by RangiLyu, converted by Vladimir Mandic',
         license: 'Apache 2.0',
         url: 'https://github.com/RangiLyu/nanodet',
       },
@@ -152,6 +165,18 @@ export const ATTRIBUTION_GROUPS: {
         credit: 'Tanner Linsley',
         license: 'MIT',
         url: 'https://tanstack.com/query',
+      },
+      {
+        name: 'h264-mp4-encoder',
+        credit: 'Trevor Sundberg, with minih264 and libmp4v2',
+        license: 'MIT and MPL 1.1',
+        url: 'https://github.com/TrevorSundberg/h264-mp4-encoder',
+      },
+      {
+        name: 'libheif',
+        credit: 'HEIC decoding, packaged by Kiril Vatev',
+        license: 'LGPL 3.0',
+        url: 'https://github.com/catdad-experiments/libheif-js',
       },
     ],
   },

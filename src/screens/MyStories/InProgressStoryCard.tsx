@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RoomSummary } from '@/api/types';
@@ -27,7 +27,11 @@ function getStage(room: RoomSummary): keyof typeof STAGES {
   return isLastAuthor ? 'waiting' : 'yourTurn';
 }
 
-export function InProgressStoryCard({ room }: { room: RoomSummary }): ReactNode {
+export const InProgressStoryCard = memo(function InProgressStoryCard({
+  room,
+}: {
+  room: RoomSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stage = getStage(room);
@@ -73,7 +77,7 @@ export function InProgressStoryCard({ room }: { room: RoomSummary }): ReactNode 
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { resolveMediaUrl } from '@/api/mediaUrl';
@@ -10,7 +10,11 @@ import { radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 export const STORY_COVER_SIZE = 96;
 
-export function RevealedStoryCard({ room }: { room: RoomSummary }): ReactNode {
+export const RevealedStoryCard = memo(function RevealedStoryCard({
+  room,
+}: {
+  room: RoomSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -49,7 +53,7 @@ export function RevealedStoryCard({ room }: { room: RoomSummary }): ReactNode {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },

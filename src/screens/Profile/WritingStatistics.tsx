@@ -9,6 +9,8 @@ import { AWARD_NAMES } from '@/screens/Reveal/awards';
 import { applyOpacity, createStylesHook, fixedColors, radii, spacing } from '@/theme';
 
 const MEDAL_SIZE = 28;
+/** A third of the card's width fits no larger label. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function WritingStatistics(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +34,12 @@ export function WritingStatistics(): ReactNode {
         {totals.map(({ name, count }) => (
           <View key={name} accessible testID={`statistic-${name}`} style={styles.total}>
             <Text variant="headline">{formatCount(count)}</Text>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {t(`profile.statistics.${name}`, { count: count ?? 0 })}
             </Text>
           </View>
@@ -46,7 +53,11 @@ export function WritingStatistics(): ReactNode {
             </View>
             <View>
               <Text variant="bodyStrong">{formatCount(statistics?.awardCounts[name])}</Text>
-              <Text variant="micro" color="textSecondary">
+              <Text
+                variant="micro"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 {t(`profile.statistics.awards.${name}`)}
               </Text>
             </View>
