@@ -127,9 +127,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 96,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
+    minHeight: 88,
+    // A margin, because padding scrolls away with long text.
+    marginTop: spacing.sm,
+    paddingVertical: spacing.sm,
     textAlignVertical: 'top',
   },
   trailing: { justifyContent: 'center', paddingRight: spacing.xs },

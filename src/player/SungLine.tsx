@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { LyricLine } from '@/api/tracks';
 import { Text } from '@/components';
+import type { TextVariant } from '@/theme';
 
 import { useProgressStore } from './playerStore';
 
@@ -19,9 +20,11 @@ export function useActiveLineIndex(lyrics: LyricLine[]): number {
 /** A line of the current track, whose words take the accent colour as they are sung. */
 export function SungLine({
   line,
+  variant = 'storyStrong',
   maxLineCount,
 }: {
   line: LyricLine;
+  variant?: TextVariant;
   maxLineCount?: number;
 }): ReactNode {
   const sungWordCount = useProgressStore(({ positionSec }) =>
@@ -33,11 +36,11 @@ export function SungLine({
 
   return (
     <Text
-      variant="storyStrong"
+      variant={variant}
       numberOfLines={maxLineCount}
       adjustsFontSizeToFit={maxLineCount !== undefined}
     >
-      <Text variant="storyStrong" color="accent" testID="sung-words">
+      <Text variant={variant} color="accent" testID="sung-words">
         {line.text.slice(0, sungLength)}
       </Text>
       {line.text.slice(sungLength)}

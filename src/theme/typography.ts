@@ -32,6 +32,7 @@ export const typography = {
     textTransform: 'uppercase',
   },
   storyTitle: { fontFamily: serifSemibold, fontSize: 32, lineHeight: 40 },
+  lyric: { fontFamily: serifSemibold, fontSize: 23, lineHeight: 31 },
   storyStrong: { fontFamily: serifSemibold, fontSize: 18, lineHeight: 27 },
   story: { fontFamily: serif, fontSize: 18, lineHeight: 27 },
   storySmall: { fontFamily: serif, fontSize: 17, lineHeight: 24 },

@@ -61,6 +61,8 @@ export const WRITE_SCENES: Record<string, Scene> = {
     stubs: { 'GET /rooms': sendPage([longestRoom], { waitingCount: 100 }) },
     anchorText: '47 writers',
   },
+  // A room without `writerNames` makes its card throw.
+  crash: { stubs: { 'GET /rooms': sendPage([{ ...openRoom, writerNames: null }]) } },
 
   turn: createTurnScene({}, [typeSentence]),
   'turn-loading': createTurnScene({ 'POST /rooms/lock-random': leavePending }),

@@ -2,7 +2,7 @@ export const player = {
   title: 'Now playing',
   sources: {
     trending: 'Trending',
-    new: 'New',
+    new: 'New songs',
     favorites: 'Favorites',
     story: 'Story song',
     autoDj: 'Auto-DJ',
@@ -21,6 +21,7 @@ export const player = {
   writers_one: 'by {{count}} writer',
   writers_other: 'by {{count}} writers',
   plays: {
+    exact_zero: 'Unplayed',
     exact_one: '{{count}} play',
     exact_other: '{{count}} plays',
     thousands: '{{value, number}}k plays',

@@ -54,9 +54,9 @@ export function FullLyrics({ lyrics }: { lyrics: LyricLine[] }): ReactNode {
           ]}
         >
           {index === activeIndex ? (
-            <SungLine line={line} />
+            <SungLine line={line} variant="lyric" />
           ) : (
-            <Text variant="story" color="textSecondary">
+            <Text variant="lyric" color="textSecondary">
               {line.text}
             </Text>
           )}
@@ -68,6 +68,6 @@ export function FullLyrics({ lyrics }: { lyrics: LyricLine[] }): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   scroller: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
-  line: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
+  line: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingVertical: 6 },
   sectionStart: { marginTop: spacing.lg },
 }));

@@ -73,7 +73,7 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
         {!areLyricsExpanded && !isLargeText && (
           <LyricsPreview trackId={track.id} rowCount={layout.lyricRowCount} />
         )}
-        <View>
+        <View style={styles.transport}>
           <SeekBar track={track} />
           <TransportControls playButtonSize={layout.playButtonSize} />
         </View>
@@ -103,6 +103,7 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  transport: { marginBottom: spacing.xs },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ interface TurnSeedProps {
   onReport: () => void;
 }
 
-/** The seed on one line, which expands to its whole text and photo. */
+/** The seed on up to two lines, which expands to its whole text and photo. */
 export function TurnSeed({ roomId, onReport }: TurnSeedProps): ReactNode {
   const { t } = useTranslation();
   const { data: room } = useRoomQuery(roomId);
@@ -40,7 +40,7 @@ export function TurnSeed({ roomId, onReport }: TurnSeedProps): ReactNode {
             <Text
               variant="caption"
               color="textSecondary"
-              numberOfLines={isExpanded ? undefined : 1}
+              numberOfLines={isExpanded ? undefined : 2}
             >
               {room.seedText}
             </Text>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessage';
 import { useCreateSoloRoomMutation } from '@/api/rooms';
@@ -36,7 +37,12 @@ export function SoloRoomButton({ variant = 'primary', onOpen }: SoloRoomButtonPr
       isDisabled={isOffline}
       isLoading={creation.isPending || creation.isSuccess}
       onPress={() => creation.mutate(undefined, { onError: showErrorToast })}
-      style={variant === 'primary' && { marginTop: spacing.md }}
+      style={variant === 'ghost' && styles.ghost}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the card's padding, which would otherwise look doubled.
+  ghost: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+});
