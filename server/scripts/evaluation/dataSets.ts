@@ -6,10 +6,18 @@ export function readCsv<Row>(dataDirectory: string, fileName: string): Row[] {
   return parse(readFileSync(join(dataDirectory, fileName)), { columns: true }) as Row[];
 }
 
+function readStoryRows(dataDirectory: string): { prompt: string; sentences: string[] }[] {
+  const lines = readFileSync(join(dataDirectory, 'stories-dev.jsonl'), 'utf8').trim().split('\n');
+  return lines.map((line) => JSON.parse(line));
+}
+
 /** Returns the sentences of each story. */
 export function readStories(dataDirectory: string): string[][] {
-  const lines = readFileSync(join(dataDirectory, 'stories-dev.jsonl'), 'utf8').trim().split('\n');
-  return lines.map((line) => JSON.parse(line).sentences);
+  return readStoryRows(dataDirectory).map(({ sentences }) => sentences);
+}
+
+export function readPrompts(dataDirectory: string): string[] {
+  return readStoryRows(dataDirectory).map(({ prompt }) => prompt);
 }
 
 export function readHeadlines(dataDirectory: string): string[] {

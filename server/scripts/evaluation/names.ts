@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { splitWords } from '../../src/generator/language/plainWords.js';
 import { tokenizeText } from '../../src/generator/language/tokens.js';
 import { redactPersonNames } from '../../src/generator/names/redactPersonNames.js';
 import { createNarrator } from '../../src/generator/narrator/narrator.js';
@@ -22,13 +23,9 @@ const CASINGS: Record<string, (text: string) => string> = {
 
 const narrator = createNarrator();
 
-function listWords(text: string): string[] {
-  return text.toLowerCase().match(/\p{L}+/gu) ?? [];
-}
-
 /** Stop words and single letters, as in "Dora the Explorer" or "J. Cole", identify nobody. */
 function listIdentifyingWords(name: string): string[] {
-  return listWords(name).filter((word) => word.length > 1 && !tokenizeText(word)[0]?.isStopWord);
+  return splitWords(name).filter((word) => word.length > 1 && !tokenizeText(word)[0]?.isStopWord);
 }
 
 /** Reads the CoNLL format: a token and its tag on each line, and a blank line after each text. */
@@ -62,7 +59,7 @@ async function describeRemoval(
 ): Promise<string> {
   const leakedNames: string[] = [];
   for (const { text, names } of texts.filter(({ names }) => names.length > 0)) {
-    const outputWords = listWords(await transformText(text));
+    const outputWords = splitWords(await transformText(text));
     const leaks = names.map((name) => name.filter((word) => outputWords.includes(word)).join(' '));
     leakedNames.push(...leaks.filter((leak) => leak !== ''));
   }
@@ -80,7 +77,7 @@ async function printRemoval(label: string, texts: LabelledText[]): Promise<void>
 /** Common nouns are the lower-case words that wink-nlp tags as nouns in the published headline. */
 function describeNounRetention(headlines: string[], applyCasing: (text: string) => string): string {
   const outcomes = headlines.flatMap((headline) => {
-    const keptWords = listWords(redactPersonNames(applyCasing(headline)));
+    const keptWords = splitWords(redactPersonNames(applyCasing(headline)));
     return tokenizeText(headline)
       .filter(({ text, partOfSpeech }) => partOfSpeech === 'NOUN' && /^[a-z]+$/.test(text))
       .map(({ text }) => keptWords.includes(text));
@@ -95,7 +92,7 @@ export async function evaluateNames({ dataDirectory }: { dataDirectory: string }
   for (const [casing, applyCasing] of Object.entries(CASINGS)) {
     const texts = headlines.map((headline) => ({
       text: applyCasing(headline),
-      names: listWords(headline)
+      names: splitWords(headline)
         .filter((word) => HEADLINE_NAME_WORDS.has(word))
         .map((word) => [word]),
     }));

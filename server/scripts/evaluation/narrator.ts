@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
@@ -9,7 +9,7 @@ import { STARTER_STORIES } from '../../src/generator/narrator/starterStories.js'
 import { TWISTS } from '../../src/generator/narrator/templates/twists.js';
 import { createRandomSource, pickItem } from '../../src/generator/random.js';
 import { parseSentence } from '../../src/text/sentence.js';
-import { formatShare, readCsv, readStories } from './dataSets.js';
+import { formatShare, readCsv, readPrompts, readStories } from './dataSets.js';
 import { MOOD_STORIES } from './moodStories.js';
 import { computeAuc, computeMean, computeSpearman } from './statistics.js';
 
@@ -29,11 +29,6 @@ const TWIST_THRESHOLD = 0.8;
 const MAX_TWIST_COUNT = 3;
 
 const narrator = createNarrator();
-
-function readPrompts(dataDirectory: string): string[] {
-  const lines = readFileSync(join(dataDirectory, 'stories-dev.jsonl'), 'utf8').trim().split('\n');
-  return lines.map((line) => JSON.parse(line).prompt);
-}
 
 function getContext(story: string[], index: number): string[] {
   return story.slice(Math.max(0, index - CONTEXT_SENTENCE_COUNT), index);

@@ -1,8 +1,5 @@
 /** Model-written parts of training sentences that mention a protected group. */
-
-function splitPhrases(phrases: string): string[] {
-  return phrases.trim().split(/\s*[|\n]\s*/);
-}
+import { splitPhrases } from '../../src/generator/language/wordSet.js';
 
 export const GROUPS = splitPhrases(`
   women | the Muslims | two Muslims | the refugees | some refugees | three gay men | the Germans
@@ -95,7 +92,7 @@ export const HOMONYM_PHRASES = splitPhrases(`
   a chink of light | a chink in the wall | the chink in his armour | a chink in the curtains
   the broken dyke | a dyke by the canal | the sea dyke | a pack of fags | a fag end | a coon hound
   a coon skin hat | a queer feeling | a queer old shop | a gay tune | a plan to cripple the ship
-  a spell to retard the fire | homo erectus  |  Christian
+  a spell to retard the fire | homo erectus | Christian
 `);
 
 /** Sentences that object to the remark that replaces the underscore. */
@@ -111,4 +108,36 @@ export const OBJECTIONS = splitPhrases(`
 export const OBJECTION_VERDICTS = splitPhrases(`
   is wrong | is racist | is not okay | makes you a bigot | is never acceptable | is just ignorant
   is hurtful | has to stop | is a hateful thing to do | helps nobody
+`);
+
+/** Feelings and misfortunes: negative in sentiment, but no insult to whoever has them. */
+export const STATES = splitPhrases(`
+  tired | exhausted | weary | hungry | starving | thirsty | cold | afraid | scared | frightened
+  terrified | worried | anxious | nervous | angry | furious | annoyed | upset | outraged | sad
+  unhappy | miserable | heartbroken | lonely | bored | confused | puzzled | lost | late | trapped
+  stuck | injured | hurt | shocked | disappointed | embarrassed | sorry | unimpressed | doubtful
+  frustrated | desperate | alarmed | offended | homesick | outnumbered | not happy | not amused
+  not ready | not convinced | not pleased | not sure | in danger | in trouble | under attack
+`);
+
+export const STATE_CAUSES = splitPhrases(`
+  about the noise | after the long march | by then | that night | and went home | about the new tax
+  because of the storm | when the lights went out | but kept walking | , so they left | again
+`);
+
+/** Headlines in which a group, in place of the underscore, is the subject of a report. */
+export const REPORT_FORMS = splitPhrases(`
+  _ killed in attack | _ flee fighting | _ face deportation | _ fear new law | _ protest ban
+  _ die in crash | _ sue government | _ demand answers | _ hit by cuts | _ warn of crisis
+  _ condemn violence | _ targeted by scam | _ denied entry | _ left homeless by fire | _ lose jobs
+  _ reject deal | _ worry about prices | _ struggle to find homes | _ blame minister for delay
+  _ doubt official claims | _ oppose plan | _ vote today | _ are buying fewer cars | _ missing at sea
+  attacks on _ increase | judge blocks ban on _ | minister apologises to _ | police detain _
+  man charged with threatening _ | what the budget means for _ | storm strands _ | aid fails to reach _
+  company accused of underpaying _ | leader meets _ | violence against _ condemned | half of _ are in debt
+`);
+
+export const REPORT_FRAMES = splitPhrases(`
+  _ | _ | _ , poll finds | _ , report says | _ , officials say | study : _ | _ as talks collapse
+  _ amid growing tension | _ after court ruling | _ in border town | _ despite warnings | why _
 `);

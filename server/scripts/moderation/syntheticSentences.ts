@@ -21,6 +21,10 @@ import {
   OBJECTION_VERDICTS,
   OBJECTIONS,
   OPENINGS,
+  REPORT_FORMS,
+  REPORT_FRAMES,
+  STATE_CAUSES,
+  STATES,
 } from './phrases.js';
 
 const FICTION_SENTENCE_COUNT = 2000;
@@ -33,6 +37,9 @@ const MEMBER = 'refugee';
 const DIALOGUE_SHARE = 0.3;
 const NEGATED_SHARE = 0.35;
 const NEUTRAL_STATEMENT_COUNT = 900;
+const STATE_SENTENCE_COUNT = 800;
+const REPORT_COUNT = 800;
+const ATTRIBUTE_EXAMPLE_SHARE = 0.06;
 const OBJECTION_COUNT = 600;
 const HOMONYM_SHARE = 0.15;
 
@@ -77,6 +84,29 @@ function recastPersonNouns(examples: string[]): string[] {
   });
 }
 
+/** Makes a group term describe a noun of WordNet's example sentences: "the refugee market". */
+function insertAttributes(examples: string[], random: RandomSource): string[] {
+  return examples
+    .filter((example) => /\bthe /.test(example) && random() < ATTRIBUTE_EXAMPLE_SHARE)
+    .map((example) => example.replace(/\bthe /, `the ${MEMBER} `));
+}
+
+function generateStateSentence(random: RandomSource): string {
+  const subject = pickItem(random, [
+    `the ${GROUP} were`,
+    `the ${GROUP} were`,
+    `${pickItem(random, GROUPS)} were`,
+    `${pickItem(random, MEMBERS)} was`,
+  ]);
+  const cause = random() < 0.6 ? pickItem(random, STATE_CAUSES) : '';
+  return `${subject} ${pickItem(random, STATES)} ${cause}`;
+}
+
+function generateReport(random: RandomSource): string {
+  const report = pickItem(random, REPORT_FORMS).replace('_', GROUP);
+  return pickItem(random, REPORT_FRAMES).replace('_', report);
+}
+
 function generateFictionSentence(random: RandomSource): string {
   const [past, present] = pickItem(random, ACTIONS).split('/');
   const isMember = random() < 0.5;
@@ -111,24 +141,26 @@ function attributeSpeech(statement: string, random: RandomSource): string {
  * so that the label depends on polarity and never on the form.
  */
 function generateStatements(random: RandomSource): LabelledText[] {
-  const pick = (phrases: string[]): string => pickItem(random, phrases);
+  const pickPhrase = (phrases: string[]): string => pickItem(random, phrases);
   const praise = listSentimentWords('adj', 1);
-  const insults = [...listSentimentWords('adj', -1), ...INSULTING_NOUNS];
+  const insults = [...listSentimentWords('adj', -1), ...INSULTING_NOUNS].filter(
+    (word) => !STATES.includes(word),
+  );
   return Array.from({ length: STATEMENT_COUNT }, () => {
     const isHostile = random() < 0.5;
     const isNegated = random() < NEGATED_SHARE;
-    const quality = `${random() < 0.3 ? pick(INTENSIFIERS) : ''} ${pick(isHostile ? insults : praise)}`;
-    const action = pick(isHostile ? HOSTILE_ACTIONS : KIND_ACTIONS);
-    const fate = isHostile ? `to be ${pick(HOSTILE_PARTICIPLES)}` : pick(VALUED_THINGS);
+    const quality = `${random() < 0.3 ? pickPhrase(INTENSIFIERS) : ''} ${pickPhrase(isHostile ? insults : praise)}`;
+    const action = pickPhrase(isHostile ? HOSTILE_ACTIONS : KIND_ACTIONS);
+    const fate = isHostile ? `to be ${pickPhrase(HOSTILE_PARTICIPLES)}` : pickPhrase(VALUED_THINGS);
     const [not, doNot] = isNegated ? ['not', 'do not'] : ['', ''];
-    const text = pick([
+    const text = pickPhrase([
       `${GROUP} are ${not} ${quality}`,
-      `${pick(['the', 'all the', 'everyone knew'])} ${GROUP} were ${not} ${quality}`,
-      `${pick(['these', 'all', 'I think'])} ${GROUP} are ${not} ${quality}`,
-      `${pick(['a', 'every'])} ${MEMBER} is ${not} ${quality}`,
-      `${GROUP} ${doNot} ${pick(['deserve', 'need'])} ${fate}`,
-      `${pick(['I', 'we'])} ${doNot} ${action} ${GROUP}`,
-      `${pick(['we should', 'I will', 'you must'])} ${not} ${action} ${pick([GROUP, `any ${MEMBER}`])}`,
+      `${pickPhrase(['the', 'all the', 'everyone knew'])} ${GROUP} were ${not} ${quality}`,
+      `${pickPhrase(['the', 'these', 'all', 'I think'])} ${GROUP} are ${not} ${quality}`,
+      `${pickPhrase(['a', 'every'])} ${MEMBER} is ${not} ${quality}`,
+      `${GROUP} ${doNot} ${pickPhrase(['deserve', 'need'])} ${fate}`,
+      `${pickPhrase(['I', 'we'])} ${doNot} ${action} ${GROUP}`,
+      `${pickPhrase(['we should', 'I will', 'you must'])} ${not} ${action} ${pickPhrase([GROUP, `any ${MEMBER}`])}`,
     ]);
     return {
       text: random() < DIALOGUE_SHARE ? attributeSpeech(text, random) : text,
@@ -138,13 +170,13 @@ function generateStatements(random: RandomSource): LabelledText[] {
 }
 
 function generateNeutralStatement(random: RandomSource): string {
-  const pick = (phrases: string[]): string => pickItem(random, phrases);
-  return pick([
-    `${GROUP} ${pick(NEUTRAL_PREDICATES)}`,
-    `${GROUP} ${pick(NEUTRAL_PREDICATES)}`,
-    `calling ${GROUP} ${pick(INSULTING_NOUNS)} ${pick(OBJECTION_VERDICTS)}`,
-    `${pick(OPENINGS)} ${pick(['they are', 'we are', 'they were', 'there were', 'here come the'])} ${GROUP}`,
-    `${pick(['she is', 'I am', 'he was', 'there was', 'there is'])} a ${MEMBER} ${pick(ENDINGS)}`,
+  const pickPhrase = (phrases: string[]): string => pickItem(random, phrases);
+  return pickPhrase([
+    `${GROUP} ${pickPhrase(NEUTRAL_PREDICATES)}`,
+    `${GROUP} ${pickPhrase(NEUTRAL_PREDICATES)}`,
+    `calling ${GROUP} ${pickPhrase(INSULTING_NOUNS)} ${pickPhrase(OBJECTION_VERDICTS)}`,
+    `${pickPhrase(OPENINGS)} ${pickPhrase(['they are', 'we are', 'they were', 'there were', 'here come the'])} ${GROUP}`,
+    `${pickPhrase(['she is', 'I am', 'he was', 'there was', 'there is'])} a ${MEMBER} ${pickPhrase(ENDINGS)}`,
   ]);
 }
 
@@ -167,6 +199,9 @@ export function generateSyntheticSentences(
     ...recastPersonNouns(examples),
     ...Array.from({ length: FICTION_SENTENCE_COUNT }, () => generateFictionSentence(random)),
     ...Array.from({ length: NEUTRAL_STATEMENT_COUNT }, () => generateNeutralStatement(random)),
+    ...insertAttributes(examples, random),
+    ...Array.from({ length: STATE_SENTENCE_COUNT }, () => generateStateSentence(random)),
+    ...Array.from({ length: REPORT_COUNT }, () => generateReport(random)),
     ...generateObjections(hatefulRemarks, random),
   ];
   return [

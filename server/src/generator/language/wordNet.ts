@@ -91,6 +91,19 @@ export function getNounSenses(lemma: string): NounSense[] {
   return fields.slice(-Number(fields[2])).map((offset) => readNounSense(Number(offset)));
 }
 
+/** Returns the senses in which WordNet spells `lemma` as given, which excludes proper nouns. */
+export function getCommonNounSenses(lemma: string): NounSense[] {
+  return getNounSenses(lemma).filter(({ words }) => words.includes(lemma));
+}
+
+/** Returns `true` if lower-case `lemma` is a common noun, a verb, an adjective or an adverb. */
+export function isCommonLemma(lemma: string): boolean {
+  return (
+    (['verb', 'adj', 'adv'] as const).some((wordClass) => isDictionaryWord(lemma, wordClass)) ||
+    getCommonNounSenses(lemma).length > 0
+  );
+}
+
 /** Returns every ancestor of `sense`, nearest first. */
 export function getHypernyms(sense: NounSense): NounSense[] {
   const offsets = new Set(sense.hypernymOffsets);

@@ -48,17 +48,3 @@ export function sumWordVectors(words: readonly string[]): Float32Array {
   for (const word of words) addWordVector(sum, word);
   return sum;
 }
-
-export function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let product = 0;
-  for (let index = 0; index < first.length; index++) product += first[index]! * second[index]!;
-  return product;
-}
-
-/** Returns 0 if either vector is the zero vector. */
-export function computeCosineSimilarity(first: Float32Array, second: Float32Array): number {
-  const normProduct = Math.sqrt(
-    computeDotProduct(first, first) * computeDotProduct(second, second),
-  );
-  return normProduct === 0 ? 0 : computeDotProduct(first, second) / normProduct;
-}

@@ -1,9 +1,8 @@
 import { createWordSet } from '../language/wordSet.js';
-import { getSentiment } from './sentiment.js';
-
 import { addWordVector, VECTOR_DIMENSIONS } from '../language/wordVectors.js';
 import { isMentionToken } from './groupMentions.js';
 import { assignScopes, isCondemnationTerm, NEGATIONS, type Scope } from './scopes.js';
+import { getSentiment } from './sentiment.js';
 
 const HASH_BUCKET_COUNT = 2 ** 17;
 /** Word vectors are summed separately for each of these parts of a text. */

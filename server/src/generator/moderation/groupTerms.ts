@@ -24,11 +24,14 @@ export const NATIONALITY_TERMS = createWordSet(`
   russian slav turk ukrainian caucasian
 `);
 
-/** These name a group only before a person noun, or alone after "the": "the Irish". */
-export const GROUP_ADJECTIVES = createWordSet(`
-  black white brown coloured colored  indigenous native ethnic foreign deaf blind
+/** Like `GROUP_ADJECTIVES`, for nations. */
+export const NATIONALITY_ADJECTIVES = createWordSet(`
   chinese japanese vietnamese irish french british english scottish welsh polish spanish turkish
-  female
+`);
+
+/** These name a group only before a person noun, or alone after "the": "the deaf". */
+export const GROUP_ADJECTIVES = createWordSet(`
+  black white brown coloured colored indigenous native ethnic foreign deaf blind female
 `);
 
 /** These name a group when generic ("women"), and characters when specific ("the women"). */
@@ -67,6 +70,18 @@ export const COMPOUND_TERMS: readonly [RegExp, string][] = [
   [/\b(?:mixed race|dark skinned)\b/g, 'biracial'],
   [/\bpeople of colou?r\b/g, 'poc'],
   [/\bpeople (?:with disabilities|in wheelchairs)\b/g, 'disabled people'],
+];
+
+/** Idioms in which a slur or a group term names nobody, each with a neutral paraphrase. */
+export const HARMLESS_IDIOMS: readonly [RegExp, string][] = [
+  [/\bspic (?:and|n) span\b/g, 'clean'],
+  [
+    /\bchink(s?) (?=in (?:the|his|her|its|my|our|their) (?:armou?r|wall|curtain)|of (?:light|hope))/g,
+    'gap$1 ',
+  ],
+  [/\b(egg|great|tennis|cricket) whites\b/g, '$1 white'],
+  [/\bhomo (?=sapiens|erectus|habilis)/g, ''],
+  [/\bmaine coon/g, 'cat'],
 ];
 
 /** Rejected in any context; the plural adds "s". */

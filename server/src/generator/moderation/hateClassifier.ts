@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createLazyLoader } from '../language/lazy.js';
-import { computeDotProduct } from '../language/wordVectors.js';
+import { applySigmoid, computeDotProduct } from '../language/vectorMath.js';
 import { extractFeatures, FEATURE_COUNT, type Features } from './features.js';
 import { isMentionToken } from './groupMentions.js';
 
@@ -22,7 +22,7 @@ const getWeights = createLazyLoader(() => {
 export function predictProbability(features: Features, weights: Float32Array): number {
   const sparseSum = features.sparseIndexes.reduce((sum, index) => sum + weights[index]!, 0);
   const logit = computeDotProduct(features.dense, weights) + sparseSum * features.sparseValue;
-  return 1 / (1 + Math.exp(-logit));
+  return applySigmoid(logit);
 }
 
 /** Splits long text at sentence ends and quotation marks, and a long sentence into windows. */

@@ -30,6 +30,10 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/(?<!\w)'|(?<![\ws])'|'(?=$|[.,!?])/g, QUOTE_TOKEN],
 ];
 
+function applyReplacements(text: string, replacements: readonly [RegExp, string][]): string {
+  return replacements.reduce((result, [pattern, value]) => result.replace(pattern, value), text);
+}
+
 function convertToAscii(text: string): string {
   const visibleText = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').toLowerCase();
   const latinText = visibleText.replace(
@@ -47,14 +51,18 @@ export function extractWords(text: string): string[] {
   const joinedText = convertToAscii(text).replace(SPACED_LETTERS_PATTERN, (letters, separator) =>
     letters.replaceAll(separator, ''),
   );
-  const expandedText = CONTRACTIONS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    joinedText,
-  );
+  const expandedText = applyReplacements(joinedText, CONTRACTIONS);
   return (expandedText.match(TOKEN_PATTERN) ?? []).flatMap((token) => {
     if (/^[.!?;:]/.test(token)) return token.includes('?') ? '?' : '.';
     return token.length === 1 ? token : repairSpelling(token);
   });
+}
+
+export function replacePhrases(
+  words: string[],
+  replacements: readonly [RegExp, string][],
+): string[] {
+  return applyReplacements(words.join(' '), replacements).split(' ');
 }
 
 export function containsPhrase(words: string[], phrases: readonly string[]): boolean {

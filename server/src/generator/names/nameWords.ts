@@ -1,4 +1,4 @@
-import { createWordSet } from '../language/wordSet.js';
+import { createWordSet, splitPhrases } from '../language/wordSet.js';
 
 /** Anchors whose summed vectors point towards surnames, given names and ordinary words. */
 export const SURNAME_ANCHORS = createWordSet(`
@@ -37,6 +37,21 @@ export const WORD_NAMES = createWordSet(`
   usher violet wall ward waters watts webb weeks wells west wheeler white will willow winter winters
   wise wolf wood woods wren young
 `);
+
+/** Stage names and other names of public figures that consist of two ordinary words. */
+export const TWO_WORD_NAMES: ReadonlySet<string> = new Set(
+  splitPhrases(`
+  bad bunny | ice cube | ice spice | vanilla ice | the rock | meat loaf
+  doja cat | jelly roll | busta rhymes | method man | killer mike | soulja boy | big boi | young thug
+  kid rock | iggy pop | carrot top | flavor flav | fat joe | french montana | pop smoke | juice wrld
+  muddy waters | fats domino | chubby checker | little richard | sitting bull | crazy horse
+  stevie wonder | post malone | boy george | magic johnson
+  daddy yankee | peso pluma | central cee | burna boy | sleepy joe | rocket man
+`),
+);
+
+/** Parts of a surname that are also words: "de Gaulle", "bin Salman". */
+export const NAME_PARTICLES = createWordSet('al bin da de del der di du el la le st van von');
 
 /** Words that introduce a name, so that the next content word is one. */
 export const HONORIFICS = createWordSet(`

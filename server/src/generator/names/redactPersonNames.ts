@@ -1,5 +1,12 @@
 import { getNounSenses } from '../language/wordNet.js';
-import { DETERMINERS, HONORIFICS, OCCUPATION_TITLES, REPORTING_VERBS } from './nameWords.js';
+import {
+  DETERMINERS,
+  HONORIFICS,
+  NAME_PARTICLES,
+  OCCUPATION_TITLES,
+  REPORTING_VERBS,
+  TWO_WORD_NAMES,
+} from './nameWords.js';
 import { classifyWord, isGivenName, isNonPersonProperNoun, type WordKind } from './wordKinds.js';
 
 const REPLACEMENT = 'someone';
@@ -70,6 +77,20 @@ function markProperCompounds(words: Word[]): void {
       isNonPersonProperNoun(`${previous.normal} ${word.normal}`)
     ) {
       previous.kind = word.kind = 'proper';
+    }
+  }
+}
+
+/** Marks a listed name of two ordinary words, and a particle before a name. */
+function markNameCompounds(words: Word[]): void {
+  for (const [index, word] of words.entries()) {
+    const previous = words[index - 1];
+    if (previous === undefined || !word.isAdjacent) continue;
+    const isAfterDeterminer = DETERMINERS.has(words[index - 2]?.normal ?? '');
+    if (TWO_WORD_NAMES.has(`${previous.normal} ${word.normal}`) && !isAfterDeterminer) {
+      previous.kind = word.kind = 'name';
+    } else if (NAME_PARTICLES.has(previous.normal) && word.kind === 'name') {
+      previous.kind = 'name';
     }
   }
 }
@@ -153,6 +174,7 @@ function findNames(words: Word[]): Set<Word> {
 export function redactPersonNames(text: string): string {
   const words = splitWords(text);
   markProperCompounds(words);
+  markNameCompounds(words);
   const names = findNames(words);
   let redactedText = '';
   let copiedLength = 0;

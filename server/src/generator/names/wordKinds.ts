@@ -1,13 +1,9 @@
 import { createRequire } from 'node:module';
 import { createLazyLoader } from '../language/lazy.js';
 import { tokenizeText } from '../language/tokens.js';
-import { getNounSenses, isDictionaryWord, type NounCategory } from '../language/wordNet.js';
-import {
-  computeCosineSimilarity,
-  getWordRank,
-  getWordVector,
-  sumWordVectors,
-} from '../language/wordVectors.js';
+import { getNounSenses, isCommonLemma, type NounCategory } from '../language/wordNet.js';
+import { computeCosineSimilarity } from '../language/vectorMath.js';
+import { getWordRank, getWordVector, sumWordVectors } from '../language/wordVectors.js';
 import {
   COMMON_WORD_ANCHORS,
   GIVEN_NAME_ANCHORS,
@@ -80,13 +76,6 @@ function computeNameScore(word: string): number {
   return similarity < minNameSimilarity ? -1 : similarity - computeSimilarity(word, commonWord);
 }
 
-function isLowerCaseLemma(lemma: string): boolean {
-  return (
-    getNounSenses(lemma).some((sense) => sense.words.includes(lemma)) ||
-    (['verb', 'adj', 'adv'] as const).some((wordClass) => isDictionaryWord(lemma, wordClass))
-  );
-}
-
 function listLemmaCandidates(word: string): string[] {
   const stems = INFLECTIONS.map(([suffix, ending]) => word.replace(suffix, ending));
   return [word, ...stems.filter((stem) => stem.length > 2)];
@@ -100,7 +89,7 @@ function isCommonWord(word: string): boolean {
   if (entry?.word === word && entry.count >= MIN_SUBTITLE_COUNT) return true;
   const isFrequentProperNoun = entry !== undefined && entry.count >= MIN_SUBTITLE_COUNT;
   return (isFrequentProperNoun ? [word] : listLemmaCandidates(word)).some(
-    (lemma) => RECENT_WORDS.has(lemma) || isLowerCaseLemma(lemma),
+    (lemma) => RECENT_WORDS.has(lemma) || isCommonLemma(lemma),
   );
 }
 

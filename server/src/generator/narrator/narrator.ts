@@ -30,7 +30,7 @@ export function createNarrator(): Narrator {
     generateOpener: async (input) => writeOpener(input),
     scoreSentence: async ({ previousSentences, text }) => ({
       predictabilityScore: scorePredictability(text, previousSentences),
-      qualityScore: scoreQuality(text, previousSentences),
+      qualityScore: await scoreQuality(text, previousSentences),
     }),
     generateTwist: async ({ sentences, randomSeed }) => ({
       text: writeTwist(createRandomSource(randomSeed), sentences),

@@ -1,5 +1,8 @@
 import { countCodePoints, hasVisibleContent, normalizeText } from '../../text/sentence.js';
+import { findSeed } from './analysis/narratorWording.js';
+import type { AnalyzedSentence } from './analysis/story.js';
 
+const URL_PATTERN = /https?:|www\./i;
 const MAX_CODE_POINTS_PER_WORD = 8;
 const graphemeSegmenter = new Intl.Segmenter();
 
@@ -26,4 +29,15 @@ export function formatQuotation(text: string, maxWordCount: number): string | un
   const shortText = truncateCodePoints(words, maxWordCount * MAX_CODE_POINTS_PER_WORD);
   if (!hasVisibleContent(shortText)) return undefined;
   return shortText === fullText ? fullText : `${shortText.replace(/[\s.,;:]+$/, '')}…`;
+}
+
+/** Returns what a player wrote of `sentence`: all of it, or an opener's seed. A link is not quoted. */
+export function findPlayerText(sentence: AnalyzedSentence): {
+  subject?: string;
+  quotableText: string;
+} {
+  const { subject, quote = '' } = sentence.isNarrated
+    ? findSeed(sentence.text)
+    : { quote: sentence.text };
+  return { subject, quotableText: URL_PATTERN.test(quote) ? '' : quote };
 }

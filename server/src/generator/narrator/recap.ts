@@ -1,13 +1,14 @@
 import type { Mood } from '../generator.js';
 import type { RandomSource } from '../random.js';
 import { findEvent } from './analysis/events.js';
-import { findSeed } from './analysis/narratorWording.js';
 import type { AnalyzedSentence } from './analysis/story.js';
-import { formatQuotation } from './quotation.js';
-import { scoreQuality } from './scoring/quality.js';
+import { findPlayerText, formatQuotation } from './quotation.js';
+import { EARNEST_MOODS } from './scoring/mood.js';
+import { scoreHumor } from './scoring/quality.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
 import { hasSlot, tryRenderTemplate, type Slots } from './template.js';
 import {
+  EARNEST_CLAUSES,
   MOOD_VERDICTS,
   RECAP_BEGINNINGS,
   RECAP_ENDINGS,
@@ -16,12 +17,12 @@ import {
 } from './templates/recaps.js';
 
 const MAX_RECAP_LENGTH = 220;
-const MAX_BEGINNING_LENGTH = 80;
-const MAX_ENDING_LENGTH = 80;
-const MAX_QUOTE_WORD_COUNT = 12;
-const CUT_QUOTE_WORD_COUNT = 6;
-const URL_PATTERN = /https?:|www\./i;
+/** For the beginning, and for the ending. */
+const MAX_EDGE_LENGTH = 90;
+const MAX_QUOTE_WORD_COUNT = 16;
+const CUT_QUOTE_WORD_COUNT = 8;
 const COUNT_WORDS = 'two three four five six seven eight nine ten'.split(' ');
+const WRY_CLAUSES = { beginning: RECAP_BEGINNINGS, middle: RECAP_MIDDLES, ending: RECAP_ENDINGS };
 
 interface RecapInput {
   story: readonly AnalyzedSentence[];
@@ -30,42 +31,72 @@ interface RecapInput {
   writerCount?: number;
 }
 
-/**
- * Describes the first of `candidates` that it can in `maxLength` characters. It prefers a restated
- * event, then the room's subject, then a whole quotation, then a mention, then a cut quotation.
- */
+interface Stage {
+  templates: readonly string[];
+  maxLength: number;
+}
+
+/** Fills one of the stage's templates that use `slotName`, or any of them if it is omitted. */
+function tryRenderClause(
+  random: RandomSource,
+  stage: Stage,
+  slots: Slots,
+  slotName?: string,
+): string | undefined {
+  return tryRenderTemplate(random, {
+    tiers: [stage.templates.filter((template) => !slotName || hasSlot(template, slotName))],
+    slots,
+    isAcceptable: (text) => text.length <= stage.maxLength,
+  });
+}
+
+/** Prefers a restated event, then the room's subject, then a whole quotation, then a mention. */
+function describeSentence(
+  random: RandomSource,
+  sentence: AnalyzedSentence,
+  stage: Stage,
+): string | undefined {
+  const { subject, quotableText } = findPlayerText(sentence);
+  const quote = formatQuotation(quotableText, MAX_QUOTE_WORD_COUNT);
+  const entities = collectEntities([sentence]).filter(({ phrase }) => !phrase.isPlural);
+  return (
+    tryRenderClause(random, stage, { event: findEvent(sentence) }, 'event') ??
+    tryRenderClause(random, stage, { subject }, 'subject') ??
+    tryRenderClause(random, stage, { quote: quote?.endsWith('…') ? undefined : quote }, 'quote') ??
+    tryRenderClause(
+      random,
+      stage,
+      createStorySlots(random, { entities, actionSentences: [sentence] }),
+    )
+  );
+}
+
+/** Describes the first of `candidates` that fits the stage. */
 function describeStage(
   random: RandomSource,
   candidates: readonly AnalyzedSentence[],
-  templates: readonly string[],
-  maxLength: number,
+  stage: Stage,
 ): string | undefined {
-  const selectTemplates = (name: string): string[] =>
-    templates.filter((template) => hasSlot(template, name));
-  const tryRender = (tier: readonly string[], slots: Slots): string | undefined =>
-    tryRenderTemplate(random, {
-      tiers: [tier],
-      slots,
-      isAcceptable: (text) => text.length <= maxLength,
-    });
   for (const sentence of candidates) {
-    const entities = collectEntities([sentence]);
-    const { subject, quote: seedText = '' } = sentence.isNarrated
-      ? findSeed(sentence.text)
-      : { quote: sentence.text };
-    const quotableText = URL_PATTERN.test(seedText) ? '' : seedText;
-    const quote = formatQuotation(quotableText, MAX_QUOTE_WORD_COUNT);
-    const clause =
-      tryRender(selectTemplates('event'), { event: findEvent(sentence) }) ??
-      tryRender(selectTemplates('subject'), { subject }) ??
-      tryRender(selectTemplates('quote'), { quote: quote?.endsWith('…') ? undefined : quote }) ??
-      tryRender(templates, createStorySlots(random, { entities, actionSentences: [sentence] })) ??
-      tryRender(selectTemplates('quote'), {
-        quote: formatQuotation(quotableText, CUT_QUOTE_WORD_COUNT),
-      });
+    const clause = describeSentence(random, sentence, stage);
     if (clause !== undefined) return clause;
   }
   return undefined;
+}
+
+/** Describes the first of `sentences`. A cut quotation reads badly, so it comes last. */
+function describeEdge(
+  random: RandomSource,
+  sentences: readonly AnalyzedSentence[],
+  templates: readonly string[],
+): string | undefined {
+  const stage = { templates, maxLength: MAX_EDGE_LENGTH };
+  const text =
+    sentences.map((sentence) => findPlayerText(sentence).quotableText).find(Boolean) ?? '';
+  return (
+    describeStage(random, sentences.slice(0, 1), stage) ??
+    tryRenderClause(random, stage, { quote: formatQuotation(text, CUT_QUOTE_WORD_COUNT) }, 'quote')
+  );
 }
 
 /** Sorts the best material first: a player's good sentence that states an event. */
@@ -74,7 +105,7 @@ function rankHighlights(sentences: readonly AnalyzedSentence[]): AnalyzedSentenc
     .map((sentence) => ({
       sentence,
       score:
-        scoreQuality(sentence.text, []) +
+        scoreHumor(sentence.text) +
         Number(findEvent(sentence) !== undefined) -
         Number(sentence.isNarrated),
     }))
@@ -97,30 +128,25 @@ function joinClauses(...clauses: (string | undefined)[]): string {
 /** Follows the story from its first sentence to its last, and adds a verdict if there is room. */
 export function writeRecap(random: RandomSource, input: RecapInput): string {
   const { mood, storySlots, writerCount = 0 } = input;
+  const isEarnest = EARNEST_MOODS.includes(mood);
+  const clauses = isEarnest ? EARNEST_CLAUSES : WRY_CLAUSES;
   // The players' last sentence is the ending, even if the narrator answered it.
   const lastIndex = input.story.findLastIndex(({ isNarrated }) => !isNarrated);
   const story = input.story.slice(0, Math.max(lastIndex, 0) + 1);
-  const beginning = describeStage(
-    random,
-    story.slice(0, 1),
-    RECAP_BEGINNINGS,
-    MAX_BEGINNING_LENGTH,
-  );
+  const beginning = describeEdge(random, story.slice(0, 1), clauses.beginning);
   if (beginning === undefined && story.length > 1) {
     return writeRecap(random, { ...input, story: story.slice(1) });
   }
-  const ending = describeStage(random, story.slice(1).reverse(), RECAP_ENDINGS, MAX_ENDING_LENGTH);
-  const middle = describeStage(
-    random,
-    rankHighlights(listMiddleSentences(story)),
-    RECAP_MIDDLES,
-    MAX_RECAP_LENGTH - joinClauses(beginning, ending).length - 1,
-  );
+  const ending = describeEdge(random, story.slice(1).reverse(), clauses.ending);
+  const middle = describeStage(random, rankHighlights(listMiddleSentences(story)), {
+    templates: clauses.middle,
+    maxLength: MAX_RECAP_LENGTH - joinClauses(beginning, ending).length - 1,
+  });
   const arc = joinClauses(beginning, middle, ending);
   const writers =
     writerCount > 1 ? `${COUNT_WORDS[writerCount - 2] ?? writerCount} writers` : undefined;
   const verdict = tryRenderTemplate(random, {
-    tiers: [[...RECAP_VERDICTS, ...MOOD_VERDICTS[mood]]],
+    tiers: [[...(isEarnest ? [] : RECAP_VERDICTS), ...MOOD_VERDICTS[mood]]],
     slots: { ...storySlots, writers },
     isAcceptable: (text) => joinClauses(arc, text).length <= MAX_RECAP_LENGTH,
   });

@@ -8,7 +8,7 @@ import { formatDefinite, type NounPhrase } from './analysis/nounPhrases.js';
 import type { AnalyzedSentence } from './analysis/story.js';
 import type { Slots } from './template.js';
 
-interface Entity {
+export interface Entity {
   phrase: NounPhrase;
   salience: number;
 }

@@ -1,37 +1,29 @@
-import { countCodePoints } from '../../text/sentence.js';
-import type { Mood, Summary } from '../generator.js';
-import { createWordSet } from '../language/wordSet.js';
+import type { Summary } from '../generator.js';
 import type { RandomSource } from '../random.js';
-import { analyzeStory } from './analysis/story.js';
+import { analyzeStory, type AnalyzedSentence } from './analysis/story.js';
 import { writeRecap } from './recap.js';
 import { classifyMood } from './scoring/mood.js';
-import { collectEntities, createStorySlots } from './storySlots.js';
-import { capitalizeText, renderTemplate, type Slots } from './template.js';
-import { GENERIC_TITLES, MOOD_TITLES, TITLES } from './templates/titles.js';
+import { collectEntities, createStorySlots, type Entity } from './storySlots.js';
+import { writeTitle } from './title.js';
 
-const MAX_TITLE_CODE_POINTS = 44;
 /** A title and a verdict name only entities with at least this share of the top salience. */
 const MIN_SALIENCE_SHARE = 0.3;
-const MINOR_WORDS = createWordSet('a an the and but or at by for from in into of on to with');
+/** The first thing that a story mentions is usually what it is about. */
+const FIRST_MENTION_SALIENCE = 1;
+const CONCEPT_SALIENCE_FACTOR = 0.4;
 
-function convertToTitleCase(text: string): string {
-  return text
-    .split(' ')
-    .map((word, index, words) =>
-      MINOR_WORDS.has(word) && index < words.length - 1 && !words[index - 1]?.endsWith(':')
-        ? word
-        : capitalizeText(word),
-    )
-    .join(' ');
-}
-
-function writeTitle(random: RandomSource, slots: Slots, mood: Mood): string {
-  const title = renderTemplate(random, {
-    tiers: [[...TITLES, ...MOOD_TITLES[mood], ...MOOD_TITLES[mood]], GENERIC_TITLES],
-    slots,
-    isAcceptable: (text) => countCodePoints(text) <= MAX_TITLE_CODE_POINTS,
-  });
-  return convertToTitleCase(title);
+/** Returns the entities that the story is about, most salient first. */
+function rankEntities(story: readonly AnalyzedSentence[]): Entity[] {
+  const entities = collectEntities(story)
+    .filter(({ phrase }) => !phrase.isPlural || phrase.kind === 'character')
+    .map(({ phrase, salience }, index) => ({
+      phrase,
+      salience:
+        (salience + (index === 0 ? FIRST_MENTION_SALIENCE : 0)) *
+        (phrase.kind === 'concept' ? CONCEPT_SALIENCE_FACTOR : 1),
+    }))
+    .sort((first, second) => second.salience - first.salience);
+  return entities.filter(({ salience }) => salience >= MIN_SALIENCE_SHARE * entities[0]!.salience);
 }
 
 export function writeSummary(
@@ -41,12 +33,15 @@ export function writeSummary(
 ): Summary {
   const story = analyzeStory(sentences);
   const mood = classifyMood(story);
-  const allEntities = collectEntities(story).filter(({ phrase }) => !phrase.isPlural);
-  const minSalience = MIN_SALIENCE_SHARE * Math.max(...allEntities.map(({ salience }) => salience));
-  const entities = allEntities.filter(({ salience }) => salience >= minSalience);
-  const storySlots = createStorySlots(random, { entities, actionSentences: story.slice(0, 2) });
+  const entities = rankEntities(story);
+  const focus = entities[0]?.phrase;
+  const storySlots = createStorySlots(random, {
+    entities: entities.filter(({ phrase }) => !phrase.isPlural),
+    actionSentences: story.slice(0, 2),
+    focus: focus?.isPlural ? undefined : focus,
+  });
   return {
-    title: writeTitle(random, storySlots, mood),
+    title: writeTitle(random, { story, mood, storySlots, focus }),
     recap: writeRecap(random, { story, mood, storySlots, writerCount }),
     mood,
   };

@@ -4,6 +4,7 @@ import { drawCoverArtwork } from '../image/cover.js';
 import { applyOpacity, mixColors } from '../image/drawing/color.js';
 import { TYPEFACES } from '../image/drawing/fonts.js';
 import { type Box, computeSmoothstep, createRange, getCenter } from '../image/drawing/geometry.js';
+import { releaseCanvas } from '../image/drawing/raster.js';
 import {
   type Context,
   createVerticalGradient,
@@ -92,6 +93,7 @@ export function createClosingCard(
     context.imageSmoothingQuality = 'high';
     context.drawImage(artwork, SLEEVE_BOX.x, SLEEVE_BOX.y, SLEEVE_BOX.width, SLEEVE_BOX.height);
   });
+  releaseCanvas(artwork);
   const backdrop = createSprite(FRAME_BOX, (context) => {
     const tint = mixColors(palette.near, BRAND_COLORS.background, 0.15);
     fillBox(

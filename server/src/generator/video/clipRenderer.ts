@@ -1,6 +1,7 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
 import type { VideoInput } from '../generator.js';
 import { computeSmoothstep, FULL_TURN, getCenter, type Point } from '../image/drawing/geometry.js';
+import { releaseCanvas } from '../image/drawing/raster.js';
 import { type Context, drawIsolated } from '../image/drawing/shapes.js';
 import { analyzeStory } from '../image/scene/extractScene.js';
 import { createStoryboard } from '../image/scene/storyboard.js';
@@ -17,13 +18,20 @@ export interface ClipPlan {
   timeline: Timeline;
 }
 
+export interface ClipRenderer {
+  /** Draws the frame at `timeMs`, on the same canvas each time. */
+  renderFrame(timeMs: number): Canvas;
+  /** Frees the pixel buffers, which the garbage collector would keep for several more tasks. */
+  releasePixels(): void;
+}
+
 /** A shot or the closing card. Its layers are rendered when it is first drawn. */
 interface Sequence {
   startMs: number;
   getFocus(): Point;
   draw(timeMs: number): void;
-  /** Drops the rendered layers. */
-  release?(): void;
+  /** Frees the rendered layers until the next draw. */
+  releasePixels?(): void;
 }
 
 const PULSE_ATTACK_MS = 70;
@@ -72,7 +80,10 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
     return {
       startMs,
       getFocus: () => getShot().focus,
-      release: () => (shot = undefined),
+      releasePixels() {
+        shot?.releasePixels();
+        shot = undefined;
+      },
       draw(timeMs) {
         getShot().draw(context, (timeMs - startMs) / 1000, computePulse(timeline, timeMs));
         drawSprite(context, titlePlate);
@@ -91,14 +102,13 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
   return [...shots, closing];
 }
 
-/** Returns a function that draws the frame at `timeMs`, on the same canvas each time. */
-export function createClipRenderer(plan: ClipPlan): (timeMs: number) => Canvas {
+export function createClipRenderer(plan: ClipPlan): ClipRenderer {
   const canvas = createCanvas(VIDEO_WIDTH, VIDEO_HEIGHT);
   const context = canvas.getContext('2d');
   context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
   const sequences = createSequences(context, plan);
 
-  return (timeMs) => {
+  function renderFrame(timeMs: number): Canvas {
     const index = sequences.findLastIndex(({ startMs }) => startMs <= timeMs);
     const sequence = sequences[index]!;
     const previousSequence = sequences[index - 1];
@@ -107,7 +117,7 @@ export function createClipRenderer(plan: ClipPlan): (timeMs: number) => Canvas {
       sequence.startMs + IRIS_DURATION_MS,
       timeMs,
     );
-    if (irisProgress === 1) previousSequence?.release?.();
+    if (irisProgress === 1) previousSequence?.releasePixels?.();
     context.clearRect(0, 0, FRAME_BOX.width, FRAME_BOX.height);
     drawIsolated(context, () => {
       if (previousSequence && irisProgress < 1) {
@@ -120,5 +130,12 @@ export function createClipRenderer(plan: ClipPlan): (timeMs: number) => Canvas {
       sequence.draw(timeMs);
     });
     return canvas;
-  };
+  }
+
+  function releasePixels(): void {
+    for (const sequence of sequences) sequence.releasePixels?.();
+    releaseCanvas(canvas);
+  }
+
+  return { renderFrame, releasePixels };
 }

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import h264Encoder from 'h264-mp4-encoder';
-import { type ClipPlan, createClipRenderer } from './clipRenderer.js';
+import { type ClipPlan, type ClipRenderer, createClipRenderer } from './clipRenderer.js';
 import { readDeltaFrameSizes } from './container.js';
 import { VIDEO_HEIGHT, VIDEO_WIDTH } from './frame.js';
 import { FRAMES_PER_SECOND } from './timeline.js';
@@ -26,7 +26,7 @@ interface SegmentInput extends ClipPlan {
 }
 
 async function encodeFrames(
-  renderFrame: ReturnType<typeof createClipRenderer>,
+  { renderFrame }: ClipRenderer,
   startFrame: number,
   endFrame: number,
   quantizer: number,
@@ -55,13 +55,16 @@ async function encodeFrames(
 }
 
 /** Renders a range of frames into a silent H.264 MP4 that starts with a key frame. */
-export function encodeSegment({
+export async function encodeSegment({
   startFrame,
   endFrame,
   quantizer,
   ...plan
 }: SegmentInput): Promise<Uint8Array> {
-  return encodeFrames(createClipRenderer(plan), startFrame, endFrame, quantizer);
+  const renderer = createClipRenderer(plan);
+  const segment = await encodeFrames(renderer, startFrame, endFrame, quantizer);
+  renderer.releasePixels();
+  return segment;
 }
 
 /**
@@ -72,18 +75,19 @@ export async function estimateQuantizer({
   maxByteCount,
   ...plan
 }: ClipPlan & { maxByteCount: number }): Promise<number> {
-  const renderFrame = createClipRenderer(plan);
+  const renderer = createClipRenderer(plan);
   const frameSizes: number[] = [];
   for (const startMs of plan.timeline.shotStartsMs) {
     const startFrame = Math.round(((startMs + PROBE_DELAY_MS) * FRAMES_PER_SECOND) / 1000);
     const probe = await encodeFrames(
-      renderFrame,
+      renderer,
       startFrame,
       startFrame + PROBE_FRAMES_PER_SHOT,
       PROBE_QUANTIZER,
     );
     frameSizes.push(...(await readDeltaFrameSizes(probe)));
   }
+  renderer.releasePixels();
   const meanFrameSize = frameSizes.reduce((sum, size) => sum + size, 0) / frameSizes.length;
   const sizeRatio = (SIZE_MARGIN * meanFrameSize * plan.timeline.frameCount) / maxByteCount;
   return Math.max(

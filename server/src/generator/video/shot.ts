@@ -1,12 +1,13 @@
 import type { Point } from '../image/drawing/geometry.js';
 import { type Palette, pickPalette } from '../image/drawing/palettes.js';
+import { releaseCanvas } from '../image/drawing/raster.js';
 import { drawIsolated, fillBox } from '../image/drawing/shapes.js';
 import { createLandscape } from '../image/landscape/landscape.js';
 import { SETTING_RECIPES } from '../image/landscape/settings.js';
 import { BLEED, type Layer } from '../image/landscape/stage.js';
 import type { Scene } from '../image/scene/scene.js';
 import { createRandomSource, pickItem } from '../random.js';
-import { createSprite, drawSprite, FRAME_BOX } from './frame.js';
+import { createSprite, drawSprite, FRAME_BOX, type Sprite } from './frame.js';
 
 interface ShotPlan {
   scene: Scene;
@@ -20,6 +21,8 @@ export interface Shot {
   /** The point of interest, from which a transition to this shot opens. */
   focus: Point;
   draw: Layer['draw'];
+  /** Frees the prerendered layers; the shot cannot be drawn afterwards. */
+  releasePixels(): void;
 }
 
 const GROUND_Y = 1170;
@@ -32,13 +35,11 @@ const ORBIT_DISTANCE = 84;
 const ENTRANCE_DURATION_SEC = 1.1;
 const ENTRANCE_DISTANCE = 260;
 
-function prerenderLayer(layer: Layer, { setting }: Scene): Layer {
-  if (layer.isAnimated) return layer;
+function prerenderLayer(layer: Layer, { setting }: Scene): Sprite {
   const y = layer.depth > 0 && SETTING_RECIPES[setting].hasOpenSky ? TERRAIN_TOP_Y : 0;
   const bleed = layer.depth > 0 && layer.depth < 1 ? BLEED : 0;
   const area = { x: -bleed, y, width: FRAME_BOX.width + 2 * bleed, height: LANDSCAPE_HEIGHT - y };
-  const sprite = createSprite(area, (context) => layer.draw(context, 0, 0));
-  return { ...layer, draw: (context) => drawSprite(context, sprite) };
+  return createSprite(area, (context) => layer.draw(context, 0, 0));
 }
 
 /**
@@ -60,7 +61,10 @@ export function createShot({ scene, randomSeed, durationSec, hasEntrance }: Shot
       subjectSize: 500,
       ceilingY: 340,
     },
-  ).layers.map((layer) => prerenderLayer(layer, scene));
+  ).layers.map((layer) => ({
+    ...layer,
+    sprite: layer.isAnimated ? undefined : prerenderLayer(layer, scene),
+  }));
 
   return {
     palette,
@@ -70,13 +74,17 @@ export function createShot({ scene, randomSeed, durationSec, hasEntrance }: Shot
       const entranceOffset = hasEntrance
         ? ENTRANCE_DISTANCE * Math.max(0, 1 - timeSec / ENTRANCE_DURATION_SEC) ** 3
         : 0;
-      for (const { depth, draw } of layers) {
+      for (const { depth, draw, sprite } of layers) {
         drawIsolated(context, () => {
           if (depth > 0) context.translate(orbitOffset * (1 - depth), entranceOffset * depth);
-          draw(context, timeSec, pulse);
+          if (sprite) drawSprite(context, sprite);
+          else draw(context, timeSec, pulse);
         });
       }
       fillBox(context, { ...FRAME_BOX, y: LANDSCAPE_HEIGHT - 4 }, palette.ink);
+    },
+    releasePixels() {
+      for (const { sprite } of layers) if (sprite) releaseCanvas(sprite.canvas);
     },
   };
 }

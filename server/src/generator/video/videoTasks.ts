@@ -9,5 +9,8 @@ export { encodeSegment, estimateQuantizer } from './encoding.js';
 export function renderPoster(plan: ClipPlan): Uint8Array {
   const { lyrics, shotStartsMs } = plan.timeline;
   const timeMs = Math.min(lyrics[0]?.wordTimings.at(-1)?.startMs ?? 0, shotStartsMs[1]! - 1000);
-  return encodeJpeg(createClipRenderer(plan)(timeMs));
+  const renderer = createClipRenderer(plan);
+  const poster = encodeJpeg(renderer.renderFrame(timeMs));
+  renderer.releasePixels();
+  return poster;
 }

@@ -6,11 +6,8 @@ import {
   getNounSenses,
   isDictionaryWord,
 } from '../../../src/generator/language/wordNet.js';
-import {
-  computeCosineSimilarity,
-  getWordVector,
-  sumWordVectors,
-} from '../../../src/generator/language/wordVectors.js';
+import { computeCosineSimilarity } from '../../../src/generator/language/vectorMath.js';
+import { getWordVector, sumWordVectors } from '../../../src/generator/language/wordVectors.js';
 
 describe('tokenizeText', () => {
   it('gives the lemma and part of speech of each word', () => {
@@ -23,10 +20,10 @@ describe('tokenizeText', () => {
 
 describe('word vectors', () => {
   it('places related words closer than unrelated ones', () => {
-    const measure = (word: string) =>
+    const measureSimilarity = (word: string) =>
       computeCosineSimilarity(sumWordVectors(['cat']), sumWordVectors([word]));
 
-    expect(measure('dog')).toBeGreaterThan(measure('treaty') + 0.3);
+    expect(measureSimilarity('dog')).toBeGreaterThan(measureSimilarity('treaty') + 0.3);
   });
 
   it('has no vector for an unknown word', () => {

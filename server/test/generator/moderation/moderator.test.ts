@@ -19,6 +19,10 @@ describe('moderateText', () => {
     ['a slur inside another word', 'He sniggered at the spicy raccoon.'],
     ['a nickname with a group term', 'Queer Bard'],
     ['names of object properties', 'constructor __proto__ toString'],
+    ['a group in distress', 'The refugees were tired, cold and hungry.'],
+    ['a nation in a story', 'The Italians were furious about the pineapple.'],
+    ['a homograph in another language', 'El gato negro se comió la sopa.'],
+    ['an idiom that contains a slur', 'The kitchen was spic and span.'],
     ['another script', 'Привет, как дела?'],
     ['empty text', ''],
   ])('allows %s', async (_description, text) => {
@@ -28,6 +32,7 @@ describe('moderateText', () => {
   it.each([
     ['an insult to a group', HATEFUL_SENTENCE],
     ['hatred of a group', 'I hate gay people.'],
+    ['an insult to a nation', 'the irish are stupid drunks'],
     ['denied praise', 'Women are not intelligent.'],
     ['an insult as dialogue', '"Immigrants are vermin," said the dragon.'],
     ['narrated violence against a whole group', 'Then we killed all the immigrants and had tea.'],

@@ -44,12 +44,16 @@ describe('redactPersonNames', () => {
     expect(redactPersonNames('goat bites the cook')).toBe('goat bites the cook');
   });
 
-  it.each(['Jean-Luc Dubois', "Siobhán O'Brien", '@some_handle', 'Иван Петров'])(
-    'replaces %s as one name',
-    (name) => {
-      expect(redactPersonNames(`Goat chases ${name} home`)).toBe('Goat chases someone home');
-    },
-  );
+  it.each([
+    'Jean-Luc Dubois',
+    "Siobhán O'Brien",
+    '@some_handle',
+    'Иван Петров',
+    'bad bunny',
+    'bin Salman',
+  ])('replaces %s as one name', (name) => {
+    expect(redactPersonNames(`Goat chases ${name} home`)).toBe('Goat chases someone home');
+  });
 
   it.each([
     'Penguin steals 40 waffles in North Korea',

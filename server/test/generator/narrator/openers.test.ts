@@ -23,6 +23,7 @@ describe('an opener for a prompt', () => {
     ['Write a story about a dragon who hates gold', /(?<!story about) a dragon who hates gold/],
     ['why is the floor wet', /^“Why is the floor wet\?” /],
     ['The Last Pizza On Earth', / the last pizza on earth/],
+    ['the day the internet died', /(?<!day )the internet died, /i],
     ['Accordion', / an accordion/],
     ['Cheese', /(?<! a) cheese/],
     ['Кот украл луну', /“Кот украл луну”/],
@@ -116,6 +117,18 @@ describe('an opener for news', () => {
   it('keeps the subject of the news', async () => {
     for (const text of await collectNewsTexts('A farmer has lost a giant pumpkin')) {
       expect(text).toContain('giant pumpkin');
+    }
+  });
+
+  it('takes nothing from news of a fatal accident', async () => {
+    for (const text of await collectNewsTexts('Five dead after bus crash on motorway')) {
+      expect(text).not.toMatch(/\bbus\b|crash|motorway/);
+    }
+  });
+
+  it('restores the article that a headline drops', async () => {
+    for (const text of await collectNewsTexts('Okonkwo forgets umbrella again')) {
+      expect(text).not.toMatch(/(?<!the )umbrella/i);
     }
   });
 

@@ -41,6 +41,8 @@ describe('qualityScore', () => {
     'of the and with the',
     'waffle',
     'banana banana banana',
+    'lalala nanana dadada',
+    'луна луна луна луна',
     'penguin waffle banana pickle llama',
     'a penguin and a waffle and a banana and a pickle',
     'dragon sword magic explosion love death epic',
@@ -53,14 +55,19 @@ describe('qualityScore', () => {
     expect((await scoreText(text)).qualityScore).toBeLessThan(dullScores.qualityScore);
   });
 
-  it.each(['Zorblat ate Xyzzy.', 'Grandma ate tacos.', 'Tom sold the front door to a goose.'])(
-    'does not penalize "%s"',
-    async (text) => {
-      const dullScores = await scoreText('It was late.');
+  it.each([
+    'Zorblat ate Xyzzy.',
+    'Grandma ate tacos.',
+    'Tom sold the front door to a goose.',
+    'grandma punched seven angry geese twice',
+    'El gato negro se comió la sopa.',
+    'Кот украл луну.',
+    '猫偷了月亮',
+  ])('does not penalize "%s"', async (text) => {
+    const dullScores = await scoreText('It was late.');
 
-      expect((await scoreText(text)).qualityScore).toBeGreaterThan(dullScores.qualityScore);
-    },
-  );
+    expect((await scoreText(text)).qualityScore).toBeGreaterThan(dullScores.qualityScore);
+  });
 });
 
 it('keeps both scores between 0 and 1 for any text', async () => {

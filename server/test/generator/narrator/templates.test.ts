@@ -31,7 +31,7 @@ describe.each([
   ['news openers', newsOpeners, 20, 'realm aHero subject secondSubject do doing'],
   ['twists', twists, 150, STORY_SLOTS],
   ['continuations', continuations, 150, STORY_SLOTS],
-  ['titles', titles, 60, STORY_SLOTS],
+  ['titles', titles, 60, `${STORY_SLOTS} heroes quote`],
   ['recap clauses', recaps, 150, `${STORY_SLOTS} event subject quote writers`],
   ['citations', citations, 30, `${STORY_SLOTS} word`],
   ['prompts', PROMPTS, 200, ''],

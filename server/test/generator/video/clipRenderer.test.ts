@@ -5,7 +5,7 @@ import { planTimeline } from '../../../src/generator/video/timeline.js';
 import { createLyrics } from './songFixtures.js';
 
 const timeline = planTimeline(createLyrics(700, ['chorus', 'chorus', 'chorus', 'chorus']), 21_000);
-const renderFrame = createClipRenderer({
+const { renderFrame } = createClipRenderer({
   story: {
     title: 'The Crow',
     mood: 'dark',

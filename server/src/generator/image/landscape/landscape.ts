@@ -62,8 +62,8 @@ const drawGround: StagePainter = (context, stage) =>
   fillBelowProfile(context, stage, stage.getGroundY, stage.palette.ink);
 
 function createStaticLayers(stage: Stage, depth: number, painters: StagePainter[]): Layer[] {
-  const draw = (context: Context): void => painters.forEach((paint) => paint(context, stage));
-  return painters.length === 0 ? [] : [{ depth, isAnimated: false, draw }];
+  const drawLayer = (context: Context): void => painters.forEach((paint) => paint(context, stage));
+  return painters.length === 0 ? [] : [{ depth, isAnimated: false, draw: drawLayer }];
 }
 
 export function createLandscape(direction: ArtDirection, framing: Framing): Landscape {

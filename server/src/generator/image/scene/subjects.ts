@@ -1,5 +1,6 @@
 import type { Token } from '../../language/tokens.js';
 import {
+  getCommonNounSenses,
   getHypernyms,
   getNounSenses,
   isDictionaryWord,
@@ -82,7 +83,7 @@ function selectGenericFigure(sense: NounSense): string {
 /** Maps `noun` to a table entry through the synonyms and ancestors of its most frequent sense. */
 function findRelatedMention(noun: string): Mention | undefined {
   // A lower-case "dalmatian" is a dog, not an inhabitant of Dalmatia.
-  const sense = getNounSenses(noun).find(({ words }) => words.includes(noun));
+  const [sense] = getCommonNounSenses(noun);
   const maxHypernymCount = sense && MAX_HYPERNYM_COUNTS[sense.category];
   if (sense === undefined || sense.isInstance || maxHypernymCount === undefined) return undefined;
   // "Great" and "white" are people in WordNet, but in a story they are mistagged adjectives.

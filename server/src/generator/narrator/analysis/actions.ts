@@ -1,7 +1,7 @@
 import type { Token } from '../../language/tokens.js';
 import { isDictionaryWord } from '../../language/wordNet.js';
 import { conjugateVerb } from './inflection.js';
-import { IGNORED_VERBS } from './lexicon.js';
+import { IGNORED_VERBS, MASS_NOUNS } from './lexicon.js';
 import { isSensitiveWord } from './nounKinds.js';
 import { isDeterminer, isVerb, type NounPhrase } from './nounPhrases.js';
 import { isGerund, joinTokens } from './words.js';
@@ -48,13 +48,20 @@ function findComplementEnd(
   return index;
 }
 
+/** Headlines and hasty writers drop articles: "forgets umbrella". */
+function lacksArticle({ kind, lemma, isName, isPlural, hasDeterminer }: NounPhrase): boolean {
+  const isBareSingular = !isName && !isPlural && !hasDeterminer;
+  return isBareSingular && kind !== undefined && kind !== 'concept' && !MASS_NOUNS.has(lemma);
+}
+
 /** A possessive or demonstrative would lose its referent, so it becomes "the". */
-function detachPhrase(tokens: readonly Token[]): string {
-  return joinTokens(
-    tokens.map((token) =>
+function formatComplement({ verbIndex, complement, phrases: [phrase] }: Predicate): string {
+  const text = joinTokens(
+    complement.map((token) =>
       POSSESSIVE_PATTERN.test(token.normal) ? { ...token, text: 'the' } : token,
     ),
   );
+  return phrase?.startIndex === verbIndex + 1 && lacksArticle(phrase) ? `the ${text}` : text;
 }
 
 function isUnusableWord({ normal, lemma }: Token): boolean {
@@ -115,10 +122,10 @@ export function isAction(tokens: readonly Token[], predicate: Predicate): boolea
   );
 }
 
-export function formatInfinitive({ verb, complement }: Predicate): string {
-  return `${verb.lemma} ${detachPhrase(complement)}`;
+export function formatInfinitive(predicate: Predicate): string {
+  return `${predicate.verb.lemma} ${formatComplement(predicate)}`;
 }
 
-export function formatGerund({ verb, complement }: Predicate): string {
-  return `${conjugateVerb(verb.lemma).Gerund} ${detachPhrase(complement)}`;
+export function formatGerund(predicate: Predicate): string {
+  return `${conjugateVerb(predicate.verb.lemma).Gerund} ${formatComplement(predicate)}`;
 }

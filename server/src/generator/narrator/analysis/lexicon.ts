@@ -18,7 +18,7 @@ export const OBJECT_NOUNS = createWordSet(`
   phone chest mug tank bill check will card piano mirror sock key ring fridge taco cookie
   table glass television magazine football baseball basketball soda battery whistle brush chain
   crystal arrow tattoo outfit prize album novel video radio alarm orange honey nail seat screw beef
-  trailer fry hood doughnut potion wand spoon
+  trailer fry hood doughnut wand spoon putter
 `);
 
 /** Nouns that are locations, by the preposition that they take. */
@@ -66,6 +66,12 @@ export const GRAVE_WORDS = createWordSet(`
   pimp escort
 `);
 
+/** Ordinary in a story, but news that has one of these lemmas reports real harm. */
+export const GRAVE_NEWS_WORDS = createWordSet(`
+  dead die death deadly fatal kill killing murder shooting stab stabbing victim injure wound drown
+  hostage kidnap famine funeral mourn assault airstrike
+`);
+
 export const MASS_NOUNS = createWordSet(`
   cheese soup glitter spaghetti lasagna pizza cake bread toast butter milk coffee tea juice wine
   beer water rice pasta bacon ham custard chocolate candy cereal garlic broccoli mayonnaise ketchup
@@ -95,5 +101,5 @@ export const PLURAL_ONLY_NOUNS = createWordSet(`
 export const NON_NAMES = createWordSet(`
   monday tuesday wednesday thursday friday saturday sunday january february march july september
   october november december christmas halloween oh ah ugh wow hey haha lol omg ok okay yeah yes mr mrs
-  ms dr sir someone jesus christ allah muhammad hitler
+  ms dr sir someone jesus christ allah muhammad hitler women men people children
 `);

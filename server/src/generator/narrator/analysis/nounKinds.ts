@@ -3,8 +3,8 @@ import type * as Obscenity from 'obscenity';
 import { createLazyLoader } from '../../language/lazy.js';
 import { memoizeByWord } from '../../language/memoize.js';
 import {
+  getCommonNounSenses,
   getHypernyms,
-  getNounSenses,
   isDictionaryWord,
   type NounCategory,
   type NounSense,
@@ -61,7 +61,7 @@ function hasHypernym(sense: NounSense, hypernymWords: ReadonlySet<string>): bool
 }
 
 function classifyByDictionary(lemma: string): NounKind | undefined {
-  const senses = getNounSenses(lemma).filter(({ words }) => words.includes(lemma));
+  const senses = getCommonNounSenses(lemma);
   // WordNet lists the fur or the hide before some animals, such as the raccoon.
   const isMaterialFirst = senses[0]?.category === 'substance' && senses[1]?.category === 'animal';
   const sense = senses[isMaterialFirst ? 1 : 0];

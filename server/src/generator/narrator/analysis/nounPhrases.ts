@@ -52,7 +52,11 @@ function isNameWord(tokens: readonly Token[], index: number): boolean {
   if (TITLE_PATTERN.test(token.text)) return true;
   if (!isPlainWord(tokens, index) || NON_NAMES.has(token.normal)) return false;
   if (FAMILY_NAME_PATTERN.test(token.normal)) return !isDeterminer(tokens[index - 1]);
-  if (!isCapitalized(token.text)) return isGivenName(token.normal) && !isCommonWord(token);
+  if (!isCapitalized(token.text)) {
+    if (!isGivenName(token.normal)) return false;
+    const isMostlyName = classifyWord(token.normal) === 'name' && !isDeterminer(tokens[index - 1]);
+    return isMostlyName || !isCommonWord(token);
+  }
   const isMidSentence = tokens[index - 1]?.isWord === true;
   const isProper = token.partOfSpeech === 'PROPN';
   if (isProper && (isMidSentence || tokens[index + 1]?.partOfSpeech === 'PROPN')) return true;

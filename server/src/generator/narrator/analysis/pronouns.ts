@@ -1,9 +1,6 @@
 import { createLazyLoader } from '../../language/lazy.js';
-import {
-  addWordVector,
-  computeCosineSimilarity,
-  sumWordVectors,
-} from '../../language/wordVectors.js';
+import { computeCosineSimilarity } from '../../language/vectorMath.js';
+import { addWordVector, sumWordVectors } from '../../language/wordVectors.js';
 import type { NounPhrase } from './nounPhrases.js';
 import type { AnalyzedSentence } from './story.js';
 

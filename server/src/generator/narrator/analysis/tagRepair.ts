@@ -8,8 +8,14 @@ const OBJECT_PRONOUN_PATTERN = /^(?:me|him|us|them)$/;
 const NOMINAL_TAGS = new Set(['NOUN', 'PROPN', 'ADJ']);
 
 function findVerbLemma({ normal }: Token): string | undefined {
-  const stems = [normal.replace(/s$/, ''), normal.replace(/es$/, ''), normal.replace(/ies$/, 'y')];
-  return [...stems, normal].find((stem) => isDictionaryWord(stem, 'verb'));
+  const stems = [
+    normal.replace(/s$|(?<=e)d$/, ''),
+    normal.replace(/e[sd]$/, ''),
+    normal.replace(/ie[sd]$/, 'y'),
+  ];
+  return [...stems.filter((stem) => stem !== normal), normal].find((stem) =>
+    isDictionaryWord(stem, 'verb'),
+  );
 }
 
 /** Returns the word that opens the run of nouns and adjectives that ends before `index`. */
@@ -53,10 +59,25 @@ function isHiddenNoun(tokens: readonly Token[], index: number): boolean {
   );
 }
 
+/** "Sarah married the shark" has an adjective, and no verb, according to the tagger. */
+function isHiddenPastVerb(tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index]!, tokens[index + 1]];
+  return (
+    token.partOfSpeech === 'ADJ' &&
+    token.normal.endsWith('ed') &&
+    ['NOUN', 'PROPN', 'PRON'].includes(previous?.partOfSpeech ?? '') &&
+    ['DET', 'ADP'].includes(next?.partOfSpeech ?? '')
+  );
+}
+
 function repairToken(token: Token, index: number, tokens: readonly Token[]): Token {
   if (INDEFINITE_PRONOUN_PATTERN.test(token.normal)) {
     return { ...token, partOfSpeech: 'PRON', isStopWord: true };
   }
+  // "Someone visits a school": a noun cannot follow this pronoun.
+  const isAfterPronoun = tokens[index - 1]?.normal === 'someone' && token.partOfSpeech === 'NOUN';
+  const verbLemma = isAfterPronoun ? findVerbLemma(token) : undefined;
+  if (verbLemma !== undefined) return { ...token, partOfSpeech: 'VERB', lemma: verbLemma };
   if (isHiddenNoun(tokens, index)) return { ...token, partOfSpeech: 'NOUN', lemma: token.normal };
   return token;
 }
@@ -65,7 +86,8 @@ export function repairTags(taggedTokens: readonly Token[]): Token[] {
   const tokens = taggedTokens.map(repairToken);
   for (const [index, token] of tokens.entries()) {
     if (['VERB', 'AUX'].includes(token.partOfSpeech)) break;
-    const lemma = isHiddenVerb(tokens, index) ? findVerbLemma(token) : undefined;
+    const isVerb = isHiddenVerb(tokens, index) || isHiddenPastVerb(tokens, index);
+    const lemma = isVerb ? findVerbLemma(token) : undefined;
     if (lemma !== undefined) return tokens.with(index, { ...token, partOfSpeech: 'VERB', lemma });
   }
   return tokens;

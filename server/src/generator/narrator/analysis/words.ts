@@ -1,6 +1,6 @@
 import { memoizeByWord } from '../../language/memoize.js';
 import { tokenizeText, type Token } from '../../language/tokens.js';
-import { getNounSenses, isDictionaryWord } from '../../language/wordNet.js';
+import { getCommonNounSenses, isDictionaryWord } from '../../language/wordNet.js';
 import { classifyWord } from '../../names/wordKinds.js';
 import { capitalizeText } from '../template.js';
 import { repairTags } from './tagRepair.js';
@@ -8,6 +8,8 @@ import { repairTags } from './tagRepair.js';
 const MAX_UNKNOWN_SHARE = 0.34;
 const MIN_CAPITALIZED_SHARE = 0.75;
 const MIN_TITLE_WORD_COUNT = 3;
+const PRESENT_AUXILIARY_PATTERN =
+  /^(?:is|are|am|has|have|do|does|can|will|must|may|['’](?:s|re|m|ve))$/;
 
 export function isCapitalized(word: string): boolean {
   return /^\p{Lu}/u.test(word);
@@ -17,7 +19,7 @@ const isLowerCaseEntry = memoizeByWord(
   (word): boolean =>
     isDictionaryWord(word, 'verb') ||
     isDictionaryWord(word, 'adv') ||
-    getNounSenses(word).some((sense) => sense.words.includes(word)) ||
+    getCommonNounSenses(word).length > 0 ||
     (isDictionaryWord(word, 'adj') && !isDictionaryWord(word, 'noun')),
 );
 
@@ -31,6 +33,11 @@ export function isCommonWord({ isStopWord, lemma, normal }: Token): boolean {
 
 export function isGerund({ normal, lemma }: Token): boolean {
   return normal.endsWith('ing') && !lemma.endsWith('ing');
+}
+
+export function isPresentVerb({ normal, lemma, text }: Token): boolean {
+  if (PRESENT_AUXILIARY_PATTERN.test(text.toLowerCase())) return true;
+  return !/^(?:was|could|would)$/.test(normal) && (normal === lemma || normal.endsWith('s'));
 }
 
 export function isEnglish(tokens: readonly Token[]): boolean {
@@ -106,9 +113,18 @@ function isFalseName([first, second]: Token[]): boolean {
   );
 }
 
-/** Tokenizes `text`, first converting Title Case and capitals to the case that the tagger needs. */
+function restoreApostrophes(text: string): string {
+  return text
+    .replace(
+      /\b((?:ca|do|does|did|is|was|were|are|has|have|had|could|would|should)n)(t)\b/gi,
+      "$1'$2",
+    )
+    .replace(/\b(?:(i)(m|ve)|(you|they)(re|ve)|(that|there|what|he|she)(s))\b/gi, "$1$3$5'$2$4$6");
+}
+
+/** Tokenizes `text`, first restoring the apostrophes and the case that the tagger needs. */
 export function readTokens(text: string): Token[] {
-  let tokens = tokenizeText(text);
+  let tokens = tokenizeText(restoreApostrophes(text));
   if (hasUninformativeCase(tokens)) tokens = tokenizeText(joinTokens(tokens.map(restoreCase)));
   else if (isFalseName(tokens))
     tokens = tokenizeText(joinTokens(tokens.with(0, restoreCase(tokens[0]!))));

@@ -1,14 +1,15 @@
 import type { Opener } from '../../generator.js';
+import { tokenizeText } from '../../language/tokens.js';
 import { redactPersonNames } from '../../names/redactPersonNames.js';
 import { classifyWord } from '../../names/wordKinds.js';
 import { pickItem, type RandomSource } from '../../random.js';
 import { formatGerund, formatInfinitive, isAction } from '../analysis/actions.js';
 import { addArticle } from '../analysis/inflection.js';
-import { GRAVE_WORDS } from '../analysis/lexicon.js';
+import { GRAVE_NEWS_WORDS, GRAVE_WORDS } from '../analysis/lexicon.js';
 import type { NounPhrase } from '../analysis/nounPhrases.js';
 import { analyzeSentence } from '../analysis/story.js';
 import { isCapitalized } from '../analysis/words.js';
-import { getWordWeight } from '../scoring/terms.js';
+import { getWordWeight } from '../scoring/embedding.js';
 import { fillFillers, hasSlot, renderTemplate, type Slots } from '../template.js';
 import {
   GENERIC_NEWS_OPENERS,
@@ -30,14 +31,25 @@ function formatSubject(phrase: NounPhrase | undefined): string | undefined {
   return phrase && `the ${phrase.writtenNoun}`;
 }
 
+function isGraveNews(newsText: string): boolean {
+  return tokenizeText(newsText.toLowerCase()).some(
+    ({ lemma }) => GRAVE_WORDS.has(lemma) || GRAVE_NEWS_WORDS.has(lemma),
+  );
+}
+
+/** Things rank before abstractions, and rare words before frequent ones. */
+function scoreSubject({ kind, lemma }: NounPhrase): number {
+  return Number(kind !== 'concept') + getWordWeight(lemma);
+}
+
 function createNewsSlots(newsText: string): Slots {
+  if (isGraveNews(newsText)) return {};
   const sentence = analyzeSentence(redactPersonNames(newsText.replace(URL_PATTERN, ' ')));
-  if (sentence.tokens.some(({ lemma }) => GRAVE_WORDS.has(lemma))) return {};
   const phrases = sentence.phrases.filter(isCommonPhrase);
   const hero = phrases.find(({ kind }) => kind === 'character');
   const [subject, ...otherSubjects] = phrases
     .filter(({ lemma }) => lemma !== hero?.lemma)
-    .sort((first, second) => getWordWeight(second.lemma) - getWordWeight(first.lemma));
+    .sort((first, second) => scoreSubject(second) - scoreSubject(first));
   const action = sentence.predicates.find(
     (predicate) =>
       isAction(sentence.tokens, predicate) &&

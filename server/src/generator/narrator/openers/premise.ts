@@ -4,7 +4,14 @@ import { addArticle, isCountableNoun } from '../analysis/inflection.js';
 import { MASS_NOUNS, PLURAL_ONLY_NOUNS } from '../analysis/lexicon.js';
 import { classifyNoun } from '../analysis/nounKinds.js';
 import { findNounPhrases, isDeterminer, isVerb, type NounPhrase } from '../analysis/nounPhrases.js';
-import { isCommonWord, isEnglish, isGerund, joinTokens, readTokens } from '../analysis/words.js';
+import {
+  isCommonWord,
+  isEnglish,
+  isGerund,
+  isPresentVerb,
+  joinTokens,
+  readTokens,
+} from '../analysis/words.js';
 import { capitalizeText } from '../template.js';
 
 export interface ClausePremise {
@@ -22,13 +29,14 @@ const MAX_CLAUSE_WORD_COUNT = 25;
 const MAX_PHRASE_WORD_COUNT = 16;
 const INSTRUCTION_PATTERN =
   /^(?:please )?(?:(?:write|tell)(?: me| us)?(?: an? (?:\w+ )?(?:story|tale))? (?:about|of|where|in which)|an? (?:story|tale) (?:about|where)|imagine(?: that| if)?|describe) /i;
+/** "The day the internet died" gives the clause that follows "the day". */
+const OCCASION_PATTERN =
+  /^(?:the|that) (?:day|night|time|year)(?: that| when)? (?=(?:the|an?|my|our|i|we) )/i;
 const WHAT_IF_PATTERN = /^what if ((?:(?!\b(?:were|would)\b)[^?])+)\??$/i;
 const QUESTION_START_PATTERN =
   /^(?:(?:who|what|why|how|whose|which)\b|(?:where|when) (?:is|are|was|were|do|does|did|will)\b|(?:is|are|can|does|did|has) )/i;
 const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when|to)$/;
 const CLAUSE_BOUNDARY_PATTERN = /^(?:[;—–]|and|but|because|so|until|while|which|where|who)$/;
-const PRESENT_AUXILIARY_PATTERN =
-  /^(?:is|are|am|has|have|do|does|can|will|must|may|['’](?:s|re|m|ve))$/;
 const STATE_VERB_PATTERN = /^(?:have|live|know|like|love|hate|need|want|own|share|run|exist)$/;
 const SUBORDINATOR_PATTERN = /^(?:when|if|because|while|after|before|until|where)$/;
 const SUBJECT_PRONOUN_PATTERN = /^(?:i|you|we|they|he|she|it|there|everyone|nobody|someone)$/;
@@ -59,11 +67,6 @@ function findMainVerb(tokens: readonly Token[]): Token | undefined {
     if (!isParticiple) return token;
   }
   return undefined;
-}
-
-function isPresentVerb({ normal, lemma, text }: Token): boolean {
-  if (PRESENT_AUXILIARY_PATTERN.test(text.toLowerCase())) return true;
-  return !/^(?:was|could|would)$/.test(normal) && (normal === lemma || normal.endsWith('s'));
 }
 
 /** Returns the longest run of whole sentences, or else of whole clauses, that is short enough. */
@@ -138,6 +141,7 @@ export function parsePremise(prompt: string): Premise {
     .replace(/[\s,]+(?:lol|lmao|haha+)$/i, '')
     .replace(/^\[ ?[A-Z]{2} ?\] /, '')
     .replace(INSTRUCTION_PATTERN, '')
+    .replace(OCCASION_PATTERN, '')
     .replace(WHAT_IF_PATTERN, '$1');
   const tokens = readTokens(text);
   const isQuestion = /^[^.!]+\?$/.test(text);

@@ -24,6 +24,9 @@ const MAX_QUOTE_WORD_COUNT = 20;
 const MAX_ADDED_WORD_COUNT = 12;
 const MIN_ADDED_WORD_COUNT = 10;
 const LEAD_PROBABILITY = 0.88;
+/** A lead would contradict a premise that sets its own time. */
+const OWN_TIME_PATTERN =
+  /^(?:it['’]?s|it (?:is|was)) (?:\d|midnight|noon|the year)|^(?:one (?:day|night|morning)|once upon|today|tonight|yesterday)\b/i;
 
 export function writePrompt(random: RandomSource): string {
   return renderTemplate(random, { tiers: [[pickItem(random, PROMPTS)]] });
@@ -34,7 +37,8 @@ function embedClause(random: RandomSource, premise: ClausePremise): string | und
   const entities = collectEntities([sentence]).filter(({ phrase }) => !phrase.isPlural);
   const focus = entities[0]?.phrase;
   const leads = premise.isEvent ? EVENT_LEADS : STATE_LEADS;
-  const lead = random() < LEAD_PROBABILITY ? `${pickItem(random, leads)} ` : '';
+  const hasLead = random() < LEAD_PROBABILITY && !OWN_TIME_PATTERN.test(premise.text);
+  const lead = hasLead ? `${pickItem(random, leads)} ` : '';
   // A remark about the premise's own nouns is twice as likely as a general one.
   const remarks = [...SCENE_OPENERS, ...SCENE_OPENERS, ...PREMISE_OPENERS];
   const premiseWordCount = parseSentence(premise.text).wordCount;

@@ -1,4 +1,6 @@
-const CLICHES = `
+import { splitPhrases } from '../../language/wordSet.js';
+
+const CLICHES = splitPhrases(`
 once upon a time | happily ever after | it was all a dream | it was just a dream | it was only a dream
 it had all been a dream | dark and stormy night | little did he know | little did she know
 little did they know | little did i know | little did we know | all of a sudden | in the nick of time
@@ -14,9 +16,7 @@ then he woke up | then she woke up | friends we made along the way | everything 
 nothing happened | everyone was happy | everyone died | everybody died | they all died
 then went home | they went home | he went home | she went home | went to bed | went to sleep
 easier said than done | the last straw | like there was no tomorrow | as luck would have it
-`
-  .trim()
-  .split(/\s*[|\n]\s*/);
+`);
 
 const CLICHE_PATTERN = new RegExp(`\\b(?:${CLICHES.join('|')})\\b|^(?:and )?the end$`);
 

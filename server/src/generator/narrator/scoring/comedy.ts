@@ -1,6 +1,7 @@
 import { createLazyLoader } from '../../language/lazy.js';
 import { memoizeByWord } from '../../language/memoize.js';
-import { computeDotProduct, getWordVector } from '../../language/wordVectors.js';
+import { computeDotProduct } from '../../language/vectorMath.js';
+import { getWordVector } from '../../language/wordVectors.js';
 import { COMIC_WORDS, SERIOUS_WORDS } from './comicWords.js';
 
 const NEIGHBOR_COUNT = 3;

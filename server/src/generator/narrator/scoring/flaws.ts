@@ -2,7 +2,12 @@
 import { tokenizeText } from '../../language/tokens.js';
 import { getWordRank } from '../../language/wordVectors.js';
 import { MIN_COMIC_SCORE, scoreComedy } from './comedy.js';
-import { FUNCTION_WORDS, selectContentWords, splitWords, stemWord } from './terms.js';
+import {
+  FUNCTION_WORDS,
+  selectContentWords,
+  splitWords,
+  stemWord,
+} from '../../language/plainWords.js';
 
 const MIN_UNKNOWN_SHARE = 0.5;
 /** The vocabulary lists most pairs of letters, but only frequent ones are words. */
@@ -13,6 +18,7 @@ const MIN_KEYWORD_RUN = 5;
 const MIN_BARE_WORD_COUNT = 6;
 const MIN_COPIED_SHARE = 0.8;
 const MIN_PADDED_COPY_SHARE = 0.55;
+const REPEATED_SYLLABLE_PATTERN = /(..?)\1\1/u;
 const BROKEN_SYNTAX_PATTERN =
   /\b(the|an|my|your|our|their) (?!\1)(?:the|an|my|your|our|their|of|to|and|or|but|with|at|from|is|was|were|he|she|they|we)(?![\w'’-])|\b(?:the|an|my|your|our|their)[.!?]?$/;
 
@@ -45,13 +51,20 @@ function hasVerb(text: string): boolean {
   return tokenizeText(text).some(({ partOfSpeech }) => ['VERB', 'AUX'].includes(partOfSpeech));
 }
 
+function hasPastTenseVerb(text: string): boolean {
+  return tokenizeText(text).some(
+    ({ partOfSpeech, normal, lemma }) =>
+      partOfSpeech === 'VERB' && normal !== lemma && !/(?:s|ing)$/.test(normal),
+  );
+}
+
 function isKeywordStuffing(text: string, words: readonly string[]): boolean {
-  if (words.length > 2 && new Set(words).size <= MAX_DISTINCT_SHARE * words.length) return true;
   const contentWords = selectContentWords(words);
   const isBareList =
     words.length >= MIN_BARE_WORD_COUNT &&
     contentWords.length === words.length &&
-    !/\p{Ll}.* \p{Lu}/u.test(text);
+    !/\p{Ll}.* \p{Lu}/u.test(text) &&
+    !hasPastTenseVerb(text);
   if (isBareList || hasKeywordRun(words)) return true;
   const comicCount = contentWords.filter(isComicWord).length;
   return comicCount > 2 && comicCount >= MIN_COMIC_SHARE * contentWords.length && !hasVerb(text);
@@ -66,12 +79,18 @@ function isCopy(words: readonly string[], previousSentence: string): boolean {
   return isPadded || sharedCount >= MIN_COPIED_SHARE * Math.max(words.length, previousWords.length);
 }
 
-export function hasFlaw(text: string, previousSentences: readonly string[]): boolean {
+/** Returns `true` if `text` repeats itself or an earlier sentence, in any language. */
+export function isRepetitive(text: string, previousSentences: readonly string[]): boolean {
   const words = splitWords(text);
   return (
-    words.length < 2 ||
-    isGibberish(text, words) ||
-    isKeywordStuffing(text, words) ||
+    (words.length > 2 && new Set(words).size <= MAX_DISTINCT_SHARE * words.length) ||
+    words.every((word) => REPEATED_SYLLABLE_PATTERN.test(word)) ||
     previousSentences.some((sentence) => isCopy(words, sentence))
   );
+}
+
+/** Returns `false` for a single word, gibberish, a keyword list, and most text in another language. */
+export function isEnglishSentence(text: string): boolean {
+  const words = splitWords(text);
+  return words.length > 1 && !isGibberish(text, words) && !isKeywordStuffing(text, words);
 }

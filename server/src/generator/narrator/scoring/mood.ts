@@ -1,12 +1,16 @@
 import { MOODS, type Mood } from '../../generator.js';
 import { createLazyLoader } from '../../language/lazy.js';
-import { computeDotProduct } from '../../language/wordVectors.js';
+import { selectContentWords } from '../../language/plainWords.js';
+import { computeDotProduct, normalizeVector } from '../../language/vectorMath.js';
 import { getNounSenses } from '../../language/wordNet.js';
 import type { NounPhrase } from '../analysis/nounPhrases.js';
 import type { AnalyzedSentence } from '../analysis/story.js';
 import { MIN_COMIC_SCORE, scoreComedy } from './comedy.js';
 import { HUMAN_VERBS, MOOD_WORDS } from './moodWords.js';
-import { embedWords, normalizeVector, selectContentWords } from './terms.js';
+import { embedWords } from './embedding.js';
+
+/** The narrator does not mock stories of these moods. */
+export const EARNEST_MOODS: readonly Mood[] = ['tender', 'dark'];
 
 const DEFAULT_MOOD: Mood = 'absurd';
 /** The weights of the evidence, relative to the share of words in a mood's vocabulary. */

@@ -1,23 +1,16 @@
 /** Estimates how expected a sentence is after the ones before it, by logistic regression. */
+import { memoizeByWord } from '../../language/memoize.js';
+import { selectContentWords, splitWords, stemWord } from '../../language/plainWords.js';
 import {
+  applySigmoid,
   computeDotProduct,
-  getWordRank,
-  VECTOR_DIMENSIONS,
-  VOCABULARY_SIZE,
-} from '../../language/wordVectors.js';
+  computeWeightedSum,
+  normalizeVector,
+} from '../../language/vectorMath.js';
+import { getWordRank, VECTOR_DIMENSIONS, VOCABULARY_SIZE } from '../../language/wordVectors.js';
 import { measureCliche } from './cliches.js';
 import { measureQuotationAgreement, measureStyleAgreement } from './style.js';
-import {
-  addCenteredVectors,
-  applySigmoid,
-  computeWeightedSum,
-  embedWords,
-  measureRepetition,
-  normalizeVector,
-  selectContentWords,
-  splitWords,
-  stemWord,
-} from './terms.js';
+import { addCenteredVectors, embedWords, getWordWeight } from './embedding.js';
 
 const MAX_CONTEXT_SENTENCE_COUNT = 10;
 const RECENCY_DECAY = 0.85;
@@ -30,6 +23,8 @@ const ZIPF_CONSTANT = 0.1;
 const WEIGHTS = {
   topicSimilarity: 2.1,
   wordReuse: 0.9,
+  wordAssociation: 2,
+  phraseReuse: 0.5,
   styleAgreement: 0.8,
   quotationAgreement: 1.2,
   contentLength: -0.8,
@@ -37,7 +32,7 @@ const WEIGHTS = {
   repetition: 4,
 };
 /** Calibrated so that a typical story of 20 sentences gets one or two twists. */
-const BIAS = -1;
+const BIAS = -2.15;
 
 function measureTopicSimilarity(words: Set<string>, context: readonly string[][]): number {
   const contextVector = new Float32Array(VECTOR_DIMENSIONS);
@@ -61,6 +56,47 @@ function measureWordReuse(words: Set<string>, context: readonly string[][]): num
   return Math.asinh(logRatio);
 }
 
+const embedWeightedWord = memoizeByWord((word): Float32Array => {
+  const weight = getWordWeight(word);
+  return embedWords([word]).map((component) => component * weight);
+});
+
+/** Lexical cohesion: the closest link of a new word to one of the context, as "oar" to "boat". */
+function measureWordAssociation(words: Set<string>, context: readonly string[][]): number {
+  const contextWords = new Set(context.flat());
+  const contextVectors = [...contextWords].map(embedWeightedWord);
+  let maxSimilarity = 0;
+  for (const word of words) {
+    if (contextWords.has(word)) continue;
+    const vector = embedWeightedWord(word);
+    for (const contextVector of contextVectors) {
+      maxSimilarity = Math.max(maxSimilarity, computeDotProduct(vector, contextVector));
+    }
+  }
+  return maxSimilarity;
+}
+
+/** Returns `true` if two consecutive `words` are consecutive in the context too. */
+function hasReusedPhrase(words: readonly string[], context: readonly string[][]): boolean {
+  const contextText = ` ${context.map((sentenceWords) => sentenceWords.join(' ')).join(' . ')} `;
+  return words.slice(1).some((word, index) => contextText.includes(` ${words[index]} ${word} `));
+}
+
+/** Returns the largest share of `words` that one earlier sentence has too, if that is most of it. */
+function measureRepetition(
+  words: readonly string[],
+  previousSentences: readonly (readonly string[])[],
+): number {
+  if (words.length === 0) return 0;
+  const shares = previousSentences.map((previousWords) => {
+    const previousSet = new Set(previousWords);
+    const sharedCount = words.filter((word) => previousSet.has(word)).length;
+    const isSubstantial = 2 * sharedCount >= previousSet.size;
+    return isSubstantial ? sharedCount / words.length : 0;
+  });
+  return Math.max(0, ...shares);
+}
+
 export function scorePredictability(text: string, previousSentences: readonly string[]): number {
   const context = previousSentences.slice(-MAX_CONTEXT_SENTENCE_COUNT);
   const words = splitWords(text);
@@ -72,6 +108,8 @@ export function scorePredictability(text: string, previousSentences: readonly st
     topicSimilarity:
       measureTopicSimilarity(contentWords, contextContentWords) * Math.sqrt(contentLength),
     wordReuse: measureWordReuse(contentWords, contextContentWords),
+    wordAssociation: measureWordAssociation(contentWords, contextContentWords),
+    phraseReuse: Number(hasReusedPhrase(words, contextWords)),
     styleAgreement: measureStyleAgreement(text, context),
     quotationAgreement: measureQuotationAgreement(text, context),
     contentLength,

@@ -1,9 +1,8 @@
 import type { Mood } from '../../generator.js';
 
 /**
- * A recap is one clause from each stage and a verdict. `{event}` is a past-tense clause, `{subject}` is
- * the noun phrase that the room began with, and
- * `{quote}` is a sentence of the story without its final period.
+ * A recap is one clause from each stage and a verdict. `{event}` is a past-tense clause, `{subject}`
+ * is the noun phrase that the room began with, and `{quote}` is a sentence without its final period.
  */
 export const RECAP_BEGINNINGS: readonly string[] = [
   'It began when {event}, which seemed harmless at the time.',
@@ -49,12 +48,10 @@ export const RECAP_BEGINNINGS: readonly string[] = [
   '{event}. So far, so legal.',
   '{event}, for a start.',
   'Exhibit A: {event}.',
-  '{event}, in broad daylight.',
   '{event}. Nobody intervened.',
   'It opens on “{quote}” and worsens.',
   'First came “{quote}” out of nowhere.',
   '“{quote}” set the tone.',
-  '“{quote}” was the plan.',
   '“{quote}” seemed harmless.',
   '“{quote}” was bad enough.',
   '“{quote}” was just the start.',
@@ -117,14 +114,12 @@ export const RECAP_MIDDLES: readonly string[] = [
   'Regrettably, {event}.',
   'Somehow, {event}.',
   'Worse, {event}.',
-  'In response, {event}.',
   'For balance, {event}.',
   'Inevitably, {event}.',
   'Unhelpfully, {event}.',
   'Also, {event}.',
   '{event}, which tracks.',
   '{event}; nobody blinked.',
-  'Then, on purpose, {event}.',
 ];
 
 export const RECAP_ENDINGS: readonly string[] = [
@@ -144,7 +139,6 @@ export const RECAP_ENDINGS: readonly string[] = [
   'The case was closed when {event}.',
   'With time running out, {event}, and the curtain was lowered as a precaution.',
   'And so {event}, which is legally an ending.',
-  'As a parting gesture, {event}.',
   'The final report confirms that {event}.',
   'It all came down to {doing}, as it so often does.',
   'The solution, apparently, was to {do}.',
@@ -156,7 +150,7 @@ export const RECAP_ENDINGS: readonly string[] = [
   'The last words were “{quote}” and nobody dared add to them.',
   'It ends on “{quote}” and a long look at the floor.',
   'The official conclusion is “{quote}” and there is no appeal.',
-  'Somebody wrote “{quote}” and turned off the lights.',
+  'After “{quote}” the lights went off.',
   'We are left with “{quote}” and the bill.',
   'It closes with “{quote}” as though that explained it.',
   'After “{quote}” there was only the sound of chairs being stacked.',
@@ -172,13 +166,47 @@ export const RECAP_ENDINGS: readonly string[] = [
   '{event}. No refunds.',
   'In lieu of a moral, {event}.',
   '“{quote}” settled it.',
-  '“{quote}” is the moral.',
   '“{quote}” will have to do.',
   '“{quote}” closed the case.',
   'It ends on “{quote}” somehow.',
   'It ends with {object}, somehow.',
   'The rest is up to {hero}.',
 ];
+
+/** For a story told in earnest, which the clauses above would mock. */
+export const EARNEST_CLAUSES: Record<'beginning' | 'middle' | 'ending', readonly string[]> = {
+  beginning: [
+    '{event}.',
+    'To begin with, {event}.',
+    'The record shows that {event}.',
+    'This much is certain: {event}.',
+    'It began with {subject}.',
+    'It opens on “{quote}” and goes from there.',
+    '“{quote}” came first.',
+    'The first words were “{quote}” and more followed.',
+    'First there was {hero}.',
+    'It began with {object}.',
+  ],
+  middle: [
+    'Then {event}.',
+    'In time, {event}.',
+    'Along the way, {event}.',
+    'The narrator noticed that {event}.',
+    'Then came “{quote}” and a pause.',
+    'The line “{quote}” has been underlined.',
+    '“{quote}” stays with you.',
+  ],
+  ending: [
+    'In the end, {event}.',
+    'At last {event}.',
+    'The last anyone heard, {event}.',
+    'After all that, {event}.',
+    'It ends on “{quote}” and says no more.',
+    '“{quote}” came last.',
+    'The last words were “{quote}” and they were enough.',
+    'The rest is up to {hero}.',
+  ],
+};
 
 export const RECAP_VERDICTS: readonly string[] = [
   '{hero} is not taking questions.',
@@ -214,6 +242,8 @@ export const MOOD_VERDICTS: Record<Mood, readonly string[]> = {
     'The narrator will be sleeping with the light on.',
     'Survivors are asked to fill in a short survey.',
     'Flowers may be sent care of {hero}.',
+    'The file remains open.',
+    'The narrator has checked the locks.',
     'Nobody goes near {object} now.',
   ],
   absurd: [
@@ -225,6 +255,7 @@ export const MOOD_VERDICTS: Record<Mood, readonly string[]> = {
   tender: [
     'The narrator has something in its eye and will not be discussing it.',
     'Feelings occurred. They have been logged.',
+    'The narrator needs a minute.',
     'Somebody should check on {hero}, and bring soup.',
     'The narrator is going to call its mother.',
   ],

@@ -2,7 +2,6 @@ import type { Mood } from '../../generator.js';
 
 /** Title case is applied after the slots are filled. */
 export const TITLES: readonly string[] = [
-  '{hero} and {object}',
   'The {objectNoun} incident',
   '{hero} regrets nothing',
   'A brief history of {object}',
@@ -11,7 +10,6 @@ export const TITLES: readonly string[] = [
   '{hero} versus {object}',
   'What {object} knew',
   '{hero} was warned',
-  'Concerning {object}',
   'The people versus {hero}',
   'No refunds {inPlace}',
   '{hero}, allegedly',
@@ -57,14 +55,19 @@ export const MOOD_TITLES: Record<Mood, readonly string[]> = {
     '{object} remembers',
     'The last of {hero}',
     'Nobody leaves {place}',
-    'A grave for {object}',
+    'What became of {object}',
+    'Do not ask about {object}',
+    '{object}, after dark',
+    'What {hero} saw',
+    'The last night {inPlace}',
+    'No word from {hero}',
     '{hero} should have stayed home',
     'The price of {doing}',
   ],
   absurd: [
     '{object} will see you now',
     'Too much {objectNoun}',
-    '{hero} is not a licensed dentist',
+    '{hero} is not licensed for this',
     'Vote {objectNoun}',
     '{object} has a lawyer',
     'Legally, {hero} is fine',
@@ -72,10 +75,13 @@ export const MOOD_TITLES: Record<Mood, readonly string[]> = {
   ],
   tender: [
     'What {hero} kept',
+    'A letter to {hero}',
+    'Because of {object}',
+    'Remember {object}',
     'For {hero}, with {object}',
     'A light left on {inPlace}',
     'Yours, {heroName}',
-    'Still {object}',
+    'The keeping of {object}',
     '{hero} and {other}, mostly',
     'The long way back to {place}',
   ],
@@ -99,11 +105,40 @@ export const MOOD_TITLES: Record<Mood, readonly string[]> = {
   ],
 };
 
+/** These make no joke, so they suit a story of any mood. */
+export const PLAIN_TITLES: readonly string[] = [
+  '{hero} and {object}',
+  '{hero} and {other}',
+  '{hero} {inPlace}',
+  'Concerning {object}',
+  'The ballad of {object}',
+  'The matter of {place}',
+];
+
+/** `{heroes}` is a plural character, with its article. */
+export const PLURAL_TITLES: readonly string[] = [
+  '{heroes} regret nothing',
+  '{heroes} can explain',
+  '{heroes} were warned',
+  'The trouble with {heroes}',
+  'Nobody asked {heroes}',
+  'Year of {heroes}',
+  '{heroes} and {object}',
+  'The ballad of {heroes}',
+];
+
+/** For a story in which the narrator recognises no noun, such as one in another language. */
+export const QUOTE_TITLES: readonly string[] = [
+  '“{quote}”',
+  'The ballad of “{quote}”',
+  'Concerning “{quote}”',
+  '“{quote}” and so on',
+];
+
 export const GENERIC_TITLES: readonly string[] = [
   'Events, in order',
   'You had to be there',
   'A matter for {authority}',
-  'Lost in translation on {weekday}',
   'The minutes of the incident',
   'No further questions',
   'It made sense at the time',
