@@ -6,10 +6,8 @@ import { ABBREVIATIONS, CURRENCY_NAMES, SYMBOL_NAMES } from './wordLists.js';
 const MAX_CARDINAL_DIGIT_COUNT = 12;
 const MAX_EMOJI_NAME_WORD_COUNT = 3;
 
-const emojiData = createRequire(import.meta.url)('unicode-emoji-json') as Record<
-  string,
-  { name: string }
->;
+const require = createRequire(import.meta.url);
+const emojiData = require('unicode-emoji-json') as Record<string, { name: string }>;
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 function replaceEmoji(text: string): string {

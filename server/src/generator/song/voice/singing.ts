@@ -9,8 +9,8 @@ import { HOP_SIZE, synthesizeVoice } from './vocoder.js';
 
 const HOP_SEC = HOP_SIZE / SAMPLE_RATE;
 /** The glide to a note starts this early, during the consonants before it. */
-const GLIDE_LEAD_SEC = 0.045;
-const GLIDE_TIME_CONSTANT_SEC = 0.014;
+const GLIDE_LEAD_SEC = 0.035;
+const GLIDE_TIME_CONSTANT_SEC = 0.011;
 /** A line's first note is approached from this far below. */
 const SCOOP_SEMITONES = 1;
 const VIBRATO_RATE_HZ = 5.5;

@@ -4,6 +4,8 @@ import type { PhonemeSegment } from './flite.js';
 
 /** Consonants are compressed if they would take more of a note than this. */
 const MAX_CONSONANT_SHARE = 0.68;
+/** A shorter vowel has no clear pitch. */
+const MIN_VOWEL_SEC = 0.065;
 const MAX_CONSONANT_STRETCH = 2;
 /** Consonants take this much more than their spoken share of a syllable, for clear diction. */
 const CONSONANT_EMPHASIS = 1.2;
@@ -23,7 +25,11 @@ function mapSyllable(vowel: PhonemeSegment, consonantSec: number, note: TimeSpan
     (CONSONANT_EMPHASIS * noteSec) / (vowelSec + consonantSec),
     MAX_CONSONANT_STRETCH,
   );
-  const sungConsonantSec = Math.min(consonantSec * stretch, MAX_CONSONANT_SHARE * noteSec);
+  const sungConsonantSec = Math.min(
+    consonantSec * stretch,
+    MAX_CONSONANT_SHARE * noteSec,
+    noteSec - MIN_VOWEL_SEC,
+  );
   return [
     { sungSec: note.startSec, spokenSec: vowel.startSec },
     { sungSec: note.endSec - sungConsonantSec, spokenSec: vowel.endSec },
