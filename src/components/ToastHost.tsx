@@ -38,7 +38,6 @@ export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNo
   const isLargeText = useIsLargeText();
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-
   const isScreenReaderEnabled = useScreenReaderStore((state) => state.isEnabled);
 
   useEffect(() => registerToastHost(hostId), [hostId]);
@@ -60,6 +59,7 @@ export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNo
       entering={FadeInUp.duration(200)}
       style={[
         styles.toast,
+        isLargeText && styles.stacked,
         isInline ? styles.inline : [styles.floating, { top: insets.top + HEADER_CLEARANCE }],
       ]}
     >
