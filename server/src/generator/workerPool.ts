@@ -4,6 +4,8 @@ import { Piscina } from 'piscina';
 const IDLE_THREAD_TIMEOUT_MS = 10 * 60 * 1000;
 /** Linux scheduling priority increment, so that rendering yields the CPU to request handling. */
 const NICE_INCREMENT = 10;
+/** Only a collection frees frame and sample buffers, and a small young generation collects sooner. */
+const YOUNG_GENERATION_MB = 3;
 
 export type WorkerPool = Piscina;
 
@@ -14,6 +16,7 @@ export function createWorkerPool(threadCount: number = availableParallelism()): 
     maxThreads: threadCount,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
     niceIncrement: NICE_INCREMENT,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
 }
 
