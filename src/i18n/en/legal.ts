@@ -93,7 +93,7 @@ export const legal = {
     },
     purchases: {
       title: 'Purchases',
-      body: 'Your app store takes the payment, so we never see your card. We keep the subscription’s identifier and expiry date, check them with the store, and keep a history of your credits.',
+      body: 'Your app store takes the payment, so we never see your card. We keep the subscription’s identifier and expiry date, check them with the store, and keep a history of your credits. If you delete your data, the identifier and that month’s remaining credits stay, with no link to you, so that the subscription can be restored.',
     },
     notifications: {
       title: 'Notifications',
