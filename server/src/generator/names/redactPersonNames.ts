@@ -1,4 +1,4 @@
-import { getNounSenses } from '../language/wordNet.js';
+import { getNounSenses, isCommonLemma } from '../language/wordNet.js';
 import {
   DETERMINERS,
   HONORIFICS,
@@ -19,6 +19,8 @@ const NAME_SEPARATOR_PATTERN = /^(?:\s+|-)$/;
 const ABBREVIATION_SEPARATOR_PATTERN = /^\s*\.\s*$/;
 /** Title Case leaves short words in lower case. */
 const MAX_MINOR_WORD_LENGTH = 3;
+/** Low, so that a rare given name counts: a lost noun costs less than a leaked surname. */
+const MIN_PREFIX_SIMILARITY = 0.25;
 
 interface Word {
   /** Lower case, without accents or the clitic. */
@@ -136,9 +138,10 @@ function isNameInContext(word: Word, previous?: Word, next?: Word): boolean {
   return isSubject && !isAgentNoun(word.normal);
 }
 
-/** Returns `true` if `name` is the first part of a longer name, such as "Jeff" or "Dr". */
-function isNamePrefix(name: Word): boolean {
-  return !name.isPossessive && (HONORIFICS.has(name.normal) || isGivenName(name.normal));
+/** Returns `true` if the word is the first part of a longer name, such as "Jeff" or "Dr". */
+function isNamePrefix({ normal, isPossessive }: Word): boolean {
+  const isRareGivenName = !isCommonLemma(normal) && isGivenName(normal, MIN_PREFIX_SIMILARITY);
+  return !isPossessive && (HONORIFICS.has(normal) || isGivenName(normal) || isRareGivenName);
 }
 
 function findNames(words: Word[]): Set<Word> {

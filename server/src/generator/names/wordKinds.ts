@@ -26,6 +26,7 @@ export type WordKind = 'function' | 'common' | 'proper' | 'ambiguous' | 'name';
 /** Thresholds of `computeNameScore`. */
 const MIN_AMBIGUOUS_SCORE = 0.03;
 const MIN_NAME_SCORE = 0.1;
+const MIN_GIVEN_NAME_SIMILARITY = 0.5;
 /** Rarer lower-case SUBTLEX entries include misspelt and uncapitalised names. */
 const MIN_SUBTITLE_COUNT = 20;
 /** A word that SUBTLEX capitalises this often is the name of some character. */
@@ -136,11 +137,8 @@ export function classifyWord(word: string): WordKind {
 }
 
 /** Returns `true` if lower-case `word`, a name, is more like a given name than a surname. */
-export function isGivenName(word: string): boolean {
-  const minGivenNameSimilarity = 0.5;
+export function isGivenName(word: string, minSimilarity = MIN_GIVEN_NAME_SIMILARITY): boolean {
   const { surname, givenName } = getCentroids();
   const similarity = computeSimilarity(word, givenName);
-  return (
-    similarity >= minGivenNameSimilarity && similarity > computeSimilarity(word, surname) - 0.05
-  );
+  return similarity >= minSimilarity && similarity > computeSimilarity(word, surname) - 0.05;
 }

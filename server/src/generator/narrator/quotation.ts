@@ -1,4 +1,5 @@
 import { countCodePoints, hasVisibleContent, normalizeText } from '../../text/sentence.js';
+import { FUNCTION_WORDS } from '../language/plainWords.js';
 import { findSeed } from './analysis/narratorWording.js';
 import type { AnalyzedSentence } from './analysis/story.js';
 
@@ -15,6 +16,13 @@ function truncateCodePoints(text: string, maxCodePointCount: number): string {
   return truncatedText;
 }
 
+/** A cut quotation should not end in "of the". */
+function trimFunctionWords(text: string): string {
+  const words = text.split(' ');
+  const lastIndex = words.findLastIndex((word) => !FUNCTION_WORDS.has(word.toLowerCase()));
+  return lastIndex === -1 ? text : words.slice(0, lastIndex + 1).join(' ');
+}
+
 /**
  * Prepares `text` to stand inside double quotation marks, shortening it to `maxWordCount` words.
  * Returns `undefined` if nothing visible remains.
@@ -28,7 +36,9 @@ export function formatQuotation(text: string, maxWordCount: number): string | un
   const words = fullText.split(' ').slice(0, maxWordCount).join(' ');
   const shortText = truncateCodePoints(words, maxWordCount * MAX_CODE_POINTS_PER_WORD);
   if (!hasVisibleContent(shortText)) return undefined;
-  return shortText === fullText ? fullText : `${shortText.replace(/[\s.,;:]+$/, '')}…`;
+  return shortText === fullText
+    ? fullText
+    : `${trimFunctionWords(shortText).replace(/[\s.,;:]+$/, '')}…`;
 }
 
 /** Returns what a player wrote of `sentence`: all of it, or an opener's seed. A link is not quoted. */

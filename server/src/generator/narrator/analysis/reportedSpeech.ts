@@ -51,6 +51,9 @@ export function findSubject(sentence: AnalyzedSentence, endIndex: number): Subje
   }
   // Later in a sentence, "they" often stands for things that it has just named.
   if (pronoun === 'they' && endIndex > 2) return undefined;
+  // "You" and "I" cannot both be the hero.
+  if (pronoun === 'you' && tokens.some(({ normal }) => /^(?:i|me|my)$/.test(normal)))
+    return undefined;
   if (Object.hasOwn(PRONOUN_SUBJECTS, pronoun)) {
     return {
       text: PRONOUN_SUBJECTS[pronoun]!,

@@ -20,6 +20,8 @@ export interface ClausePremise {
   isPresentTense: boolean;
   /** `true` if the clause opens with its subject and says that something happens. */
   isEvent: boolean;
+  /** `true` if the last sentence has no verb, so that no remark can be joined to it. */
+  endsInFragment: boolean;
 }
 
 export type Premise =
@@ -113,12 +115,18 @@ function parseStatement(tokens: Token[]): Premise {
   if (mainVerb && clause) {
     const text = formatInline(clause, phrases);
     const lastSentenceIndex = clause.slice(0, -1).findLastIndex(isSentenceEnd) + 1;
-    const lastVerb = findMainVerb(clause.slice(lastSentenceIndex)) ?? mainVerb;
+    const lastVerb = findMainVerb(clause.slice(lastSentenceIndex));
     const isEvent =
       mainVerb.partOfSpeech === 'VERB' &&
       !STATE_VERB_PATTERN.test(mainVerb.lemma) &&
       !['ADP', 'SCONJ', 'ADV'].includes(clause[0]!.partOfSpeech);
-    return { form: 'clause', text, isPresentTense: isPresentVerb(lastVerb), isEvent };
+    return {
+      form: 'clause',
+      text,
+      isPresentTense: isPresentVerb(lastVerb ?? mainVerb),
+      isEvent,
+      endsInFragment: lastVerb === undefined,
+    };
   }
   const [firstPhrase] = phrases;
   const isNounPhrase =

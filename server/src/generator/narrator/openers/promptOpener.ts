@@ -45,7 +45,7 @@ function embedClause(random: RandomSource, premise: ClausePremise): string | und
   const isLong = premiseWordCount + MIN_ADDED_WORD_COUNT > MAX_SENTENCE_WORDS;
   return tryRenderTemplate(random, {
     tiers: [
-      isLong ? [] : remarks.map((template) => lead + template),
+      isLong || premise.endsInFragment ? [] : remarks.map((template) => lead + template),
       premise.isEvent ? LONG_EVENT_OPENERS : LONG_STATE_OPENERS,
       ['{premise}.'],
     ],

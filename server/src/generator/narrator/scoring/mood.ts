@@ -3,8 +3,9 @@ import { createLazyLoader } from '../../language/lazy.js';
 import { selectContentWords } from '../../language/plainWords.js';
 import { computeDotProduct, normalizeVector } from '../../language/vectorMath.js';
 import { getNounSenses } from '../../language/wordNet.js';
+import { findSeed } from '../analysis/narratorWording.js';
 import type { NounPhrase } from '../analysis/nounPhrases.js';
-import type { AnalyzedSentence } from '../analysis/story.js';
+import { analyzeSentence, type AnalyzedSentence } from '../analysis/story.js';
 import { MIN_COMIC_SCORE, scoreComedy } from './comedy.js';
 import { HUMAN_VERBS, MOOD_WORDS } from './moodWords.js';
 import { embedWords } from './embedding.js';
@@ -47,9 +48,13 @@ function hasPersonification({ tokens, phrases }: AnalyzedSentence): boolean {
   );
 }
 
-/** Judges the players' sentences only, because the narrator's are always absurd. */
+/** Judges the seed and the players' sentences only, because the narrator's are always absurd. */
 export function classifyMood(story: readonly AnalyzedSentence[]): Mood {
-  const playerSentences = story.filter(({ isNarrated }) => !isNarrated);
+  const playerSentences = story.flatMap((sentence) => {
+    if (!sentence.isNarrated) return sentence;
+    const { subject, quote = subject } = findSeed(sentence.text);
+    return quote === undefined ? [] : analyzeSentence(quote);
+  });
   const sentences = playerSentences.length > 0 ? playerSentences : story;
   const tokens = sentences.flatMap((sentence) => sentence.tokens).filter(({ isWord }) => isWord);
   const words = [...new Set(selectContentWords(tokens.map(({ lemma }) => lemma)))];

@@ -123,7 +123,7 @@ export const TWISTS: readonly string[] = [
   'As it happened, {doing} was the final step of an ancient summoning ritual, and something was now parking outside.',
   'Unfortunately, {doing} is a declaration of war in {town}.',
   'It emerged that {doing} required a permit, and the permit required a sacrifice.',
-  'A panel of judges, unnoticed until now, gave {doing} a six.',
+  'A panel of judges, unnoticed until now, awarded a six for {doing}.',
   'By ancient law, {doing} made everyone present responsible for a {animal}.',
   'The prophecy had warned against exactly one thing, and it was {doing}.',
   'Confetti fell, for this was the millionth time anyone had tried to {do}, and the prize was a haunted {venue}.',
