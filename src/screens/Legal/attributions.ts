@@ -102,6 +102,12 @@ export const ATTRIBUTION_GROUPS: {
         url: 'https://github.com/spencermountain/compromise',
       },
       {
+        name: 'Efficient Language Detector',
+        credit: 'Nito T.M.',
+        license: 'Apache 2.0',
+        url: 'https://github.com/nitotm/efficient-language-detector-js',
+      },
+      {
         name: 'DynaHate',
         credit: 'Vidgen, Thrush, Waseem and Kiela, 2021, used to train the moderation model',
         license: 'CC BY 4.0',
