@@ -28,17 +28,17 @@ export async function createJobQueue(context: AppContext) {
   }
 
   /** Runs jobs until none is left, without waiting for delays or retry backoff. */
-  async function drain() {
+  async function drainJobs() {
     const jobIds = await listJobIds('attempts < max_attempts');
     if (jobIds.length === 0) return;
     await workerUtils.rescheduleJobs(jobIds, { runAt: new Date(0) });
     await runDue();
-    await drain();
+    await drainJobs();
   }
 
   return {
     runDue,
-    drain,
+    drain: drainJobs,
     /** Runs one occurrence of a scheduled job. */
     runScheduled: (name: string) => jobTable.find((job) => job.name === name)!.run(context, {}),
     clear: async () => workerUtils.completeJobs(await listJobIds('true')),

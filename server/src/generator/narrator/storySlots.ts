@@ -96,7 +96,7 @@ export function createStorySlots(random: RandomSource, options: StorySlotOptions
   const prop = pickPhrase(random, entities, 'object', object);
   const location = pickFirst('location');
   const topic = pickFirst('concept');
-  const place = location && formatDefinite(location);
+  const definiteLocation = location && formatDefinite(location);
   return {
     hero: hero && formatDefinite(hero),
     heroPossessive: hero && !hero.isPlural ? `${formatDefinite(hero)}’s` : undefined,
@@ -106,9 +106,9 @@ export function createStorySlots(random: RandomSource, options: StorySlotOptions
     object: object && formatDefinite(object),
     objectNoun: object?.noun,
     prop: prop && formatDefinite(prop),
-    place,
+    place: definiteLocation,
     placeNoun: location?.noun,
-    inPlace: location && `${findLocationPreposition(location.lemma) ?? 'in'} ${place}`,
+    inPlace: location && `${findLocationPreposition(location.lemma) ?? 'in'} ${definiteLocation}`,
     topic: topic && `the ${topic.writtenNoun}`,
     ...createActionSlots(random, actionSentences),
   };

@@ -38,7 +38,7 @@ export async function setUpSeaweedFs() {
   const client = new AwsClient({ ...settings, service: 's3', retries: 0 });
   let server: ManagedProcess;
 
-  async function start() {
+  async function startServer() {
     server = startProcess(
       'weed',
       [
@@ -64,7 +64,7 @@ export async function setUpSeaweedFs() {
   }
 
   afterAll(async () => void (await server.stop()));
-  await start();
+  await startServer();
   return {
     settings,
     environment: {
@@ -72,7 +72,7 @@ export async function setUpSeaweedFs() {
       S3_ACCESS_KEY_ID: settings.accessKeyId,
       S3_SECRET_ACCESS_KEY: settings.secretAccessKey,
     },
-    start,
+    start: startServer,
     stop: () => server.stop(),
   };
 }
