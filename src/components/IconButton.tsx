@@ -57,7 +57,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   round: { backgroundColor: colors.control, borderRadius: radii.full },
   plain: { borderWidth: 0 },
   overlay: {
-    backgroundColor: applyOpacity(fixedColors.ink, 0.65),
+    backgroundColor: applyOpacity(fixedColors.ink, 0.8),
     borderColor: applyOpacity(fixedColors.white, 0.2),
   },
 }));

@@ -16,3 +16,9 @@ describe.each(['dark', 'light'] as const)('in the %s scheme', (scheme) => {
     },
   );
 });
+
+test('a yellow cover gives an orange hue in the dark scheme', () => {
+  const coverColor = getCoverColor({ dominantColor: '#F2C230' }, themes.dark.radio);
+
+  expect(colord(coverColor).hue()).toBeLessThan(30);
+});

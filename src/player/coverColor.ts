@@ -9,6 +9,9 @@ extend([a11yPlugin]);
 const LIGHTNESS_STEP = 0.01;
 /** A higher saturation looks neon on a light screen. */
 const MAX_SATURATION_PERCENT = 55;
+/** Darkened yellow turns olive, so the dark theme replaces these hues with orange. */
+const YELLOW_HUE_RANGE_DEG = { min: 30, max: 70 };
+const ORANGE_HUE_DEG = 18;
 
 /** The cover's colour, darkened or lightened until all of the theme's text has WCAG AA contrast. */
 export function getCoverColor(
@@ -17,8 +20,10 @@ export function getCoverColor(
 ): string {
   const textColors = [colors.text, colors.textSecondary, colors.accent];
   const { h, s, l } = colord(dominantColor ?? colors.primary).toHsl();
+  const isYellow = h >= YELLOW_HUE_RANGE_DEG.min && h <= YELLOW_HUE_RANGE_DEG.max;
+  const hue = isDark && isYellow ? ORANGE_HUE_DEG : h;
   // Doubling the saturation offsets the grey cast that darkening or lightening adds.
-  let color = colord({ h, s: Math.min(s * 2, MAX_SATURATION_PERCENT), l });
+  let color = colord({ h: hue, s: Math.min(s * 2, MAX_SATURATION_PERCENT), l });
   while (!textColors.every((textColor) => color.isReadable(textColor))) {
     color = isDark ? color.darken(LIGHTNESS_STEP) : color.lighten(LIGHTNESS_STEP);
   }

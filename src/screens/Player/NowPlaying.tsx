@@ -22,8 +22,8 @@ import { VersionsButton } from './VersionsButton';
 
 const MIN_REGULAR_HEIGHT = 700;
 const LAYOUTS = {
-  regular: { gap: spacing.lg, lyricRowCount: 3, playButtonSize: 72 },
-  compact: { gap: spacing.sm, lyricRowCount: 2, playButtonSize: 56 },
+  regular: { gap: spacing.lg, titleLineCount: 2, lyricRowCount: 3, playButtonSize: 72 },
+  compact: { gap: spacing.sm, titleLineCount: 1, lyricRowCount: 2, playButtonSize: 56 },
 };
 
 interface NowPlayingProps {
@@ -69,7 +69,7 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
         ) : (
           <CoverStage track={track} />
         )}
-        <TrackHeading track={track} />
+        <TrackHeading track={track} titleLineCount={layout.titleLineCount} />
         {!areLyricsExpanded && !isLargeText && (
           <LyricsPreview trackId={track.id} rowCount={layout.lyricRowCount} />
         )}

@@ -10,7 +10,12 @@ import { useTranslation } from '@/i18n';
 import { formatByline, formatTrackSummary } from '@/player/trackLabels';
 import { spacing } from '@/theme';
 
-export function TrackHeading({ track }: { track: Track }): ReactNode {
+interface TrackHeadingProps {
+  track: Track;
+  titleLineCount: number;
+}
+
+export function TrackHeading({ track, titleLineCount }: TrackHeadingProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFavorite = useTrackQuery(track.id).data?.isFavorite;
@@ -19,7 +24,7 @@ export function TrackHeading({ track }: { track: Track }): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text variant="headline" role="heading" numberOfLines={2}>
+        <Text variant="headline" role="heading" numberOfLines={titleLineCount}>
           {track.title}
         </Text>
         <Text color="textSecondary" numberOfLines={1}>
