@@ -88,10 +88,10 @@ describe('writeLyrics', () => {
   });
 
   test('builds the chorus on the title and the gold sentence', () => {
-    const { hook, answers } = writeLyrics(createSongInput());
+    const { hook, goldLines } = writeLyrics(createSongInput());
 
     expect(joinWords(hook)).toBe('The Piano on the Beach');
-    expect(joinWords(answers.flat())).toBe(SENTENCES[2]);
+    expect(joinWords(goldLines.flat())).toBe(SENTENCES[2]);
   });
 
   test('builds the bridge on the twist', () => {

@@ -72,23 +72,30 @@ function shiftLine(line: SungLine, stepOffset: number): SungLine {
   };
 }
 
-/** Both verses share a tune: question and answer on one motif, then a rise over the turnaround. */
+/** Both verses share a tune: antecedent and consequent phrases on one motif, then a rise over the turnaround. */
 function composeVerses(verses: Line[][], material: Material): Passage[] {
   const { profile, random, tonicPitch } = material;
   const loop = pickProgression(material, profile.verseLoops);
   const turnaround = pickProgression(material, profile.turnarounds);
   const motif = pickMotif(random, VERSE_MOTIFS);
   const template = pickItem(random, RHYTHM_TEMPLATES);
-  const question = { motif, centerDegree: 1, targetDegree: pickInteger(random, 1, 3) };
-  const answer = { motif, centerDegree: pickItem(random, [0, 2]), targetDegree: 0 };
-  const rise = { motif: motif.toSorted((a, b) => a - b), centerDegree: 2, targetDegree: 4 };
+  const antecedentPhrase = { motif, centerDegree: 1, targetDegree: pickInteger(random, 1, 3) };
+  const consequentPhrase = { motif, centerDegree: pickItem(random, [0, 2]), targetDegree: 0 };
+  const ascendingPhrase = {
+    motif: motif.toSorted((a, b) => a - b),
+    centerDegree: 2,
+    targetDegree: 4,
+  };
 
   return verses.map((verse) => {
     const loopLength = (verse.length - 1) * CHORDS_PER_LINE;
     const loopChords = Array.from({ length: loopLength }, (_, index) => loop[index % loop.length]!);
     const chords = [...loopChords, ...turnaround];
     const lines = verse.map((words, index) => {
-      const phrase = index === verse.length - 1 ? rise : [question, answer][index % 2]!;
+      const phrase =
+        index === verse.length - 1
+          ? ascendingPhrase
+          : [antecedentPhrase, consequentPhrase][index % 2]!;
       return composeLine(
         'verse',
         words,
@@ -101,7 +108,7 @@ function composeVerses(verses: Line[][], material: Material): Passage[] {
   });
 }
 
-/** The chorus is hook, answer, hook, cadence. The outro sets the hook's words to the cadence. */
+/** The chorus is hook, consequent, hook, cadence. The outro sets the hook's words to the cadence. */
 function composeChorusAndOutro(lyrics: Lyrics, motif: Motif, material: Material): Passage[] {
   const { profile, random, tonicPitch, harmonyIntervalSemitones } = material;
   const loop = pickProgression(material, profile.chorusLoops);
@@ -134,16 +141,16 @@ function composeChorusAndOutro(lyrics: Lyrics, motif: Motif, material: Material)
       ? [composeDuet(lyrics.hook, 0, hook)]
       : [composeDuet(lyrics.hook, 0, shortHook), composeDuet(lyrics.hook, STEPS_PER_BAR, sequence)];
 
-  const answerMotif = pickMotif(random, CHORUS_MOTIFS);
-  const answer = {
+  const consequentMotif = pickMotif(random, CHORUS_MOTIFS);
+  const consequentPhrase = {
     ...rhythm,
-    motif: answerMotif,
+    motif: consequentMotif,
     centerDegree: 4,
     targetDegree: pickInteger(random, 2, 4),
   };
   const cadence = {
-    ...answer,
-    motif: answerMotif.map((offset, index) => offset - index / 4),
+    ...consequentPhrase,
+    motif: consequentMotif.map((offset, index) => offset - index / 4),
     targetDegree: 0,
     isCadence: true,
     finalNoteSteps: CADENCE_NOTE_STEPS,
@@ -151,9 +158,9 @@ function composeChorusAndOutro(lyrics: Lyrics, motif: Motif, material: Material)
   const cadenceStep = 3 * STEPS_PER_LINE;
   const lines = [
     ...hookLines,
-    composeDuet(lyrics.answers[0], STEPS_PER_LINE, answer),
+    composeDuet(lyrics.goldLines[0], STEPS_PER_LINE, consequentPhrase),
     ...hookLines.map((line) => shiftLine(line, 2 * STEPS_PER_LINE)),
-    composeDuet(lyrics.answers[1], cadenceStep, cadence),
+    composeDuet(lyrics.goldLines[1], cadenceStep, cadence),
   ];
   const outroLine = shiftLine(composeDuet(lyrics.hook, cadenceStep, cadence), -cadenceStep);
   return [

@@ -22,9 +22,9 @@ const MAX_MERGED_SYLLABLE_COUNT = 11;
 
 export interface Lyrics {
   verses: [Line[], Line[]];
-  /** The title line. The chorus is hook, first answer, hook, second answer. */
+  /** The title line. The chorus is hook, first gold line, hook, second gold line. */
   hook: Line;
-  answers: [Line, Line];
+  goldLines: [Line, Line];
   bridge: Line[];
 }
 
@@ -70,7 +70,7 @@ function selectDefaultTwist(sentences: Sentence[], awardedSentences: Sentence[])
 }
 
 /** Chooses two consecutive lines of the gold sentence, preferring a rhyme and the punchline. */
-function writeAnswers({ lines }: Sentence, hook: Line): [Line, Line] {
+function selectGoldLines({ lines }: Sentence, hook: Line): [Line, Line] {
   if (lines.length === 1) return [lines[0]!, lines[0]!];
   const lastPairIndex = lines.length - 2;
   const pairIndex = findMinimum(
@@ -176,7 +176,7 @@ export function writeLyrics(input: LyricsInput): Lyrics {
   return {
     verses: splitIntoVerses(selectVerseSentences(verseCandidates, awardedSentences)),
     hook,
-    answers: writeAnswers(awardedSentences[0]!, hook),
+    goldLines: selectGoldLines(awardedSentences[0]!, hook),
     bridge: balanceLines(truncateLines(twist.lines, MAX_BRIDGE_LINE_COUNT)),
   };
 }
