@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 import {
@@ -40,6 +40,8 @@ function createQueueOptions(context: AppContext, queuePool: Pool, queue: JobQueu
     concurrency: queue === 'default' ? DEFAULT_QUEUE_CONCURRENCY : renderConcurrency,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
+    // Without batching, a failure to release a job is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level, message) => {
       context.logger[level === 'error' ? 'warn' : 'debug'](message);
     }),
@@ -64,14 +66,18 @@ export function startJobRunner(context: AppContext): () => Promise<void> {
     livePoolIds.add(poolId);
     runners.add(runner);
     events.on('stop', () => runners.delete(runner));
+    // After a fatal error the runner's own shutdown can hang, so nothing waits for it.
+    const fatalError = once(events, 'pool:fatalError').then(
+      () => void runner.stop().catch(() => {}),
+    );
     try {
-      await (isStopping ? runner.stop() : runner.promise);
+      await Promise.race([isStopping ? runner.stop() : runner.promise, fatalError]);
     } finally {
       livePoolIds.delete(poolId);
     }
   }
 
-  /** A runner exits when a database outage keeps it from releasing a job. */
+  /** A runner ends when an outage keeps it from releasing a job. Its jobs unlock as a dead worker's do. */
   async function superviseQueue(queue: JobQueue): Promise<void> {
     while (!isStopping) {
       await runQueueUntilExit(queue).catch((error: unknown) =>
@@ -85,7 +91,8 @@ export function startJobRunner(context: AppContext): () => Promise<void> {
   const supervisors = QUEUES.map(superviseQueue);
   return async () => {
     isStopping = true;
-    await Promise.all([...[...runners].map((runner) => runner.stop()), ...supervisors]);
+    for (const runner of runners) void runner.stop();
+    await Promise.all(supervisors);
     stopHeartbeat();
     await queuePool.end();
   };
