@@ -370,4 +370,5 @@ CREATE INDEX "tracks_newest_by_mood_index" ON "tracks" USING btree ("mood","crea
 CREATE INDEX "tracks_trending_index" ON "tracks" USING btree ("trend_score","id") WHERE tracks.is_on_radio;--> statement-breakpoint
 CREATE INDEX "tracks_trending_by_mood_index" ON "tracks" USING btree ("mood","trend_score","id") WHERE tracks.is_on_radio;--> statement-breakpoint
 CREATE INDEX "tracks_sampling_index" ON "tracks" USING btree ("mood","id") WHERE tracks.is_on_radio;--> statement-breakpoint
-CREATE INDEX "abandoned_locks_user_id_room_id_index" ON "abandoned_locks" USING btree ("user_id","room_id");
+CREATE INDEX "abandoned_locks_user_id_room_id_index" ON "abandoned_locks" USING btree ("user_id","room_id");--> statement-breakpoint
+CREATE INDEX "users_banned_index" ON "users" USING btree ("id") WHERE banned_at is not null;
