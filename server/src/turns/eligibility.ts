@@ -14,7 +14,7 @@ export function hasReachedLockLimit(userId: UserIdParameter): SQL<boolean> {
 export function isOfferedTo(userId: string): SQL<boolean> {
   return sql`(${isOfferedRoom}
     and not exists (select from blocks where blocker_id = ${userId} and blocked_id = rooms.creator_id)
-    and (select banned_at from users where users.id = rooms.creator_id) is null)`;
+    and not exists (select from users where users.id = rooms.creator_id and banned_at is not null))`;
 }
 
 /** The rooms that "Write next" chooses from. It skips those that the user just left. */

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { createCreatedAtColumn, createIdColumn, createTimeColumn } from '../db/columns.js';
 
 export const users = pgTable(
@@ -18,7 +18,12 @@ export const users = pgTable(
     bannedAt: createTimeColumn(),
     createdAt: createCreatedAtColumn(),
   },
-  (table) => [check('users_credits_not_negative', sql`${table.credits} >= 0`)],
+  (table) => [
+    index('users_banned_index')
+      .on(table.id)
+      .where(sql`banned_at is not null`),
+    check('users_credits_not_negative', sql`${table.credits} >= 0`),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;
