@@ -24,6 +24,7 @@ describe('an opener for a prompt', () => {
     ['why is the floor wet', /^“Why is the floor wet\?” /],
     ['The Last Pizza On Earth', / the last pizza on earth/],
     ['the day the internet died', /(?<!day )the internet died, /i],
+    ['She opened the door and saw a...', /“She opened the door and saw a(\.{3}|…)”/],
     ['Accordion', / an accordion/],
     ['Cheese', /(?<! a) cheese/],
     ['Кот украл луну', /“Кот украл луну”/],

@@ -35,6 +35,9 @@ const INSTRUCTION_PATTERN =
 const OCCASION_PATTERN =
   /^(?:the|that) (?:day|night|time|year)(?: that| when)? (?=(?:the|an?|my|our|i|we) )/i;
 const WHAT_IF_PATTERN = /^what if ((?:(?!\b(?:were|would)\b)[^?])+)\??$/i;
+/** A prompt that breaks off in mid-phrase can only be quoted. */
+const TRAILING_OFF_PATTERN =
+  /\b(?:an?|the|and|but|or|to|of|is|was|until|when|then) ?(?:\.{2,}|…)$/i;
 const QUESTION_START_PATTERN =
   /^(?:(?:who|what|why|how|whose|which)\b|(?:where|when) (?:is|are|was|were|do|does|did|will)\b|(?:is|are|can|does|did|has) )/i;
 const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when|to)$/;
@@ -154,7 +157,7 @@ export function parsePremise(prompt: string): Premise {
   const tokens = readTokens(text);
   const isQuestion = /^[^.!]+\?$/.test(text);
   if (isQuestion) return { form: 'question', text: capitalizeText(text) };
-  if (!isEnglish(tokens)) return { form: 'other' };
+  if (!isEnglish(tokens) || TRAILING_OFF_PATTERN.test(text)) return { form: 'other' };
   if (QUESTION_START_PATTERN.test(text) && /^[^.!?"“”]+$/.test(text)) {
     return { form: 'question', text: `${capitalizeText(text)}?` };
   }
