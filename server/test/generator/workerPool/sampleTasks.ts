@@ -1,0 +1,7 @@
+export function loopForever(): never {
+  for (;;);
+}
+
+export function echoText(text: string): string {
+  return text;
+}
