@@ -7,7 +7,8 @@ import type { Executor } from '../db/database.js';
 const FAILURE_HANDLER_ATTEMPT_COUNT = 10;
 
 /** Each queue has its own workers, so slow storage or a long video never delays an opener or a song. */
-export type JobQueue = 'default' | 'media' | 'song' | 'asset';
+export const QUEUES = ['default', 'media', 'song', 'asset'] as const;
+export type JobQueue = (typeof QUEUES)[number];
 
 /** A job can run more than once, so `run` and `handleFailure` must be idempotent. */
 export interface Job<Payload = unknown> {

@@ -13,11 +13,10 @@ import type { Pool } from 'pg';
 import type { AppContext } from '../context.js';
 import { createDatabase } from '../db/database.js';
 import { startHeartbeat } from './heartbeat.js';
-import type { JobQueue } from './job.js';
+import { QUEUES, type JobQueue } from './job.js';
 import { jobTable } from './jobTable.js';
 import { createTaskList } from './taskList.js';
 
-const QUEUES: JobQueue[] = ['default', 'media', 'song', 'asset'];
 const DEFAULT_QUEUE_CONCURRENCY = 4;
 /** A song renders its band and its vocal in parallel. */
 const THREADS_PER_SONG = 2;
@@ -62,22 +61,28 @@ export function startJobRunner(context: AppContext): () => Promise<void> {
     events.on('pool:create', ({ workerPool }) => {
       poolId = workerPool.id;
     });
+    // A failed claim may have committed, which locks a job that no worker of this pool will run.
+    const failure = Promise.race([
+      once(events, 'worker:getJob:error'),
+      once(events, 'pool:fatalError'),
+    ]);
     const runner = await run({ ...createQueueOptions(context, queuePool, queue), events });
     livePoolIds.add(poolId);
     runners.add(runner);
     events.on('stop', () => runners.delete(runner));
-    // After a fatal error the runner's own shutdown can hang, so nothing waits for it.
-    const fatalError = once(events, 'pool:fatalError').then(
-      () => void runner.stop().catch(() => {}),
-    );
+    const rejection = failure.then(([{ error }]) => {
+      // During an outage the runner's own shutdown can hang, so nothing waits for it.
+      runner.stop().catch(() => {});
+      throw error;
+    });
     try {
-      await Promise.race([isStopping ? runner.stop() : runner.promise, fatalError]);
+      await Promise.race([isStopping ? runner.stop() : runner.promise, rejection]);
     } finally {
       livePoolIds.delete(poolId);
     }
   }
 
-  /** A runner ends when an outage keeps it from releasing a job. Its jobs unlock as a dead worker's do. */
+  /** A runner ends when it fails to claim or release a job. Its jobs unlock as a dead worker's do. */
   async function superviseQueue(queue: JobQueue): Promise<void> {
     while (!isStopping) {
       await runQueueUntilExit(queue).catch((error: unknown) =>

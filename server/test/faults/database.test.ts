@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { QUEUES } from '../../src/jobs/job.js';
 import { waitUntil } from '../processes/childProcess.js';
 import { waitUntilHealthy } from '../processes/serverProcess.js';
 import { createTestUser } from '../support/apiClient.js';
@@ -62,5 +63,26 @@ describe('a PostgreSQL crash and restart', () => {
       timeoutMs: 120_000,
     });
     expect([api.child.exitCode, worker.child.exitCode]).toEqual([null, null]);
+  });
+
+  it('runs a job whose claim committed without reaching the worker', async () => {
+    const deployment = await createDeployment(cluster.url, environment);
+    const worker = await deployment.startServer({ SERVER_ROLE: 'worker' });
+    const countRows = async (source: string) =>
+      (await deployment.query(`select from ${source}`)).length;
+    await waitUntil('the worker reports', async () => (await countRows('worker_heartbeats')) > 0);
+    await deployment.query(`
+      select graphile_worker.add_job('deleteExpiredData', job_key => 'claimed');
+      update graphile_worker._private_jobs
+        set locked_at = now(), locked_by = (select min(pool_id) from worker_heartbeats)`);
+
+    cluster.crash();
+    await waitUntil('every queue fails', async () =>
+      QUEUES.every((queue) => worker.getOutput().includes(`"queue":"${queue}"`)),
+    ).finally(cluster.start);
+
+    await expect
+      .poll(() => countRows(`graphile_worker.jobs where key = 'claimed'`), { timeout: 120_000 })
+      .toBe(0);
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { onTestFinished } from 'vitest';
+import { onTestFailed, onTestFinished } from 'vitest';
 import {
   createDatabaseIfMissing,
   replaceDatabaseName,
@@ -14,6 +14,8 @@ import {
 import { createTestUser, type TestUser } from '../../support/apiClient.js';
 import { STORY_TEXTS, takeTurns } from '../../support/game.js';
 
+const REPORTED_OUTPUT_LENGTH = 3000;
+
 /** An empty database, and real server processes on it that end with the test. */
 export async function createDeployment(clusterUrl: string, sharedEnvironment: Environment) {
   const databaseUrl = replaceDatabaseName(clusterUrl, `test_${randomUUID().replaceAll('-', '')}`);
@@ -24,6 +26,11 @@ export async function createDeployment(clusterUrl: string, sharedEnvironment: En
       DATABASE_URL: databaseUrl,
       ...sharedEnvironment,
       ...environment,
+    });
+    onTestFailed(() => {
+      const { exitCode, signalCode } = server.child;
+      const outputEnd = server.getOutput().slice(-REPORTED_OUTPUT_LENGTH);
+      console.error({ environment, exitCode, signalCode }, outputEnd);
     });
     onTestFinished(async () => void (await server.stop()));
     return server;
