@@ -1,23 +1,17 @@
-import { createHash, randomBytes, randomInt, scrypt } from 'node:crypto';
+import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import type { Executor } from '../db/database.js';
 import { ApiError } from '../http/problem.js';
-import { DAY_SEC, HOUR_SEC, type RateLimitWindow } from '../http/rateLimiter.js';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '../text/email.js';
 import { buildCodeMessage } from './codeMessage.js';
+import { consumeRecipientLimits } from './recipientLimits.js';
 import { emailCodes } from './tables.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 const SALT_BYTE_COUNT = 16;
 const HASH_BYTE_COUNT = 32;
-
-/** These bound both the mail that one address receives and the guesses at its account. */
-const RECIPIENT_RATE_LIMITS: RateLimitWindow[] = [
-  { name: 'emailRecipientHourly', maxCount: 5, durationSec: HOUR_SEC },
-  { name: 'emailRecipientDaily', maxCount: 10, durationSec: DAY_SEC },
-];
 
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 
@@ -38,9 +32,9 @@ export async function sendEmailCode(
   { database, logger, mailer, rateLimiter }: AppContext,
   userId: string,
   email: string,
+  ipAddress: string,
 ): Promise<void> {
-  const recipientKey = createHash('sha256').update(email).digest('base64url');
-  for (const limit of RECIPIENT_RATE_LIMITS) await rateLimiter.consumeKey(limit, recipientKey);
+  const refundLimits = await consumeRecipientLimits(rateLimiter, email, ipAddress);
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const salt = randomBytes(SALT_BYTE_COUNT).toString('base64url');
@@ -53,7 +47,7 @@ export async function sendEmailCode(
   };
   await mailer.sendMail(buildCodeMessage(email, code)).catch(async (error: unknown) => {
     logger.error({ err: error }, 'Email delivery failed');
-    for (const limit of RECIPIENT_RATE_LIMITS) await rateLimiter.refundKey(limit, recipientKey);
+    await refundLimits();
     throw new ApiError('EMAIL_UNAVAILABLE', 'The mail server did not accept the message');
   });
   await database

@@ -28,7 +28,8 @@ export const authRoutes: Route[] = [
     ],
     response: { status: 204 },
     errors: ['EMAIL_UNAVAILABLE'],
-    handle: ({ context, user, body }) => sendEmailCode(context, user.id, body.email),
+    handle: ({ context, user, body, request }) =>
+      sendEmailCode(context, user.id, body.email, request.ip ?? ''),
   }),
   defineRoute({
     operationId: 'verifyEmailCode',
