@@ -8,6 +8,7 @@ import { getCurrentUser } from '../users/currentUser.js';
 import { deleteUserRow, lockUsersAndRooms } from '../users/deleteUser.js';
 import { insertUser } from '../users/insertUser.js';
 import { moveGuestData, releaseConflictingLock } from '../users/moveGuestData.js';
+import { hasRetainedEmailBan } from '../users/retainedBans.js';
 import { users, type UserRow } from '../users/tables.js';
 import { rotateToken, type AuthenticatedUser } from './authentication.js';
 import { checkEmailCode, consumeEmailCode } from './emailCodes.js';
@@ -28,7 +29,10 @@ async function lockCallerAndAccount(
   const rows = await lockUsersAndRooms(transaction, [callerId, ...accounts.map(({ id }) => id)]);
   const caller = rows.find((row) => row.id === callerId);
   if (!caller) throw new ApiError('UNAUTHENTICATED', 'The user has been deleted');
-  if (rows.some((row) => row.bannedAt !== null)) {
+  if (
+    rows.some((row) => row.bannedAt !== null) ||
+    (await hasRetainedEmailBan(transaction, email))
+  ) {
     throw new ApiError('BANNED', 'An operator has banned this user or the account of email');
   }
   return { caller, account: rows.find((row) => row.email === email) };

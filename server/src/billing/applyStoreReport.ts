@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { min } from 'date-fns/min';
 import { runInTransaction, type Database } from '../db/database.js';
+import { ApiError } from '../http/problem.js';
+import { hasBannedOwner } from '../users/retainedBans.js';
 import type { StoreReport } from './storeClient.js';
 import {
   hasStoreId,
@@ -47,6 +49,10 @@ export function applyStoreReport(
     if (row.status === 'replaced') return false;
 
     const now = new Date();
+    // A ban covers the period already paid for. A later purchase is honoured, as the store charged it.
+    if (claim && row.expiresAt > now && (await hasBannedOwner(transaction, row))) {
+      throw new ApiError('BANNED', 'An operator has banned the owner of this subscription');
+    }
     const nextCheckAt = getNextCheckTime(expiresAt, now);
     await updateSubscription(transaction, row.id, { planId, expiresAt, willRenew, nextCheckAt });
     if (expiresAt <= now) {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createCreatedAtColumn, createIdColumn, createTimeColumn } from '../db/columns.js';
-import { users } from '../users/tables.js';
+import { retainedBans, users } from '../users/tables.js';
 
 export const billingStore = pgEnum('billing_store', ['appStore', 'playStore']);
 
@@ -26,6 +26,8 @@ export const subscriptions = pgTable(
     allowanceEndsAt: createTimeColumn(),
     /** The balance of the deleted user, which the next owner receives. */
     detachedCredits: integer().notNull().default(0),
+    /** Set from a banned user's deletion until the subscription has an owner again. */
+    retainedBanId: uuid().references(() => retainedBans.userId, { onDelete: 'set null' }),
     createdAt: createCreatedAtColumn(),
   },
   (table) => [

@@ -39,6 +39,7 @@ export async function activateSubscription(
     status: 'active',
     allowanceEndsAt: null,
     detachedCredits: 0,
+    retainedBanId: null,
   });
   if (row.userId) await updateProStatus(transaction, row.userId);
   await updateProStatus(transaction, userId);

@@ -5,10 +5,10 @@ import type { AppContext } from '../context.js';
 import { auditRecords } from '../reports/tables.js';
 import { createDailyRoom } from '../rooms/dailyRoom.js';
 import type { OperatorRequest } from './audit.js';
-import { banUser, unbanUser } from './bans.js';
 import { removeRemix, removeSentence, removeStory } from './contentRemoval.js';
 import { dismissReport, listOpenReports, listRoomSentences } from './reportReview.js';
 import { seedStarterStories } from './starterStories.js';
+import { banUser, resetNickname, unbanUser } from './userActions.js';
 
 type AuditedAction = (context: AppContext, request: OperatorRequest) => Promise<void>;
 
@@ -17,7 +17,8 @@ const AUDITED_COMMANDS: [name: string, target: string, description: string, Audi
   ['remove-sentence', 'sentence', 'remove a sentence and regenerate the reveal', removeSentence],
   ['remove-story', 'room', 'remove a room with its seed and its media', removeStory],
   ['remove-remix', 'track', 'remove one remix', removeRemix],
-  ['ban-user', 'user', "refuse all of a user's requests", banUser],
+  ['reset-nickname', 'user', 'replace a nickname with a generated alias', resetNickname],
+  ['ban-user', 'user', "refuse all of a user's requests but deletion", banUser],
   ['unban-user', 'user', 'lift a ban', unbanUser],
 ];
 

@@ -6,10 +6,13 @@ import { reports } from '../reports/tables.js';
 import { lockRoomRow } from '../rooms/access.js';
 import { rooms, sentences } from '../rooms/tables.js';
 import { updateRadioListing } from '../tracks/radioListing.js';
+import { users } from '../users/tables.js';
 import { getTargetRow, runAuditedAction, type OperatorRequest } from './audit.js';
 
-/** `text` and `authorId` belong to the reported sentence, or else to the room's seed. */
+/** `text` and the author belong to the reported sentence, or else to the room's seed. */
 export function listOpenReports({ database }: AppContext): Promise<object[]> {
+  const authorId = sql`case when ${sentences.id} is null
+    then ${rooms.creatorId} else ${sentences.authorId} end`;
   return database
     .select({
       id: reports.id,
@@ -20,13 +23,14 @@ export function listOpenReports({ database }: AppContext): Promise<object[]> {
       roomId: reports.roomId,
       isHidden: sql`${rooms.hiddenAt} is not null`,
       text: sql`coalesce(${sentences.text}, ${rooms.seedLine})`,
-      authorId: sql`case when ${sentences.id} is null
-        then ${rooms.creatorId} else ${sentences.authorId} end`,
+      authorId: users.id,
+      authorName: users.displayName,
       seedMediaId: rooms.seedMediaId,
     })
     .from(reports)
     .innerJoin(rooms, eq(rooms.id, reports.roomId))
     .leftJoin(sentences, eq(sentences.id, reports.targetId))
+    .leftJoin(users, eq(users.id, authorId))
     .where(isNull(reports.resolvedAt))
     .orderBy(reports.createdAt);
 }
@@ -34,8 +38,9 @@ export function listOpenReports({ database }: AppContext): Promise<object[]> {
 export function listRoomSentences({ database }: AppContext, roomId: string): Promise<object[]> {
   const { id, index, authorId, text, removedAt } = sentences;
   return database
-    .select({ id, index, authorId, text, removedAt })
+    .select({ id, index, authorId, authorName: users.displayName, text, removedAt })
     .from(sentences)
+    .leftJoin(users, eq(users.id, authorId))
     .where(eq(sentences.roomId, roomId))
     .orderBy(index);
 }

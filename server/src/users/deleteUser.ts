@@ -8,6 +8,7 @@ import { uploads } from '../media/tables.js';
 import { rooms } from '../rooms/tables.js';
 import { releaseUserLock } from '../turns/releaseLocks.js';
 import { abandonedLocks, lockWaiters } from '../turns/tables.js';
+import { retainBan } from './retainedBans.js';
 import { users, type UserRow } from './tables.js';
 
 /** Includes rooms that removed the user. It also stands in for an index on `last_author_id`. */
@@ -51,7 +52,8 @@ export async function deleteUserRow(transaction: Executor, userId: string): Prom
 export async function deleteUser(context: AppContext, userId: string): Promise<void> {
   await releaseUserLock(context, userId);
   await runInTransaction(context.database, async (transaction) => {
-    await lockUsersAndRooms(transaction, [userId]);
+    const [user] = await lockUsersAndRooms(transaction, [userId]);
+    if (user?.bannedAt) await retainBan(transaction, user);
     await detachSubscription(transaction, userId);
     const photos = await transaction.delete(uploads).where(eq(uploads.ownerId, userId)).returning();
     await enqueueMediaDeletion(

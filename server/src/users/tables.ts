@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createCreatedAtColumn, createIdColumn, createTimeColumn } from '../db/columns.js';
 
 export const users = pgTable(
@@ -25,5 +25,12 @@ export const users = pgTable(
     check('users_credits_not_negative', sql`${table.credits} >= 0`),
   ],
 );
+
+/** What remains of a banned user who deleted their data. */
+export const retainedBans = pgTable('retained_bans', {
+  /** The id in the audit record, by which an operator lifts the ban. */
+  userId: uuid().primaryKey(),
+  emailHash: text().unique(),
+});
 
 export type UserRow = typeof users.$inferSelect;

@@ -44,7 +44,7 @@ describe('reports', () => {
     const { creator } = await createReportedStory();
 
     expect(await runCommand('list-reports')).toMatchObject([
-      { text: STORY_TEXTS[0], authorId: creator.id },
+      { text: STORY_TEXTS[0], authorId: creator.id, authorName: creator.displayName },
     ]);
   });
 
@@ -176,6 +176,18 @@ describe('remove-remix', () => {
     await runAction('remove-remix', body.assetId);
 
     expect((await getReveal()).tracks).toMatchObject([{ style: 'original' }]);
+  });
+});
+
+describe('reset-nickname', () => {
+  it("replaces the name on the user's sentences", async () => {
+    const { room, creator, writer } = await createRevealedStory(server);
+    await creator.patch('/me', { displayName: 'R00de Name' }).expect(200);
+
+    await runAction('reset-nickname', creator.id);
+
+    const { body } = await writer.get(`/rooms/${room.id}`);
+    expect(body.sentences[1].author.displayName).toMatch(/^[A-Z][a-z]+ [A-Z][a-z]+$/);
   });
 });
 
