@@ -4,7 +4,8 @@ import { getWordRank } from './wordVectors.js';
 export function memoizeByWord<Value>(compute: (word: string) => Value): (word: string) => Value {
   const valuesByWord = new Map<string, Value>();
   return (word) => {
-    if (valuesByWord.has(word)) return valuesByWord.get(word) as Value;
+    const cachedValue = valuesByWord.get(word);
+    if (cachedValue !== undefined || valuesByWord.has(word)) return cachedValue as Value;
     const value = compute(word);
     if (getWordRank(word) !== undefined) valuesByWord.set(word, value);
     return value;

@@ -11,6 +11,7 @@ export const FUNCTION_WORDS = createWordSet(`
   wasn isn couldn wouldn
 `);
 
+const VALENCES = new Map(Object.entries(afinn165));
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 const SUFFIX_PATTERN = /(?<=.{3})(?:ing|ed|es|e|s|ly)$/;
 
@@ -29,5 +30,5 @@ export function stemWord(word: string): string {
 
 /** Ranges from -5 to 5, by the AFINN lexicon. */
 export function getValence(word: string): number {
-  return Object.hasOwn(afinn165, word) ? afinn165[word]! : 0;
+  return VALENCES.get(word) ?? 0;
 }

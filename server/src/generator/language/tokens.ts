@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import type { ItemToken, Model, PartOfSpeech, WinkMethods } from 'wink-nlp';
+import type { Model, PartOfSpeech, WinkMethods } from 'wink-nlp';
 import { createLazyLoader } from './lazy.js';
 
 export interface Token {
@@ -42,20 +42,20 @@ function getNlp(): WinkMethods {
 export function tokenizeText(text: string): Token[] {
   const nlp = getNlp();
   const { its } = nlp;
-  const tokens: Token[] = [];
-  nlp
-    .readDoc(text)
-    .tokens()
-    .each((token: ItemToken) => {
-      tokens.push({
-        text: token.out(),
-        normal: token.out(its.normal),
-        lemma: token.out(its.lemma as typeof its.normal),
-        partOfSpeech: token.out(its.pos) as PartOfSpeech,
-        isWord: token.out(its.type) === 'word',
-        isStopWord: token.out(its.stopWordFlag) === true,
-        precedingSpaces: token.out(its.precedingSpaces),
-      });
-    });
-  return tokens;
+  const tokens = nlp.readDoc(text).tokens();
+  const normals = tokens.out(its.normal);
+  const lemmas = tokens.out(its.lemma as typeof its.normal);
+  const partsOfSpeech = tokens.out(its.pos) as PartOfSpeech[];
+  const types = tokens.out(its.type);
+  const stopWordFlags = tokens.out(its.stopWordFlag) as boolean[];
+  const precedingSpaces = tokens.out(its.precedingSpaces);
+  return tokens.out().map((tokenText, index) => ({
+    text: tokenText,
+    normal: normals[index]!,
+    lemma: lemmas[index]!,
+    partOfSpeech: partsOfSpeech[index]!,
+    isWord: types[index] === 'word',
+    isStopWord: stopWordFlags[index]!,
+    precedingSpaces: precedingSpaces[index]!,
+  }));
 }

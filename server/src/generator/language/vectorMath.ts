@@ -1,7 +1,18 @@
+/** Keeps four partial sums, so that the CPU can overlap the additions. */
 export function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let product = 0;
-  for (let index = 0; index < first.length; index++) product += first[index]! * second[index]!;
-  return product;
+  let sum0 = 0;
+  let sum1 = 0;
+  let sum2 = 0;
+  let sum3 = 0;
+  let index = 0;
+  for (; index + 3 < first.length; index += 4) {
+    sum0 += first[index]! * second[index]!;
+    sum1 += first[index + 1]! * second[index + 1]!;
+    sum2 += first[index + 2]! * second[index + 2]!;
+    sum3 += first[index + 3]! * second[index + 3]!;
+  }
+  for (; index < first.length; index++) sum0 += first[index]! * second[index]!;
+  return sum0 + sum1 + sum2 + sum3;
 }
 
 /** Returns 0 if either vector is the zero vector. */

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { createLazyLoader } from './lazy.js';
+import { memoizeByWord } from './memoize.js';
 
 /** WordNet's noun lexicographer files, in file number order (see the lexnames manual page). */
 // prettier-ignore
@@ -34,21 +35,14 @@ function createFileLoader(fileName: string): () => Buffer {
 }
 
 const getNounData = createFileLoader('data.noun');
-const INDEX_LOADERS: Record<WordClass, () => Buffer> = {
-  noun: createFileLoader('index.noun'),
-  verb: createFileLoader('index.verb'),
-  adj: createFileLoader('index.adj'),
-  adv: createFileLoader('index.adv'),
-};
 
 function readLine(file: Buffer, offset: number): string {
   return file.toString('latin1', offset, file.indexOf(NEWLINE_BYTE, offset));
 }
 
 /** Binary search in a sorted index file, whose format is in the wndb manual page. */
-function findIndexLine(lemma: string, wordClass: WordClass): string | undefined {
+function findIndexLine(lemma: string, file: Buffer): string | undefined {
   if (lemma === '') return undefined;
-  const file = INDEX_LOADERS[wordClass]();
   const prefix = `${lemma.toLowerCase().replaceAll(' ', '_')} `;
   let low = 0;
   let high = file.length - 1;
@@ -79,14 +73,26 @@ function readNounSense(offset: number): NounSense {
   };
 }
 
+function createIndexLookup(wordClass: WordClass): (lemma: string) => string | undefined {
+  const getIndex = createFileLoader(`index.${wordClass}`);
+  return memoizeByWord((lemma) => findIndexLine(lemma, getIndex()));
+}
+
+const INDEX_LOOKUPS = {
+  noun: createIndexLookup('noun'),
+  verb: createIndexLookup('verb'),
+  adj: createIndexLookup('adj'),
+  adv: createIndexLookup('adv'),
+};
+
 /** `lemma` is an uninflected word or phrase in any case. */
 export function isDictionaryWord(lemma: string, wordClass: WordClass): boolean {
-  return findIndexLine(lemma, wordClass) !== undefined;
+  return INDEX_LOOKUPS[wordClass](lemma) !== undefined;
 }
 
 /** Returns the senses of the singular noun `lemma`, most frequent first; none if it is unknown. */
 export function getNounSenses(lemma: string): NounSense[] {
-  const fields = findIndexLine(lemma, 'noun')?.trimEnd().split(' ');
+  const fields = INDEX_LOOKUPS.noun(lemma)?.trimEnd().split(' ');
   if (fields === undefined) return [];
   return fields.slice(-Number(fields[2])).map((offset) => readNounSense(Number(offset)));
 }

@@ -2,7 +2,7 @@ import type { Moderator } from '../generator.js';
 import { isForeignText } from '../language/foreignText.js';
 import { getValence } from '../language/plainWords.js';
 import { isDictionaryWord } from '../language/wordNet.js';
-import { maskGroupMentions, mentionsOnlyNations } from './groupMentions.js';
+import { isMentionToken, maskGroupMentions, mentionsOnlyNations } from './groupMentions.js';
 import { AMBIGUOUS_SLURS, HARMLESS_IDIOMS, HATE_PHRASES, SLURS } from './groupTerms.js';
 import { computeHateProbability } from './hateClassifier.js';
 import { incitesViolence } from './incitement.js';
@@ -27,6 +27,7 @@ function isPejorative(word: string): boolean {
 
 function attacksGroup(words: string[]): boolean {
   const tokens = maskGroupMentions(words);
+  if (!tokens.some(isMentionToken)) return false;
   const probability = computeHateProbability(tokens);
   return (
     incitesViolence(tokens) ||

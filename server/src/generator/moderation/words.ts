@@ -35,6 +35,7 @@ function applyReplacements(text: string, replacements: readonly [RegExp, string]
 }
 
 function convertToAscii(text: string): string {
+  if (!/\P{ASCII}/u.test(text)) return text.toLowerCase();
   const visibleText = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').toLowerCase();
   const latinText = visibleText.replace(
     /\P{ASCII}/gu,
@@ -52,22 +53,30 @@ export function extractWords(text: string): string[] {
     letters.replaceAll(separator, ''),
   );
   const expandedText = applyReplacements(joinedText, CONTRACTIONS);
-  return (expandedText.match(TOKEN_PATTERN) ?? []).flatMap((token) => {
-    if (/^[.!?;:]/.test(token)) return token.includes('?') ? '?' : '.';
-    return token.length === 1 ? token : repairSpelling(token);
-  });
+  const words: string[] = [];
+  for (const token of expandedText.match(TOKEN_PATTERN) ?? []) {
+    if (/^[.!?;:]/.test(token)) words.push(token.includes('?') ? '?' : '.');
+    else if (token.length === 1) words.push(token);
+    else words.push(...repairSpelling(token));
+  }
+  return words;
 }
 
 export function replacePhrases(
   words: string[],
   replacements: readonly [RegExp, string][],
 ): string[] {
-  return applyReplacements(words.join(' '), replacements).split(' ');
+  const text = words.join(' ');
+  const replacedText = applyReplacements(text, replacements);
+  return replacedText === text ? words : replacedText.split(' ');
 }
 
 export function containsPhrase(words: string[], phrases: readonly string[]): boolean {
   const text = ` ${words.join(' ')} `;
-  return phrases.some((phrase) => text.includes(` ${phrase} `) || text.includes(` ${phrase}s `));
+  return phrases.some(
+    (phrase) =>
+      text.includes(phrase) && (text.includes(` ${phrase} `) || text.includes(` ${phrase}s `)),
+  );
 }
 
 export function isListedPlural(word: string, singulars: ReadonlySet<string>): boolean {

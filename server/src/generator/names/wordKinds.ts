@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { createLazyLoader } from '../language/lazy.js';
+import { memoizeByWord } from '../language/memoize.js';
 import { tokenizeText } from '../language/tokens.js';
 import { getNounSenses, isCommonLemma, type NounCategory } from '../language/wordNet.js';
 import { computeCosineSimilarity } from '../language/vectorMath.js';
@@ -112,7 +113,7 @@ export function isNonPersonProperNoun(phrase: string): boolean {
 }
 
 /** `word` is in lower case, without a possessive or contraction suffix. */
-export function classifyWord(word: string): WordKind {
+export const classifyWord = memoizeByWord((word): WordKind => {
   if (PROMINENT_NAMES.has(word) || PROMINENT_NAMES.has(word.replace(/s$/, ''))) return 'name';
   if (WORD_NAMES.has(word)) return 'ambiguous';
   if (OCCUPATION_TITLES.has(word)) return 'common';
@@ -134,11 +135,16 @@ export function classifyWord(word: string): WordKind {
     (isUsuallyCapitalized && isKnownPerson(word)) ||
     (isUsuallyCapitalized && (entry?.count ?? 0) >= MIN_CAPITALIZED_COUNT && !isAnimal(word));
   return isAlsoName ? 'ambiguous' : 'common';
-}
+});
+
+/** Returns 0 for a word that is more like a surname. */
+const measureGivenNameSimilarity = memoizeByWord((word): number => {
+  const { surname, givenName } = getCentroids();
+  const similarity = computeSimilarity(word, givenName);
+  return similarity > computeSimilarity(word, surname) - 0.05 ? similarity : 0;
+});
 
 /** Returns `true` if lower-case `word`, a name, is more like a given name than a surname. */
 export function isGivenName(word: string, minSimilarity = MIN_GIVEN_NAME_SIMILARITY): boolean {
-  const { surname, givenName } = getCentroids();
-  const similarity = computeSimilarity(word, givenName);
-  return similarity >= minSimilarity && similarity > computeSimilarity(word, surname) - 0.05;
+  return measureGivenNameSimilarity(word) >= minSimilarity;
 }

@@ -2,7 +2,7 @@ import type { RandomSource } from '../random.js';
 import { findUsedTemplates } from './analysis/narratorWording.js';
 import type { NounKind } from './analysis/nounKinds.js';
 import type { NounPhrase } from './analysis/nounPhrases.js';
-import { analyzeStory, type AnalyzedSentence } from './analysis/story.js';
+import { analyzeRecentSentences, type AnalyzedSentence } from './analysis/story.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
 import { hasSlot, renderTemplate } from './template.js';
 import {
@@ -57,7 +57,7 @@ function listAnswerTiers(
 }
 
 export function writeContinuation(random: RandomSource, sentences: readonly string[]): string {
-  const story = analyzeStory(sentences);
+  const story = analyzeRecentSentences(sentences);
   const lastSentence = story.at(-1);
   const focus = lastSentence && findFocus(lastSentence);
   const usedTemplates = findUsedTemplates(sentences);

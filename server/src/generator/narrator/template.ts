@@ -1,5 +1,5 @@
 import { parseSentence } from '../../text/sentence.js';
-import { pickItem, shuffleItems, type RandomSource } from '../random.js';
+import { pickInteger, pickItem, type RandomSource } from '../random.js';
 import { FILLERS } from './templates/fillers.js';
 
 /** A template that uses a slot with no value is not eligible. */
@@ -67,7 +67,10 @@ export function tryRenderTemplate(
 ): string | undefined {
   const { tiers, slots = {}, isAcceptable = isValidSentence } = options;
   for (const templates of tiers) {
-    for (const template of shuffleItems(random, templates)) {
+    const remainingTemplates = [...templates];
+    while (remainingTemplates.length > 0) {
+      const index = pickInteger(random, 0, remainingTemplates.length - 1);
+      const template = remainingTemplates.splice(index, 1)[0]!;
       const isEligible = getSlotNames(template).every(
         (name) => isFillerName(name) || slots[name] !== undefined,
       );

@@ -8,7 +8,7 @@ import { GENERIC_NEWS_OPENERS, NEWS_OPENERS, NEWS_REALMS } from '../templates/ne
 import { CAPTIONED_PHOTO_OPENERS, PHOTO_OPENERS } from '../templates/photoOpeners.js';
 import * as promptOpeners from '../templates/promptOpeners.js';
 import { GENERIC_TWISTS, TWISTS } from '../templates/twists.js';
-import { createTemplateMatcher } from './templateMatcher.js';
+import { createTemplateMatcher, type TemplateMatcher } from './templateMatcher.js';
 
 const SENTENCE_TEMPLATES = [
   TWISTS,
@@ -22,14 +22,29 @@ const SENTENCE_TEMPLATES = [
   NEWS_REALMS,
 ].flat();
 
-const getMatchers = createLazyLoader(() =>
-  SENTENCE_TEMPLATES.map((template) => ({ template, match: createTemplateMatcher(template) })),
-);
+/** Indexed by keyword, so that a sentence is compared with a few templates instead of all. */
+const getMatchersByKeyword = createLazyLoader(() => {
+  const matchersByKeyword = new Map<string, TemplateMatcher[]>();
+  for (const matcher of SENTENCE_TEMPLATES.map(createTemplateMatcher)) {
+    const matchers = matchersByKeyword.get(matcher.keyword) ?? [];
+    matchersByKeyword.set(matcher.keyword, [...matchers, matcher]);
+  }
+  return matchersByKeyword;
+});
+
+function listMatches(text: string): { template: string; result: RegExpExecArray }[] {
+  const matches = [];
+  for (const keyword of new Set(['', ...text.split(' ')])) {
+    for (const { template, match } of getMatchersByKeyword().get(keyword) ?? []) {
+      const result = match(text);
+      if (result !== null) matches.push({ template, result });
+    }
+  }
+  return matches;
+}
 
 function findTemplates(sentence: string): string[] {
-  return getMatchers()
-    .filter(({ match }) => match(sentence) !== null)
-    .map(({ template }) => template);
+  return listMatches(sentence).map(({ template }) => template);
 }
 
 /** Returns the templates that `sentences` already use. */
@@ -50,14 +65,13 @@ export function findNarratorWording(sentence: string): Set<string> | undefined {
 
 /** Returns the part of an opener that came from the room's seed: a noun phrase or a quotation. */
 export function findSeed(opener: string): { subject?: string; quote?: string } {
-  const listMatches = (text: string): RegExpExecArray[] =>
-    getMatchers().flatMap(({ match }) => {
-      const result = match(text);
-      return result === null ? [] : [result];
-    });
-  const lead = listMatches(opener).find(([text]) => text.endsWith(','))?.[0] ?? '';
-  const matches = [opener.slice(lead.length).trimStart(), opener].flatMap(listMatches);
-  const groups = matches.find((result) => result.groups !== undefined)?.groups;
+  const lead = listMatches(opener).find(({ template }) => template.endsWith(','))?.result[0] ?? '';
+  // Of two templates that match, the longer one leaves less of its wording in the seed.
+  const groups = [opener.slice(lead.length).trimStart(), opener]
+    .flatMap((text) =>
+      listMatches(text).sort((first, second) => second.template.length - first.template.length),
+    )
+    .find(({ result }) => result.groups !== undefined)?.result.groups;
   const premise = groups?.premise && capitalizeText(groups.premise);
   return { subject: groups?.subject, quote: premise ?? groups?.question ?? groups?.quote };
 }

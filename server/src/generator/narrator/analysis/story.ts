@@ -1,3 +1,4 @@
+import { VISIBLE_COUNT_RANGE } from '../../../text/limits.js';
 import type { Token } from '../../language/tokens.js';
 import { findPredicates, type Predicate } from './actions.js';
 import { findNarratorWording } from './narratorWording.js';
@@ -17,6 +18,9 @@ export interface AnalyzedSentence {
   antecedent?: NounPhrase;
 }
 
+/** The most that a writer can see. */
+const RECENT_SENTENCE_COUNT = VISIBLE_COUNT_RANGE.maximum;
+
 export function analyzeSentence(text: string): AnalyzedSentence {
   const tokens = readTokens(text);
   const narratorWords = findNarratorWording(text);
@@ -30,6 +34,15 @@ export function analyzeSentence(text: string): AnalyzedSentence {
       !narratorWords?.has(predicate.verb.normal) && predicate.phrases.every(isOwnPhrase),
   );
   return { text, tokens, phrases: phrases.filter(isOwnPhrase), predicates, isNarrated };
+}
+
+/** Analyses the last few of `texts`, or all of them if those few mention nothing usable. */
+export function analyzeRecentSentences(texts: readonly string[]): AnalyzedSentence[] {
+  const sentences = analyzeStory(texts.slice(-RECENT_SENTENCE_COUNT));
+  const hasMention = sentences.some(({ phrases }) =>
+    phrases.some(({ kind }) => kind === 'character' || kind === 'object'),
+  );
+  return hasMention || sentences.length === texts.length ? sentences : analyzeStory(texts);
 }
 
 export function analyzeStory(texts: readonly string[]): AnalyzedSentence[] {

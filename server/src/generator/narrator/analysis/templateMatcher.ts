@@ -1,6 +1,16 @@
 import { createLazyLoader } from '../../language/lazy.js';
+import { splitWords } from '../../language/plainWords.js';
+import { getWordRank } from '../../language/wordVectors.js';
 import { isFillerName } from '../template.js';
 import { FILLERS } from '../templates/fillers.js';
+
+export interface TemplateMatcher {
+  template: string;
+  /** A space-delimited word that every rendering has; empty if there is none. */
+  keyword: string;
+  /** Finds a rendering at the start of `text`, with seed slots as groups. */
+  match: (text: string) => RegExpExecArray | null;
+}
 
 /** The slots through which an opener carries its seed; each appears once in a template. */
 const SEED_SLOT_NAMES = new Set(['premise', 'subject', 'question', 'quote']);
@@ -13,15 +23,26 @@ function convertPartToPattern(part: string): string {
   return SEED_SLOT_NAMES.has(name) ? `(?<${name}>.+)` : '.+';
 }
 
-/** The matcher finds a rendering of `template` at the start of a text, with seed slots as groups. */
-export function createTemplateMatcher(template: string): (text: string) => RegExpExecArray | null {
+/** Returns the rarest word of `template` that is outside its slots and tense alternatives. */
+function findKeyword(template: string): string {
+  const getRank = (word: string): number => getWordRank(splitWords(word)[0] ?? '') ?? 0;
+  const words = template
+    .replace(/\S*(?:\{\w+\}|\[[^\]]+\])\S*/g, '')
+    .split(' ')
+    .sort((first, second) => getRank(second) - getRank(first));
+  return words[0]!;
+}
+
+export function createTemplateMatcher(template: string): TemplateMatcher {
   const parts = template.split(/(\{\w+\}|\[[^\]]+\])/);
-  const literals = parts
-    .filter((_, index) => index % 2 === 0)
-    .sort((first, second) => second.length - first.length);
+  const literals = parts.filter((_, index) => index % 2 === 0);
   const getPattern = createLazyLoader(
     () => new RegExp(`^${parts.map(convertPartToPattern).join('')}`, 'i'),
   );
-  return (text) =>
-    literals.every((literal) => text.includes(literal)) ? getPattern().exec(text) : null;
+  return {
+    template,
+    keyword: findKeyword(template),
+    match: (text) =>
+      literals.every((literal) => text.includes(literal)) ? getPattern().exec(text) : null,
+  };
 }
