@@ -1,19 +1,16 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { ConfigError } from './config.js';
 import { closeContext, type AppContext } from './context.js';
 import { migrateDatabase } from './db/migrations.js';
 import { createHttpApp } from './http/app.js';
 import { drainHttpServer } from './http/drain.js';
+import { createHttpServer } from './http/httpServer.js';
 import { routeTable } from './http/routeTable.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { monitoringRoutes } from './metrics/routes.js';
 import { startSocketServer } from './realtime/socketServer.js';
 import { startLockSweep } from './turns/lockSweep.js';
-
-/** Longer than the usual 60 s of a load balancer, which must be the side that closes. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -27,8 +24,7 @@ export async function startServer(context: AppContext): Promise<RunningServer> {
   const isWorker = SERVER_ROLE !== 'api';
   await migrateDatabase(context.database);
 
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+  const httpServer = createHttpServer(
     createHttpApp(context, isApi ? routeTable : monitoringRoutes),
   );
   const stopSocketServer = isApi ? await startSocketServer(context, httpServer) : undefined;
