@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
-import { prepareStatement, type Executor } from '../db/database.js';
+import { prepareBatchedStatement, selectRequests } from '../db/batchedStatement.js';
+import type { Executor } from '../db/database.js';
 import { ApiError } from '../http/problem.js';
 import { authTokens } from './tables.js';
 
@@ -13,14 +14,15 @@ export interface AuthenticatedUser {
   tokenHash: string;
 }
 
-const selectTokenUser = prepareStatement<
+const selectTokenUser = prepareBatchedStatement<
   { tokenHash: string },
   { id: string; pro: boolean; isBanned: boolean }
 >(
   'select_token_user',
-  sql`select users.id, users.pro, users.banned_at is not null as "isBanned"
-      from auth_tokens join users on users.id = auth_tokens.user_id
-      where auth_tokens.token_hash = ${sql.placeholder('tokenHash')}`,
+  sql`select "batchIndex", users.id, users.pro, users.banned_at is not null as "isBanned"
+      from ${selectRequests(sql`"tokenHash" text`)}
+      join auth_tokens on auth_tokens.token_hash = request."tokenHash"
+      join users on users.id = auth_tokens.user_id`,
 );
 
 function hashToken(token: string): string {
@@ -68,7 +70,7 @@ export async function authenticateToken(
   token: string | undefined,
 ): Promise<AuthenticatedUser> {
   const tokenHash = hashToken(token ?? '');
-  const [user] = await selectTokenUser(database, { tokenHash }).catch((error: unknown) => {
+  const user = await selectTokenUser(database, { tokenHash }).catch((error: unknown) => {
     logger.error({ err: error }, 'Token lookup failed');
     throw new ApiError('SERVICE_UNAVAILABLE', 'The token lookup failed');
   });

@@ -3,8 +3,8 @@ import type { Executor } from '../db/database.js';
 import { ApiError } from '../http/problem.js';
 import { rooms, type RoomRow } from './tables.js';
 
-/** A user id, or its placeholder in a prepared statement. */
-export type UserIdParameter = string | Placeholder;
+/** A user id, or the expression that holds it in a prepared statement. */
+export type UserIdParameter = string | Placeholder | SQL;
 
 /** Rooms that anyone may see. */
 export const isPublicRoom = sql`(rooms.removed_at is null

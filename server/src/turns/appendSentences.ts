@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
-import { prepareStatement, runInTransaction, type Executor } from '../db/database.js';
+import { prepareBatchedStatement, selectRequests } from '../db/batchedStatement.js';
+import { runInTransaction, type Executor } from '../db/database.js';
 import type { SentenceScores } from '../generator/generator.js';
 import type { IdempotentRequest } from '../http/idempotency.js';
 import { enqueueTurnNotifications } from '../notifications/jobs.js';
@@ -26,50 +27,48 @@ export interface TurnRequest extends IdempotentRequest {
   result: object;
 }
 
-const authorId = sql`${sql.placeholder('authorId')}::uuid`;
-const idempotencyKey = sql`${sql.placeholder('idempotencyKey')}::text`;
-const firstIndex = sql`${sql.placeholder('firstIndex')}::int`;
-const sentenceCount = sql`${sql.placeholder('sentenceCount')}::int`;
-const lastKind = sql`${sql.placeholder('lastKind')}::sentence_kind`;
+const requests = selectRequests(sql`"roomId" uuid, "authorId" uuid, "firstIndex" int,
+  "sentenceCount" int, "lastKind" sentence_kind, "newSentences" json,
+  "idempotencyScope" text, "idempotencyKey" text, result jsonb`);
 
-const insertSentences = prepareStatement<Record<string, unknown>, RoomProgress>(
+const insertSentences = prepareBatchedStatement<Record<string, unknown>, RoomProgress>(
   'insert_sentences',
   sql`with advanced as (
-        update rooms set sentence_count = ${sentenceCount},
-          human_sentence_count = human_sentence_count + num_nonnulls(${authorId}),
-          writer_count = writer_count + (${authorId} is not null and not exists (
-            select from participants where room_id = rooms.id and user_id = ${authorId} and has_written))::int,
-          twist_count = twist_count + (${lastKind} = 'twist')::int,
-          status = (case when ${sentenceCount} = cap then 'complete' else 'open' end)::room_status,
-          last_author_id = case when ${lastKind} <> 'continuation' then ${authorId} end,
-          last_sentence_kind = ${lastKind}, last_sentence_at = now(),
+        update rooms set sentence_count = "sentenceCount",
+          human_sentence_count = human_sentence_count + num_nonnulls("authorId"),
+          writer_count = writer_count + ("authorId" is not null and not exists (
+            select from participants where room_id = rooms.id and user_id = "authorId" and has_written))::int,
+          twist_count = twist_count + ("lastKind" = 'twist')::int,
+          status = (case when "sentenceCount" = cap then 'complete' else 'open' end)::room_status,
+          last_author_id = case when "lastKind" <> 'continuation' then "authorId" end,
+          last_sentence_kind = "lastKind", last_sentence_at = now(),
           lock_holder_id = null, lock_expires_at = null
-        where id = ${sql.placeholder('roomId')} and sentence_count = ${firstIndex}
-          and status <> 'failed' and lock_holder_id is not distinct from ${authorId}
+        from ${requests}
+        where id = "roomId" and sentence_count = "firstIndex"
+          and status <> 'failed' and lock_holder_id is not distinct from "authorId"
           and coalesce(lock_expires_at > now(), true)
         returning *
       ), inserted as (
         insert into sentences
           (id, room_id, index, kind, author_id, text, word_count, predictability_score, quality_score)
         select entry.id, advanced.id, entry.index, entry.kind,
-          case when entry.kind = 'human' then ${authorId} end,
+          case when entry.kind = 'human' then "authorId" end,
           entry.text, entry."wordCount", entry."predictabilityScore", entry."qualityScore"
-        from advanced, json_to_recordset(${sql.placeholder('sentences')}) as entry (
+        from advanced, json_to_recordset("newSentences") as entry (
           id uuid, index int, kind sentence_kind, text text, "wordCount" int,
           "predictabilityScore" real, "qualityScore" real)
       ), joined as (
         insert into participants (room_id, user_id, has_written)
-        select id, ${authorId}, true from advanced where ${authorId} is not null
+        select id, "authorId", true from advanced where "authorId" is not null
         on conflict (room_id, user_id) do update set has_written = true
         where not participants.has_written
       ), recorded as (
         insert into idempotency_keys (user_id, scope, key, result)
-        select ${authorId}, ${sql.placeholder('idempotencyScope')}, ${idempotencyKey},
-          ${sql.placeholder('result')}
-        from advanced where ${idempotencyKey} is not null
+        select "authorId", "idempotencyScope", "idempotencyKey", result
+        from advanced where "idempotencyKey" is not null
       )
-      select id as "roomId", status, sentence_count as "sentenceCount",
-        array_remove(${eventRecipientIds} || ${authorId}, null) as "recipientIds"
+      select "batchIndex", "roomId", status, "sentenceCount",
+        array_remove(${eventRecipientIds} || "authorId", null) as "recipientIds"
       from advanced rooms`,
 );
 
@@ -88,9 +87,10 @@ export async function appendSentences(
     firstIndex: room.sentenceCount,
     sentenceCount: room.sentenceCount + newSentences.length,
     lastKind: newSentences.at(-1)?.kind,
-    sentences: JSON.stringify(
-      newSentences.map((sentence, offset) => ({ ...sentence, index: room.sentenceCount + offset })),
-    ),
+    newSentences: newSentences.map((sentence, offset) => ({
+      ...sentence,
+      index: room.sentenceCount + offset,
+    })),
     authorId: turn?.userId,
     idempotencyScope: turn?.scope,
     idempotencyKey: turn?.key,
@@ -98,16 +98,16 @@ export async function appendSentences(
   };
   const isEnding = values.sentenceCount === room.cap;
 
-  async function insertWithJobs(transaction: Executor): Promise<RoomProgress[]> {
-    const rows = await insertSentences(transaction, values);
-    if (rows.length === 0) return rows;
+  async function insertWithJobs(transaction: Executor): Promise<RoomProgress | undefined> {
+    const progress = await insertSentences(transaction, values);
+    if (!progress) return undefined;
     if (isEnding) await startReveal(transaction, room.id);
     else await enqueueTurnNotifications(transaction, room.id);
-    return rows;
+    return progress;
   }
 
   // Most turns enqueue no job, and a single statement is already atomic.
-  const [progress] =
+  const progress =
     isEnding || room.hasTurnSubscriber
       ? await runInTransaction(context.database, insertWithJobs)
       : await insertSentences(context.database, values);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { prepareStatement } from '../db/database.js';
+import { prepareBatchedStatement, selectRequests } from '../db/batchedStatement.js';
 import { canViewRoom, eventRecipientIds } from '../rooms/access.js';
 import { holdsLiveLock, selectReadableSentences } from '../rooms/sentenceView.js';
 import type { RoomRow } from '../rooms/tables.js';
@@ -8,8 +8,9 @@ import type { Lock } from './schemas.js';
 
 const LOCK_DURATION_SEC = 180;
 
-const roomId = sql.placeholder('roomId');
-const userId = sql.placeholder('userId');
+const requests = selectRequests(sql`"roomId" uuid, "userId" uuid`);
+const roomId = sql`"roomId"`;
+const userId = sql`"userId"`;
 
 interface LockRequest {
   roomId: string;
@@ -28,12 +29,16 @@ const lockJson = sql`json_build_object(
  * Returns no row if any rule refuses the lock. The sentences come from the statement's snapshot,
  * so the update also requires that none has been added since.
  */
-export const grantLock = prepareStatement<LockRequest, { lock: Lock; recipientIds: string[] }>(
+export const grantLock = prepareBatchedStatement<
+  LockRequest,
+  { lock: Lock; recipientIds: string[] }
+>(
   'grant_lock',
   sql`with granted as (
         update rooms set status = 'locked', lock_holder_id = ${userId},
           lock_expires_at = date_trunc('milliseconds', now())
             + make_interval(secs => ${LOCK_DURATION_SEC})
+        from ${requests}
         where id = ${roomId} and status = 'open' and ${canViewRoom(userId)}
           and last_author_id is distinct from ${userId}
           and not ${hasReachedLockLimit(userId)}
@@ -41,7 +46,7 @@ export const grantLock = prepareStatement<LockRequest, { lock: Lock; recipientId
           and sentence_count = (select sentence_count from rooms snapshot where id = ${roomId})
         returning *
       )
-      select ${lockJson} as lock, ${eventRecipientIds} as "recipientIds" from granted rooms`,
+      select "batchIndex", ${lockJson} as lock, ${eventRecipientIds} as "recipientIds" from granted rooms`,
 );
 
 export interface LockState {
@@ -52,11 +57,11 @@ export interface LockState {
   hasReachedLockLimit: boolean;
 }
 
-export const selectLockState = prepareStatement<LockRequest, LockState>(
+export const selectLockState = prepareBatchedStatement<LockRequest, LockState>(
   'select_lock_state',
-  sql`select status,
+  sql`select "batchIndex", status,
         case when ${holdsLiveLock(userId)} then ${lockJson} end as lock,
         coalesce(last_author_id = ${userId}, false) as "isLastAuthor",
         ${hasReachedLockLimit(userId)} as "hasReachedLockLimit"
-      from rooms where id = ${roomId} and ${canViewRoom(userId)}`,
+      from ${requests}, rooms where id = ${roomId} and ${canViewRoom(userId)}`,
 );

@@ -22,7 +22,7 @@ async function tryGrantLock(
   roomId: string,
 ): Promise<Lock | null> {
   try {
-    const [granted] = await grantLock(context.database, { roomId, userId });
+    const granted = await grantLock(context.database, { roomId, userId });
     if (!granted) return null;
     const { lock, recipientIds } = granted;
     publishProgress(context, { ...lock, status: 'locked', recipientIds });
@@ -40,7 +40,7 @@ async function getEligibleLockState(
   userId: string,
   roomId: string,
 ): Promise<LockState> {
-  const [state] = await selectLockState(database, { roomId, userId });
+  const state = await selectLockState(database, { roomId, userId });
   if (!state) throw createRoomNotFoundError();
   if (state.status !== 'open' && state.status !== 'locked') {
     throw new ApiError('ROOM_NOT_OPEN', `status is ${state.status}; expected open`);

@@ -57,7 +57,7 @@ export async function submitSentence(
   idempotencyKey?: string,
 ): Promise<Submission> {
   const request = { userId, scope: `sentence:${roomId}`, key: idempotencyKey };
-  const [room] = await selectTurnState(context.database, { roomId, ...request });
+  const room = await selectTurnState(context.database, { roomId, ...request });
   if (!room) throw createRoomNotFoundError();
   if (room.earlierSubmission) return room.earlierSubmission;
   if (!room.isLockHolder) throw new ApiError('LOCK_NOT_HELD', 'This user holds no live lock');

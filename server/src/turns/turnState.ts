@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { prepareStatement } from '../db/database.js';
+import { prepareBatchedStatement, selectRequests } from '../db/batchedStatement.js';
 import { canViewRoom } from '../rooms/access.js';
 import { holdsLiveLock } from '../rooms/sentenceView.js';
 import type { RoomRow, SentenceKind } from '../rooms/tables.js';
@@ -7,7 +7,7 @@ import type { RoomSnapshot } from './appendSentences.js';
 import { TWIST_SPACING } from './narratorRules.js';
 import type { Submission } from './schemas.js';
 
-const userId = sql.placeholder('userId');
+const userId = sql`request."userId"`;
 
 export const hasTurnSubscriber = sql<boolean>`(rooms.visibility = 'invite'
   and exists (select from participants where room_id = rooms.id and notify_on_turn))`;
@@ -20,12 +20,12 @@ export interface TurnState
   earlierSubmission: Submission | null;
 }
 
-export const selectTurnState = prepareStatement<
+export const selectTurnState = prepareBatchedStatement<
   { roomId: string; userId: string; scope: string; key: string | undefined },
   TurnState
 >(
   'select_turn_state',
-  sql`select id, kind, cap, narrator_on as "narratorOn", sentence_count as "sentenceCount",
+  sql`select "batchIndex", id, kind, cap, narrator_on as "narratorOn", sentence_count as "sentenceCount",
         human_sentence_count as "humanSentenceCount", twist_count as "twistCount",
         ${holdsLiveLock(userId)} as "isLockHolder",
         ${hasTurnSubscriber} as "hasTurnSubscriber",
@@ -34,7 +34,9 @@ export const selectTurnState = prepareStatement<
           where room_id = rooms.id and index >= rooms.sentence_count - ${TWIST_SPACING}::int
         ) as "recentSentences",
         (select result from idempotency_keys where user_id = ${userId}
-          and scope = ${sql.placeholder('scope')} and key = ${sql.placeholder('key')}
+          and scope = request.scope and key = request.key
         ) as "earlierSubmission"
-      from rooms where id = ${sql.placeholder('roomId')} and ${canViewRoom(userId)}`,
+      from ${selectRequests(sql`"roomId" uuid, "userId" uuid, scope text, key text`)}
+      join rooms on rooms.id = request."roomId"
+      where ${canViewRoom(userId)}`,
 );
