@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withXcodeProject } from 'expo/config-plugins';
 
 const LINK_PATH_PREFIXES = ['/join/', '/stories/'];
 
@@ -12,13 +12,22 @@ function disableRightToLeftLayout(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Without a source map, Hermes keeps its debug information in the bundle. Gradle writes one. */
+function enableIosSourceMap(config: ExpoConfig): ExpoConfig {
+  return withXcodeProject(config, (mod) => {
+    const sourceMapPath = '"$(PROJECT_DIR)/main.jsbundle.map"';
+    mod.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return mod;
+  });
+}
+
 /** Adds the settings that depend on the deployment to those of app.json. */
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
   // Invite and story links use the server's host, which serves the universal-link association files.
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
-  return disableRightToLeftLayout({
+  const deploymentConfig: ExpoConfig = {
     ...(config as ExpoConfig),
     ios: { ...config.ios, associatedDomains: linkHosts.map((host) => `applinks:${host}`) },
     android: {
@@ -32,5 +41,6 @@ export default function createConfig({ config }: ConfigContext): ExpoConfig {
       })),
     },
     extra: { bugsnag: { apiKey: process.env.BUGSNAG_API_KEY } },
-  });
+  };
+  return enableIosSourceMap(disableRightToLeftLayout(deploymentConfig));
 }

@@ -17,6 +17,10 @@ it('iOS declares the audio background mode', () => {
   expect(config.ios.infoPlist.UIBackgroundModes).toContain('audio');
 });
 
+it('iOS adopts the scene life cycle, without which an Xcode 27 build does not launch', () => {
+  expect(config.ios.infoPlist.UIApplicationSceneManifest).toBeDefined();
+});
+
 it('Android declares a media playback foreground service with its permissions', () => {
   const serviceTypes = manifest.application[0].service.map(
     ({ $ }: ManifestEntry) => $['android:foregroundServiceType'],
