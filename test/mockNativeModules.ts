@@ -9,7 +9,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-linking', () => ({ createURL: (path: string) => `balladry:/${path}` }));
+jest.mock('expo-linking', () => jest.requireActual('./fakeLinking').fakeExpoLinking);
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(async () => ''),
   setStringAsync: jest.fn(async () => true),

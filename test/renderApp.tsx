@@ -1,6 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { createApp } from '@/createApp';
 import { createEmitter } from '@/lib/createEmitter';
@@ -10,6 +9,7 @@ import type { Services } from '@/services/services';
 
 import { FakeServer } from './api/fakeServer';
 import { createTestServices } from './createTestServices';
+import { deliverUrl } from './fakeLinking';
 
 type Route = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
@@ -68,7 +68,7 @@ export async function renderApp({
     ...createTestServices(server, storedToken, connectivity.subscribe),
     ...serviceOverrides,
   };
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl ?? null);
+  if (initialUrl) deliverUrl(initialUrl);
 
   await launchApp(services);
   if (route) {

@@ -32,7 +32,6 @@ export function AppNavigator({ onReady }: AppNavigatorProps): ReactNode {
       ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
-
       onReady={onReady}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
