@@ -5,6 +5,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { ApiError } from './failure';
 import { createPersistOptions } from './persistedCache';
 
 const ANDROID_CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
@@ -50,4 +51,15 @@ it('stores the first five pages of a list', async () => {
   expect(restoredClient.getQueryData<InfiniteData<number>>(['rooms'])?.pages).toEqual([
     1, 2, 3, 4, 5,
   ]);
+});
+
+it('does not store a story that the server no longer shows', async () => {
+  const queryClient = new QueryClient();
+  const error = new ApiError({ kind: 'problem', status: 404, code: 'NOT_FOUND' });
+  queryClient.setQueryData(['room'], { status: 'revealed' });
+  await queryClient.prefetchQuery({ queryKey: ['room'], queryFn: () => Promise.reject(error) });
+
+  const restoredClient = await saveAndRestore(queryClient);
+
+  expect(restoredClient.getQueryData(['room'])).toBeUndefined();
 });

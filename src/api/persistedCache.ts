@@ -7,6 +7,8 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns/milliseconds';
 
+import { getErrorCode } from './failure';
+
 /** Change this when a cached response changes shape: a cache of another version is discarded. */
 const CACHE_VERSION = '1';
 const MAX_AGE_MS = milliseconds({ days: 30 });
@@ -22,7 +24,9 @@ export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 /** A query opts out with `meta: { isPersisted: false }`. */
 function shouldPersistQuery({ meta, state }: Query): boolean {
   const isRecent = Date.now() - state.dataUpdatedAt < MAX_AGE_MS;
-  return meta?.isPersisted !== false && state.data !== undefined && isRecent;
+  // A query keeps its data after a 404, and a withdrawn story must not return at the next launch.
+  const hasData = state.data !== undefined && getErrorCode(state.error) !== 'NOT_FOUND';
+  return meta?.isPersisted !== false && hasData && isRecent;
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {

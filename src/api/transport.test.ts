@@ -1,6 +1,7 @@
 import { FakeServer } from '@test/api/fakeServer';
 import { createTestServices } from '@test/createTestServices';
 
+import { useConnectionStore } from './connectionStore';
 import { sendRequest } from './transport';
 
 const NETWORK_ERROR = { failure: { kind: 'network' } };
@@ -24,4 +25,14 @@ it('times out a body that never settles', async () => {
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(await result).toMatchObject(NETWORK_ERROR);
+});
+
+it('stays online when a request times out after a later one was answered', async () => {
+  const stalledRequest = sendWithBody(() => new Promise(() => {})).catch(() => {});
+  await sendWithBody(async () => '');
+
+  await jest.advanceTimersByTimeAsync(15_000);
+  await stalledRequest;
+
+  expect(useConnectionStore.getState().isServerUnreachable).toBe(false);
 });

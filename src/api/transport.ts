@@ -7,6 +7,8 @@ import { ApiError } from './failure';
 const REQUEST_TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
+let responseCount = 0;
+
 /** Whether a proxy answered for a server that is down. The server itself answers with JSON. */
 function isGatewayFailure({ status, headers }: Response): boolean {
   return GATEWAY_STATUSES.includes(status) && !headers.get('Content-Type')?.includes('json');
@@ -25,6 +27,7 @@ async function fetchCompleteResponse(
 
 /** Sends `request` with a timeout, and records whether the server was reachable. */
 export async function sendRequest(network: NetworkService, request: Request): Promise<Response> {
+  const initialResponseCount = responseCount;
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
@@ -33,10 +36,13 @@ export async function sendRequest(network: NetworkService, request: Request): Pr
       controller.signal.addEventListener('abort', reject);
       fetchCompleteResponse(network, request, controller.signal).then(resolve, reject);
     });
+    responseCount += 1;
     useConnectionStore.setState({ isServerUnreachable: isGatewayFailure(response) });
     return response;
   } catch {
-    useConnectionStore.setState({ isServerUnreachable: true });
+    // A request sent during an outage can time out long after the server has answered others.
+    const hasNewerResponse = responseCount > initialResponseCount;
+    if (!hasNewerResponse) useConnectionStore.setState({ isServerUnreachable: true });
     throw new ApiError({ kind: 'network' });
   } finally {
     clearTimeout(timeout);
@@ -44,8 +50,8 @@ export async function sendRequest(network: NetworkService, request: Request): Pr
 }
 
 /**
- * Calls `sendWithHeader` with the value of the Authorization header. A 401 discards the token. The request
- * is not repeated, since it would then act on a different account.
+ * Calls `sendWithHeader` with the value of the Authorization header. A 401 discards the token.
+ * The request is not repeated, since it would then act on a different account.
  */
 export async function sendAuthorized(
   session: Session,
