@@ -50,5 +50,5 @@ export function finishTrack(): Promise<void> {
 /** The name of the audio file that is playing, such as `song-1`, or null during silence. */
 export function getAudibleSong(): string | null {
   const player = getFakeAudioPlayer();
-  return player?.url && !player.paused ? player.url.replace(/^.*\/|\.m4a$/g, '') : null;
+  return player?.url && player.playing ? player.url.replace(/^.*\/|\.m4a$/g, '') : null;
 }

@@ -6,6 +6,7 @@ import {
   type AudioPlayer,
   type AudioStatus,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { resolveMediaUrl } from '@/api/mediaUrl';
 import type { Track } from '@/api/types';
@@ -30,6 +31,21 @@ export function getAudioPlayer(): AudioPlayer {
   audioPlayer = createAudioPlayer(null, options);
   audioPlayer.addListener('playbackStatusUpdate', audioStatuses.emit);
   return audioPlayer;
+}
+
+export function replaceAudioSource(track: Track): void {
+  const player = getAudioPlayer();
+  // On iOS, a source that replaces a playing one starts once it has loaded, even after a pause.
+  if (player.playing) player.pause();
+  player.replace(resolveMediaUrl(track.audioUrl));
+}
+
+/**
+ * Call it once the player sounds. On Android, expo-audio gives up the audio focus for every seek,
+ * stall and pause, and only `play` requests it. Without the focus, a call does not pause playback.
+ */
+export function reclaimAudioFocus(): void {
+  if (Platform.OS === 'android') getAudioPlayer().play();
 }
 
 export function releaseAudioPlayer(): void {

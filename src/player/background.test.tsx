@@ -52,6 +52,47 @@ test('advances the queue and the lock screen in the background for Pro', async (
   });
 });
 
+test('advances the queue in the background although a request has failed', async () => {
+  const { server } = await startListening({ isPro: true });
+  await changeAppState('background');
+  server.isReachable = false;
+  server.closeSockets();
+
+  await finishTrack();
+
+  expect(getAudibleSong()).toBe('song-2');
+});
+
+test('restores the audio mode when a song resumes, since a clip may have changed it', async () => {
+  await startListening({ isPro: true });
+  await pressControl('Pause');
+  fakeExpoAudio.setAudioModeAsync.mockClear();
+
+  await pressControl('Play');
+
+  expect(fakeExpoAudio.setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('restores the audio mode before the screen locks', async () => {
+  await startListening({ isPro: true });
+  fakeExpoAudio.setAudioModeAsync.mockClear();
+
+  await changeAppState('inactive');
+
+  expect(fakeExpoAudio.setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('stays paused for a free user when expo-audio resumes on return', async () => {
+  await startListening({ isPro: false });
+  act(() => getFakeAudioPlayer().pause());
+  await changeAppState('background');
+
+  getFakeAudioPlayer().play();
+  await changeAppState('active');
+
+  expect(getAudibleSong()).toBeNull();
+});
+
 test('gives a free user no lock-screen controls', async () => {
   await startListening({ isPro: false });
 

@@ -3,7 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { FakeServer } from '@test/api/fakeServer';
 import { RADIO_PAGE_SIZE } from '@test/api/radioHandlers';
 import { addRevealedStory } from '@test/api/revealedStory';
-import { BROKEN_AUDIO_WORD, fakeExpoAudio, getFakeAudioPlayer } from '@test/fakeAudio';
+import {
+  BROKEN_AUDIO_WORD,
+  fakeExpoAudio,
+  getFakeAudioPlayer,
+  SLOW_AUDIO_WORD,
+} from '@test/fakeAudio';
 import { pressControl } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { finishTrack, getAudibleSong, playNewTrack, renderRadio } from '@test/renderRadio';
@@ -16,6 +21,7 @@ jest.mock('../../modules/audio-route', () => ({
 }));
 
 const BROKEN_TRACK = { audioUrl: `/media/${BROKEN_AUDIO_WORD}.m4a` };
+const SLOW_TRACK = { audioUrl: `/media/${SLOW_AUDIO_WORD}.m4a` };
 
 function getPlayReports(server: FakeServer) {
   return server.getRequests('POST /tracks/{id}/plays').map(({ body }) => body);
@@ -102,6 +108,39 @@ describe('failures', () => {
 
     expect(getAudibleSong()).toBeNull();
     expect(screen.getByText('“Song 3” wouldn’t load. Press play to try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('buffering', () => {
+  test('keeps a pause that the listener pressed while the next track was loading', async () => {
+    await renderRadio({ tracks: [{}, SLOW_TRACK] });
+    await playNewTrack('Song 1');
+    await pressControl('Next song');
+    await pressControl('Pause');
+
+    act(() => getFakeAudioPlayer().finishBuffering());
+
+    expect(getAudibleSong()).toBeNull();
+  });
+
+  test('shows the paused state after the system paused a loading track', async () => {
+    await renderRadio({ tracks: [SLOW_TRACK] });
+    await playNewTrack('Song 1');
+    act(() => getFakeAudioPlayer().pause());
+
+    act(() => getFakeAudioPlayer().finishBuffering());
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  test('holds the audio focus after a stall', async () => {
+    await renderRadio();
+    await playNewTrack('Song 1');
+    act(() => getFakeAudioPlayer().startBuffering());
+
+    act(() => getFakeAudioPlayer().finishBuffering());
+
+    expect(getFakeAudioPlayer().hasAudioFocus).toBe(true);
   });
 });
 

@@ -1,13 +1,17 @@
 import type { AudioStatus } from 'expo-audio';
 import { t } from 'i18next';
 
-import { selectIsOffline, useConnectionStore } from '@/api/connectionStore';
+import { useConnectionStore } from '@/api/connectionStore';
 import { showErrorToast } from '@/api/errorMessage';
-import { resolveMediaUrl } from '@/api/mediaUrl';
 import type { Track } from '@/api/types';
 import { showToast } from '@/components/toastStore';
 
-import { getAudioPlayer, releaseAudioPlayer } from './audioOutput';
+import {
+  getAudioPlayer,
+  reclaimAudioFocus,
+  releaseAudioPlayer,
+  replaceAudioSource,
+} from './audioOutput';
 import {
   isActiveStatus,
   selectCurrentTrack,
@@ -30,8 +34,12 @@ const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 let playReporter: PlayReporter | null = null;
 let consecutiveFailureCount = 0;
 
-function isOffline(): boolean {
-  return selectIsOffline(useConnectionStore.getState());
+/**
+ * Ignores `isServerUnreachable`. One failed request sets it, and the probe that clears it needs a
+ * timer, which Android stops in the background.
+ */
+function isDeviceOffline(): boolean {
+  return useConnectionStore.getState().isDeviceOffline;
 }
 
 function createCurrentPlayReporter(track: Track): PlayReporter {
@@ -52,7 +60,7 @@ function startAudio(): PlaybackStatus {
 function loadTrack(index: number): void {
   const track = usePlayerStore.getState().queue[index];
   if (!track) return;
-  getAudioPlayer().replace(resolveMediaUrl(track.audioUrl));
+  replaceAudioSource(track);
   useProgressStore.setState({ positionSec: 0 });
   playReporter = createCurrentPlayReporter(track);
   usePlayerStore.setState({ index, status: startAudio() });
@@ -62,7 +70,7 @@ function loadTrack(index: number): void {
 
 /** Returns false if there is nothing to move on to. */
 async function advanceQueue(): Promise<boolean> {
-  if (isOffline()) return false;
+  if (isDeviceOffline()) return false;
   const { index, source } = usePlayerStore.getState();
   if (!selectNextTrack(usePlayerStore.getState())) await refillQueue().catch(showErrorToast);
 
@@ -156,20 +164,27 @@ function handleTrackFailure({ title }: Track): void {
   const canSkip =
     state.status !== 'paused' &&
     selectHasNext(state) &&
-    !isOffline() &&
+    !isDeviceOffline() &&
     consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT;
   showToast({ message: t(canSkip ? 'player.skipped' : 'player.failed', { title }), tone: 'error' });
   if (canSkip) void advanceQueue();
 }
 
 /** Follows the native player, which the lock screen, a call or a headset can also pause or resume. */
-function synchronizeStatus({ playing, isBuffering }: AudioStatus): void {
+function synchronizeStatus({ playing, isBuffering, isLoaded }: AudioStatus): void {
   const { status } = usePlayerStore.getState();
+  const player = getAudioPlayer();
+  // The player's own flags rule out a status that was sent before the last command.
   if (isBuffering && isActiveStatus(status)) {
     if (status === 'playing') usePlayerStore.setState({ status: 'buffering' });
-  } else if (playing !== (status === 'playing') && playing !== getAudioPlayer().paused) {
-    // The player's own flag rules out a status that was sent before the last command.
-    usePlayerStore.setState({ status: playing ? 'playing' : 'paused' });
+  } else if (playing) {
+    if (status === 'playing' || player.paused) return;
+    reclaimAudioFocus();
+    usePlayerStore.setState({ status: 'playing' });
+  } else if (status !== 'paused' && player.paused) {
+    // On Android, a player that is still loading also counts as paused.
+    const isLoading = status === 'buffering' && (!isLoaded || player.isBuffering);
+    if (!isLoading) usePlayerStore.setState({ status: 'paused' });
   }
 }
 

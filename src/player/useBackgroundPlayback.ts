@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import type { Track } from '@/api/types';
 import { showToast } from '@/components';
+import { onForeground } from '@/lib/onForeground';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useServices } from '@/services/ServicesContext';
 
@@ -54,18 +55,39 @@ function pauseInBackground(): () => void {
   const subscription = AppState.addEventListener('change', (appState) => {
     isInBackground = appState === 'background';
     enforcePause();
-    if (appState !== 'active' || !wasInterrupted) return;
-    // If expo-audio paused first, it has just resumed by itself.
+  });
+  const unsubscribeFromForeground = onForeground(() => {
+    // expo-audio has just resumed whatever it paused, on iOS also for unplugged headphones.
     pausePlayback();
-    if (!hasOfferedPro) offerBackgroundPlayback();
+    if (!wasInterrupted || hasOfferedPro) return;
     hasOfferedPro = true;
-    wasInterrupted = false;
+    offerBackgroundPlayback();
   });
   // A slow request or a headset button can start playback after the app has left the foreground.
   const unsubscribe = usePlayerStore.subscribe(enforcePause);
   return () => {
     subscription.remove();
+    unsubscribeFromForeground();
     unsubscribe();
+  };
+}
+
+/**
+ * On iOS, expo-video leaves the audio session mixable when a clip stops, and a mixable session has
+ * no lock-screen controls. Returns a function that unsubscribes.
+ */
+function maintainAudioSession(configureSession: () => void): () => void {
+  configureSession();
+  const unsubscribe = usePlayerStore.subscribe(({ status }, previousState) => {
+    if (status === 'playing' && previousState.status !== 'playing') configureSession();
+  });
+  // A clip that the song interrupts can change the session after the song has started.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'inactive') configureSession();
+  });
+  return () => {
+    unsubscribe();
+    subscription.remove();
   };
 }
 
@@ -73,8 +95,12 @@ function pauseInBackground(): () => void {
 export function useBackgroundPlayback(isPro: boolean): void {
   const { crashReporter } = useServices();
 
-  useEffect(() => {
-    configureAudioSession(isPro).catch(crashReporter.reportError);
-    return isPro ? showTracksOnLockScreen() : pauseInBackground();
-  }, [crashReporter, isPro]);
+  useEffect(
+    () =>
+      maintainAudioSession(
+        () => void configureAudioSession(isPro).catch(crashReporter.reportError),
+      ),
+    [crashReporter, isPro],
+  );
+  useEffect(() => (isPro ? showTracksOnLockScreen() : pauseInBackground()), [isPro]);
 }
