@@ -32,6 +32,11 @@ export function normalizeVector(vector: Float32Array): Float32Array {
   return vector;
 }
 
+/** Adds `vector`, times `scale`, to `sum`. */
+export function addScaledVector(sum: Float32Array, vector: Float32Array, scale: number): void {
+  for (let index = 0; index < sum.length; index++) sum[index]! += scale * vector[index]!;
+}
+
 export function applySigmoid(value: number): number {
   return 1 / (1 + Math.exp(-value));
 }

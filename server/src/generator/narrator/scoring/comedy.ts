@@ -16,8 +16,11 @@ const getAnchorVectors = createLazyLoader(() =>
 );
 
 function measureNeighborSimilarity(vector: Float32Array, anchors: Float32Array[]): number {
-  const similarities = Float32Array.from(anchors, (anchor) => computeDotProduct(vector, anchor));
-  const nearestSimilarities = similarities.sort().subarray(-NEIGHBOR_COUNT);
+  const nearestSimilarities = new Float32Array(NEIGHBOR_COUNT).fill(-1);
+  for (const anchor of anchors) {
+    const similarity = computeDotProduct(vector, anchor);
+    if (similarity > nearestSimilarities[0]!) nearestSimilarities.fill(similarity, 0, 1).sort();
+  }
   return nearestSimilarities.reduce((sum, similarity) => sum + similarity) / NEIGHBOR_COUNT;
 }
 

@@ -23,15 +23,17 @@ const BROKEN_SYNTAX_PATTERN =
   /\b(the|an|my|your|our|their) (?!\1)(?:the|an|my|your|our|their|of|to|and|or|but|with|at|from|is|was|were|he|she|they|we)(?![\w'’-])|\b(?:the|an|my|your|our|their)[.!?]?$/;
 
 function isKnownWord(word: string): boolean {
+  if (FUNCTION_WORDS.has(word)) return true;
   const rank = getWordRank(word) ?? getWordRank(stemWord(word)) ?? Infinity;
-  return FUNCTION_WORDS.has(word) || rank < (word.length > 2 ? Infinity : MAX_SHORT_WORD_RANK);
+  return rank < (word.length > 2 ? Infinity : MAX_SHORT_WORD_RANK);
 }
 
 function isGibberish(text: string, words: readonly string[]): boolean {
-  const knownCount = words.filter(isKnownWord).length;
-  if (knownCount === 0 || BROKEN_SYNTAX_PATTERN.test(text)) return true;
+  const unknownWords = words.filter((word) => !isKnownWord(word));
+  if (unknownWords.length === words.length || BROKEN_SYNTAX_PATTERN.test(text)) return true;
+  if (unknownWords.length === 0) return false;
   const names = new Set(text.match(/\b\p{Lu}\p{Ll}+/gu)?.map((name) => name.toLowerCase()));
-  const unknownCount = words.filter((word) => !isKnownWord(word) && !names.has(word)).length;
+  const unknownCount = unknownWords.filter((word) => !names.has(word)).length;
   return unknownCount >= MIN_UNKNOWN_SHARE * words.length;
 }
 

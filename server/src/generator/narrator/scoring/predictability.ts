@@ -1,16 +1,22 @@
 /** Estimates how expected a sentence is after the ones before it, by logistic regression. */
 import { memoizeByWord } from '../../language/memoize.js';
-import { selectContentWords, splitWords, stemWord } from '../../language/plainWords.js';
 import {
+  FUNCTION_WORDS,
+  selectContentWords,
+  splitWords,
+  stemWord,
+} from '../../language/plainWords.js';
+import { getSubtitleFrequency } from '../../language/subtitleWords.js';
+import {
+  addScaledVector,
   applySigmoid,
-  computeDotProduct,
+  computeCosineSimilarity,
   computeWeightedSum,
-  normalizeVector,
 } from '../../language/vectorMath.js';
 import { getWordRank, VECTOR_DIMENSIONS, VOCABULARY_SIZE } from '../../language/wordVectors.js';
 import { measureCliche } from './cliches.js';
 import { measureQuotationAgreement, measureStyleAgreement } from './style.js';
-import { addCenteredVectors, embedWords, getWordWeight } from './embedding.js';
+import { computeWhitenedVector } from './whitening.js';
 
 const MAX_CONTEXT_SENTENCE_COUNT = 10;
 const RECENCY_DECAY = 0.85;
@@ -19,79 +25,100 @@ const CACHE_PROBABILITY = 0.05;
 const CACHE_PSEUDO_COUNT = 20;
 /** Zipf's law: the frequency of a word is about this constant divided by its rank. */
 const ZIPF_CONSTANT = 0.1;
+/** Smooth inverse frequency (Arora et al., 2017): a word of this frequency has weight 0.5. */
+const HALF_WEIGHT_FREQUENCY = 0.0002;
+/** Words that agree in this many letters, such as "detect" and "detective", count as one. */
+const MAX_STEM_LENGTH = 5;
+const NAME_PATTERN = /(?<=[a-z,] )[A-Z][a-z]{2,}/g;
 
 const WEIGHTS = {
-  topicSimilarity: 2.1,
-  wordReuse: 0.9,
-  wordAssociation: 2,
-  phraseReuse: 0.5,
+  topicSimilarity: 3.4,
+  wordReuse: 0.75,
+  nameReuse: 1,
+  phraseReuse: 0.45,
   styleAgreement: 0.8,
   quotationAgreement: 1.2,
-  contentLength: -0.8,
+  contentLength: -0.55,
   cliche: 6,
   repetition: 4,
 };
 /** Calibrated so that a typical story of 20 sentences gets one or two twists. */
-const BIAS = -2.15;
+const BIAS = -1.65;
 
-function measureTopicSimilarity(words: Set<string>, context: readonly string[][]): number {
-  const contextVector = new Float32Array(VECTOR_DIMENSIONS);
-  context.forEach((sentenceWords, index) =>
-    addCenteredVectors(contextVector, sentenceWords, RECENCY_DECAY ** (context.length - 1 - index)),
-  );
-  return computeDotProduct(embedWords(words), normalizeVector(contextVector));
+interface ContentWord {
+  stem: string;
+  /** The mean of its frequencies in subtitles and in GloVe's corpus. */
+  frequency: number;
+  vector: Float32Array | undefined;
+  vectorWeight: number;
+}
+
+const describeWord = memoizeByWord((word): ContentWord => {
+  const subtitleFrequency = getSubtitleFrequency(word);
+  return {
+    stem: stemWord(word).slice(0, MAX_STEM_LENGTH),
+    frequency: (subtitleFrequency + ZIPF_CONSTANT / (getWordRank(word) ?? VOCABULARY_SIZE)) / 2,
+    vector: computeWhitenedVector(word),
+    vectorWeight: HALF_WEIGHT_FREQUENCY / (HALF_WEIGHT_FREQUENCY + subtitleFrequency),
+  };
+});
+
+interface Passage {
+  vector: Float32Array;
+  countsByStem: Map<string, number>;
+  wordCount: number;
+}
+
+/** Each sentence counts `RECENCY_DECAY` times as much as the one after it. */
+function summarizePassage(sentences: readonly (readonly ContentWord[])[]): Passage {
+  const vector = new Float32Array(VECTOR_DIMENSIONS);
+  const countsByStem = new Map<string, number>();
+  let wordCount = 0;
+  sentences.forEach((words, index) => {
+    const weight = RECENCY_DECAY ** (sentences.length - 1 - index);
+    for (const word of words) {
+      if (word.vector) addScaledVector(vector, word.vector, weight * word.vectorWeight);
+      countsByStem.set(word.stem, (countsByStem.get(word.stem) ?? 0) + weight);
+      wordCount += weight;
+    }
+  });
+  return { vector, countsByStem, wordCount };
 }
 
 /** The log-likelihood ratio of a cache language model to word frequency alone, compressed. */
-function measureWordReuse(words: Set<string>, context: readonly string[][]): number {
-  const contextStems = context.flat().map(stemWord);
+function measureWordReuse(words: readonly ContentWord[], context: Passage): number {
   let logRatio = 0;
-  for (const word of words) {
-    const stem = stemWord(word);
-    const count = contextStems.filter((contextStem) => contextStem === stem).length;
-    const cacheFrequency = count / (contextStems.length + CACHE_PSEUDO_COUNT);
-    const frequency = ZIPF_CONSTANT / (getWordRank(word) ?? VOCABULARY_SIZE);
+  for (const { stem, frequency } of words) {
+    const count = context.countsByStem.get(stem) ?? 0;
+    const cacheFrequency = count / (context.wordCount + CACHE_PSEUDO_COUNT);
     logRatio += Math.log(1 - CACHE_PROBABILITY + (CACHE_PROBABILITY * cacheFrequency) / frequency);
   }
   return Math.asinh(logRatio);
 }
 
-const embedWeightedWord = memoizeByWord((word): Float32Array => {
-  const weight = getWordWeight(word);
-  return embedWords([word]).map((component) => component * weight);
-});
-
-/** Lexical cohesion: the closest link of a new word to one of the context, as "oar" to "boat". */
-function measureWordAssociation(words: Set<string>, context: readonly string[][]): number {
-  const contextWords = new Set(context.flat());
-  const contextVectors = [...contextWords].map(embedWeightedWord);
-  let maxSimilarity = 0;
-  for (const word of words) {
-    if (contextWords.has(word)) continue;
-    const vector = embedWeightedWord(word);
-    for (const contextVector of contextVectors) {
-      maxSimilarity = Math.max(maxSimilarity, computeDotProduct(vector, contextVector));
-    }
-  }
-  return maxSimilarity;
+function hasReusedName(text: string, context: readonly string[][]): boolean {
+  return (text.match(NAME_PATTERN) ?? [])
+    .map((name) => name.toLowerCase())
+    .some((name) => !FUNCTION_WORDS.has(name) && context.some((words) => words.includes(name)));
 }
 
 /** Returns `true` if two consecutive `words` are consecutive in the context too. */
 function hasReusedPhrase(words: readonly string[], context: readonly string[][]): boolean {
-  const contextText = ` ${context.map((sentenceWords) => sentenceWords.join(' ')).join(' . ')} `;
-  return words.slice(1).some((word, index) => contextText.includes(` ${words[index]} ${word} `));
+  return context.some((previousWords) =>
+    previousWords.some((word, index) => {
+      const wordIndex = words.indexOf(word);
+      const nextWord = wordIndex === -1 ? undefined : words[wordIndex + 1];
+      return nextWord !== undefined && nextWord === previousWords[index + 1];
+    }),
+  );
 }
 
 /** Returns the largest share of `words` that one earlier sentence has too, if that is most of it. */
-function measureRepetition(
-  words: readonly string[],
-  previousSentences: readonly (readonly string[])[],
-): number {
+function measureRepetition(words: readonly string[], context: readonly string[][]): number {
   if (words.length === 0) return 0;
-  const shares = previousSentences.map((previousWords) => {
-    const previousSet = new Set(previousWords);
-    const sharedCount = words.filter((word) => previousSet.has(word)).length;
-    const isSubstantial = 2 * sharedCount >= previousSet.size;
+  const shares = context.map((previousWords) => {
+    const sharedCount = words.filter((word) => previousWords.includes(word)).length;
+    const isSubstantial = 2 * sharedCount >= previousWords.length;
     return isSubstantial ? sharedCount / words.length : 0;
   });
   return Math.max(0, ...shares);
@@ -101,14 +128,19 @@ export function scorePredictability(text: string, previousSentences: readonly st
   const context = previousSentences.slice(-MAX_CONTEXT_SENTENCE_COUNT);
   const words = splitWords(text);
   const contextWords = context.map(splitWords);
-  const contentWords = new Set(selectContentWords(words));
-  const contextContentWords = contextWords.map(selectContentWords);
-  const contentLength = Math.log1p(contentWords.size);
+  const contentWords = [...new Set(selectContentWords(words))].map(describeWord);
+  const passage = summarizePassage(
+    contextWords.map((sentenceWords) => selectContentWords(sentenceWords).map(describeWord)),
+  );
+  const contentLength = Math.log1p(contentWords.length);
+  const similarity = computeCosineSimilarity(
+    summarizePassage([contentWords]).vector,
+    passage.vector,
+  );
   const features = {
-    topicSimilarity:
-      measureTopicSimilarity(contentWords, contextContentWords) * Math.sqrt(contentLength),
-    wordReuse: measureWordReuse(contentWords, contextContentWords),
-    wordAssociation: measureWordAssociation(contentWords, contextContentWords),
+    topicSimilarity: similarity * Math.sqrt(contentLength),
+    wordReuse: measureWordReuse(contentWords, passage),
+    nameReuse: Number(hasReusedName(text, contextWords)),
     phraseReuse: Number(hasReusedPhrase(words, contextWords)),
     styleAgreement: measureStyleAgreement(text, context),
     quotationAgreement: measureQuotationAgreement(text, context),

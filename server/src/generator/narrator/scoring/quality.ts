@@ -1,13 +1,15 @@
 /** Rates a sentence by its punchline: a comic word, unlike its neighbours, placed late. */
 import { isForeignText } from '../../language/foreignText.js';
+import { memoizeByWord } from '../../language/memoize.js';
 import { getValence, selectContentWords, splitWords } from '../../language/plainWords.js';
 import {
+  addScaledVector,
   applySigmoid,
-  computeCosineSimilarity,
+  computeDotProduct,
   computeNorm,
   computeWeightedSum,
 } from '../../language/vectorMath.js';
-import { addWordVector, getWordRank, sumWordVectors } from '../../language/wordVectors.js';
+import { getWordVector, VECTOR_DIMENSIONS } from '../../language/wordVectors.js';
 import { measureCliche } from './cliches.js';
 import { scoreComedy } from './comedy.js';
 import { isEnglishSentence, isRepetitive } from './flaws.js';
@@ -27,32 +29,39 @@ const MAX_FLAWED_SCORE = 0.1;
 const FOREIGN_SCORE = 0.35;
 /** A sentence with fewer content words has no setup for its punchline. */
 const MIN_CONTENT_WORD_COUNT = 4;
+/** Below this, the rest of a sentence is only quantisation error. */
+const MIN_REST_SQUARED_NORM = 0.1;
 
-function scorePunchline(words: readonly string[], sentenceVector: Float32Array): number {
-  const scores = words.map((word, index) => {
-    const setupVector = sentenceVector.slice();
-    addWordVector(setupVector, word, -1);
-    const features = {
-      comedy: scoreComedy(word),
-      incongruity: 1 - computeCosineSimilarity(sumWordVectors([word]), setupVector),
-      position: (index + 1) / words.length,
-    };
-    return computeWeightedSum(features, PUNCHLINE_WEIGHTS);
-  });
-  return Math.max(0, ...scores);
+const describeWord = memoizeByWord((word) => {
+  const vector = getWordVector(word);
+  return vector && { vector, comedy: scoreComedy(word), valence: getValence(word) };
+});
+
+/** Returns the cosine similarity of unit `vector` to the rest of `sum`, which includes it. */
+function measureSimilarityToRest(vector: Float32Array, sum: Float32Array, sumNorm: number): number {
+  const product = computeDotProduct(vector, sum);
+  const restSquaredNorm = sumNorm ** 2 - 2 * product + 1;
+  return restSquaredNorm < MIN_REST_SQUARED_NORM ? 0 : (product - 1) / Math.sqrt(restSquaredNorm);
 }
 
 /** Ranges from 0 to 1, and assumes that `text` is an English sentence. */
 export function scoreHumor(text: string): number {
   const allWords = splitWords(text);
-  const words = [...new Set(selectContentWords(allWords))].filter(
-    (word) => getWordRank(word) !== undefined,
-  );
-  const sentenceVector = sumWordVectors(words);
+  const words = [...new Set(selectContentWords(allWords))]
+    .map(describeWord)
+    .filter((word) => word !== undefined);
+  const sum = new Float32Array(VECTOR_DIMENSIONS);
+  for (const { vector } of words) addScaledVector(sum, vector, 1);
+  const sumNorm = computeNorm(sum);
+  const punchlineScores = words.map(({ vector, comedy }, index) => {
+    const incongruity = 1 - measureSimilarityToRest(vector, sum, sumNorm);
+    const position = (index + 1) / words.length;
+    return computeWeightedSum({ comedy, incongruity, position }, PUNCHLINE_WEIGHTS);
+  });
   const features = {
-    punchline: scorePunchline(words, sentenceVector),
-    cohesion: computeNorm(sentenceVector) / (words.length || 1),
-    grimness: -Math.min(0, ...words.map(getValence)),
+    punchline: Math.max(0, ...punchlineScores),
+    cohesion: sumNorm / (words.length || 1),
+    grimness: -Math.min(0, ...words.map(({ valence }) => valence)),
     cliche: measureCliche(allWords),
     brevity: Math.max(0, 1 - words.length / MIN_CONTENT_WORD_COUNT),
   };

@@ -24,12 +24,8 @@ const STYLE_MARKERS: readonly StyleMarker[] = [
   { pattern: PRESENT_TENSE_PATTERN, baseRate: 0.27, weight: 0.5 },
   { pattern: /[?!]/, baseRate: 0.1, weight: 0.3 },
   { pattern: /,/, baseRate: 0.44, weight: 0.6 },
-  { pattern: /\bthe\b/i, baseRate: 0.41, weight: 0.3 },
   { pattern: /\.\.\.|…/, baseRate: 0.03, weight: 0.4 },
   { pattern: /[;—–]|--/, baseRate: 0.04, weight: 0.5 },
-  { pattern: /[()]/, baseRate: 0.015, weight: 0.5 },
-  { pattern: /\w['’]\w/, baseRate: 0.21, weight: 0.2 },
-  { pattern: /\w{9}/, baseRate: 0.35, weight: 0.2 },
   { pattern: /\d/, baseRate: 0.04, weight: 0.5 },
   { pattern: /^.{70}/, baseRate: 0.38, weight: 0.3 },
 ];
