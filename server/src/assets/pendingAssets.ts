@@ -7,6 +7,7 @@ import type { StoryRevision } from '../reveals/story.js';
 import { updateReveal } from '../reveals/updateReveal.js';
 import { assets, type AssetKind, type AssetRow } from './tables.js';
 
+/** Ordered by requester, which is the order in which a transaction must lock several users. */
 export function listPendingAssets(
   executor: Executor,
   roomId: string,
@@ -17,7 +18,8 @@ export function listPendingAssets(
     .from(assets)
     .where(
       and(eq(assets.roomId, roomId), eq(assets.status, 'pending'), inArray(assets.kind, kinds)),
-    );
+    )
+    .orderBy(assets.requestedBy);
 }
 
 export async function findPendingAsset(
@@ -45,25 +47,46 @@ export async function settleAsset(
   return asset;
 }
 
+/** Call it with the room's row locked. Returns `undefined` if the asset is no longer pending. */
+export async function failAsset(
+  transaction: Executor,
+  assetId: string,
+): Promise<AssetRow | undefined> {
+  const asset = await settleAsset(transaction, assetId, { status: 'failed' });
+  if (asset?.requestedBy) {
+    const { requestedBy: userId, kind } = asset;
+    await lockCreditAccount(transaction, userId);
+    await addLedgerEntry(transaction, {
+      userId,
+      delta: CREDIT_COSTS[kind],
+      reason: 'refund',
+      assetId,
+    });
+  }
+  return asset;
+}
+
+export function publishRefund(
+  { events }: AppContext,
+  { roomId, kind, requestedBy }: AssetRow,
+): void {
+  if (!requestedBy) return;
+  events.publishEvent([requestedBy], {
+    type: 'credits.refunded',
+    roomId,
+    kind,
+    amount: CREDIT_COSTS[kind],
+  });
+}
+
 export async function refundAsset(
   context: AppContext,
   storyRevision: StoryRevision,
-  { id: assetId, roomId, kind, requestedBy }: AssetRow,
+  asset: AssetRow,
 ): Promise<void> {
-  const amount = CREDIT_COSTS[kind];
   const isRefunded = await updateReveal(context, storyRevision, {
-    requesterId: requestedBy,
-    async apply(transaction) {
-      const asset = await settleAsset(transaction, assetId, { status: 'failed' });
-      const userId = asset?.requestedBy;
-      if (userId) {
-        await lockCreditAccount(transaction, userId);
-        await addLedgerEntry(transaction, { userId, delta: amount, reason: 'refund', assetId });
-      }
-      return asset !== undefined;
-    },
+    requesterId: asset.requestedBy,
+    apply: async (transaction) => (await failAsset(transaction, asset.id)) !== undefined,
   });
-  if (isRefunded && requestedBy) {
-    context.events.publishEvent([requestedBy], { type: 'credits.refunded', roomId, kind, amount });
-  }
+  if (isRefunded) publishRefund(context, asset);
 }
