@@ -1,23 +1,31 @@
-import { and, eq, ne } from 'drizzle-orm';
-import type { Executor } from '../db/database.js';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { runInTransaction, type Database, type Executor } from '../db/database.js';
 import type { PushSettings, PushToken } from './schemas.js';
 import { pushDevices } from './tables.js';
 
+const PUSH_TOKEN_ADVISORY_LOCK_CLASS = 4;
+
 /** Takes the token from any earlier session on the same phone, such as one before a reinstall. */
-export async function savePushToken(
-  executor: Executor,
+export function savePushToken(
+  database: Database,
   authTokenHash: string,
   pushToken: PushToken,
 ): Promise<void> {
-  await executor
-    .delete(pushDevices)
-    .where(
-      and(eq(pushDevices.token, pushToken.token), ne(pushDevices.authTokenHash, authTokenHash)),
+  return runInTransaction(database, async (transaction) => {
+    // The upsert resolves a conflict on `authTokenHash` only, so writers of one token take turns.
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(${PUSH_TOKEN_ADVISORY_LOCK_CLASS}, hashtext(${pushToken.token}))`,
     );
-  await executor
-    .insert(pushDevices)
-    .values({ authTokenHash, ...pushToken })
-    .onConflictDoUpdate({ target: pushDevices.authTokenHash, set: pushToken });
+    await transaction
+      .delete(pushDevices)
+      .where(
+        and(eq(pushDevices.token, pushToken.token), ne(pushDevices.authTokenHash, authTokenHash)),
+      );
+    await transaction
+      .insert(pushDevices)
+      .values({ authTokenHash, ...pushToken })
+      .onConflictDoUpdate({ target: pushDevices.authTokenHash, set: pushToken });
+  });
 }
 
 export async function getPushSettings(

@@ -160,6 +160,18 @@ describe('turn notifications', () => {
   });
 });
 
+describe('PUT /me/push-token', () => {
+  it('accepts one token from several sessions at once', async () => {
+    const users = await Promise.all(Array.from({ length: 8 }, server.createUser));
+
+    await Promise.all(users.map((user) => registerDevice(user, 'shared-phone')));
+
+    expect(
+      await server.query(`select from push_devices where token = 'shared-phone'`),
+    ).toHaveLength(1);
+  });
+});
+
 describe('push settings', () => {
   it('are off without a push token', async () => {
     const user = await server.createUser();
