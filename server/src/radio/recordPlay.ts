@@ -20,12 +20,13 @@ export async function recordPlay(
   switch (request.event) {
     case 'started':
       return runInTransaction(database, async (transaction) => {
+        // First, so that the user's row is locked before their history, as a deletion locks them.
+        await countPlay(transaction, userId, track.id);
         // A pick entered the history when it was queued, in the order in which it plays.
         if (!request.isAutoDjPick) {
           const history = await lockHistory(transaction, userId);
           await saveHistory(transaction, userId, appendToHistory(history, track.id));
         }
-        await countPlay(transaction, userId, track.id);
       });
     case 'completed':
       if (request.listenedSec < track.durationSec * MIN_FULL_PLAY_FRACTION) return;

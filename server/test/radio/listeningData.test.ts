@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { moveListeningData } from '../../src/radio/moveListeningData.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { addFavorite, endTrack, insertTrack, listTrackIds, startTrack } from './listening.js';
@@ -25,13 +25,42 @@ function countRows(userId: string) {
   );
 }
 
+function waitForBlockedQuery() {
+  const blockedQueries = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  return vi.waitFor(async () => expect(await server.query(blockedQueries)).toHaveLength(1), {
+    timeout: 60_000,
+  });
+}
+
 describe('listening data', () => {
   it('is deleted with its user', async () => {
     const user = await createListener(await insertTrack(server));
 
-    await server.query('delete from users where id = $1', [user.id]);
+    await user.delete('/me').expect(204);
 
     expect(await countRows(user.id)).toEqual([0, 0, 0, 0]);
+  });
+
+  it('is not locked by a play that waits for a deletion, which would deadlock', async () => {
+    const user = await createListener(await insertTrack(server));
+    const trackId = await insertTrack(server);
+    const deletion = await server.context.database.$client.connect();
+    await deletion.query('begin');
+    await deletion.query('select from users where id = $1 for update', [user.id]);
+    const play = Promise.resolve(startTrack(user, trackId));
+    onTestFinished(async () => {
+      await deletion.query('rollback');
+      deletion.release();
+      await play;
+    });
+    await waitForBlockedQuery();
+
+    const { rowCount } = await deletion.query(
+      'select from listening_histories for update skip locked',
+    );
+
+    expect(rowCount).toBe(1);
   });
 
   it('moves to another account', async () => {
