@@ -6,11 +6,13 @@ import { DAY_SEC } from '../http/rateLimiter.js';
 import type { ByteRange, MediaStorage } from './mediaStorage.js';
 
 const UNSATISFIABLE_RANGE = -1;
+/** Express calls a suffix longer than the object unsatisfiable, but RFC 9110 selects all of it. */
+const SUFFIX_RANGE = /^bytes=-[1-9]\d*$/;
 
 /** RFC 9110 lets a server ignore a malformed or multiple range and send the whole object. */
 function parseRange(request: Request, size: number): ByteRange | undefined {
   const ranges = request.range(size, { combine: true });
-  if (ranges === UNSATISFIABLE_RANGE) {
+  if (ranges === UNSATISFIABLE_RANGE && !SUFFIX_RANGE.test(request.get('Range') ?? '')) {
     throw new ApiError('RANGE_NOT_SATISFIABLE', `The object has ${size} bytes`, {
       'Content-Range': `bytes */${size}`,
     });

@@ -51,6 +51,12 @@ describe('GET /media/:id', () => {
     expect(response.body).toEqual(FAKE_IMAGE.subarray(0, 2));
   });
 
+  it('serves the whole object for a suffix range that is longer than it', async () => {
+    const response = await server.anonymous.get(await getUploadUrl()).set('Range', 'bytes=-999999');
+
+    expect(response.body).toEqual(FAKE_IMAGE);
+  });
+
   it('rejects a range past the end', async () => {
     await server.anonymous
       .get(await getUploadUrl())
