@@ -12,16 +12,29 @@ const server = await setUpTestServer({
 });
 
 describe('GET /metrics', () => {
-  it('reports latency, queue depth and job failures', async () => {
-    server.generator.generateSong.mockRejectedValue(new Error('Song failure'));
-    const { creator } = await createRevealedStory(server);
-    await creator.post('/rooms/solo');
+  const getMetrics = async () =>
+    (await server.anonymous.get('/metrics').auth(METRICS_TOKEN, { type: 'bearer' })).text;
 
-    const { text } = await server.anonymous.get('/metrics').auth(METRICS_TOKEN, { type: 'bearer' });
+  it('reports latency by operation and status', async () => {
+    await (await server.createUser()).get('/headlines').expect(200);
 
-    expect(text).toContain('duration_seconds_count{operation="submitSentence",status="201"} 4');
-    expect(text).toContain('balladry_job_queue_depth{job="writeOpener"} 1');
-    expect(text).toContain('balladry_job_failures_total{job="composeSong"} 1');
+    expect(await getMetrics()).toContain(
+      'duration_seconds_count{operation="listHeadlines",status="200"} 1',
+    );
+  });
+
+  it('reports the queue depth by job', async () => {
+    await (await server.createUser()).post('/rooms/solo').expect(201);
+
+    expect(await getMetrics()).toContain('balladry_job_queue_depth{job="writeOpener"} 1');
+  });
+
+  it('counts failed job attempts', async () => {
+    server.generator.generateSong.mockRejectedValueOnce(new Error('Song failure'));
+
+    await createRevealedStory(server);
+
+    expect(await getMetrics()).toContain('balladry_job_failures_total{job="composeSong"} 1');
   });
 
   it("refuses a user's token", async () => {

@@ -7,7 +7,8 @@ import { createNewsFetcher } from '../../src/news/newsFetcher.js';
 
 const ALLOWED_ADDRESS = '127.0.0.1';
 const PAGE = '<title>Goat wins</title>';
-const fetcher = createNewsFetcher({ allowedAddresses: [ALLOWED_ADDRESS] });
+// The timeout is long, so that a loaded machine cannot turn a success into `null`.
+const fetcher = createNewsFetcher({ allowedAddresses: [ALLOWED_ADDRESS], timeoutMs: 60_000 });
 
 async function startServer(listener: RequestListener) {
   const server = createServer(listener).listen(0, ALLOWED_ADDRESS);
@@ -101,10 +102,7 @@ describe('fetchHeadline', () => {
       response.on('close', onClose).writeHead(500).write('unfinished');
     });
 
-    await createNewsFetcher({
-      allowedAddresses: [ALLOWED_ADDRESS],
-      timeoutMs: 60_000,
-    }).fetchHeadline(link);
+    await fetcher.fetchHeadline(link);
 
     await vi.waitFor(() => expect(onClose).toHaveBeenCalled(), { timeout: 10_000 });
   });
