@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { privateKeySchema, serviceAccountJsonSchema } from '../notifications/config.js';
+import { pemSchema, privateKeySchema, serviceAccountJsonSchema } from '../notifications/config.js';
 
 function isCertificate(pem: string): boolean {
   try {
@@ -16,8 +16,7 @@ export const billingConfigShape = {
   APP_STORE_KEY_ID: z.string().optional(),
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_APPLE_ID: z.coerce.number().int().positive().optional(),
-  APP_STORE_ROOT_CERTIFICATE: z
-    .string()
+  APP_STORE_ROOT_CERTIFICATE: pemSchema
     .refine(isCertificate, 'Expected a certificate in PEM format')
     .optional(),
   APP_STORE_BUNDLE_ID: z.string().default('app.balladry'),

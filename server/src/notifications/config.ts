@@ -18,9 +18,13 @@ function parseJson(text: string): unknown {
   }
 }
 
-export const privateKeySchema = z
-  .string()
-  .refine(isPrivateKey, 'Expected a private key in PEM format');
+/** Environment files that allow no line break in a value hold PEM text with `\n` escapes. */
+export const pemSchema = z.string().transform((pem) => pem.replaceAll('\\n', '\n'));
+
+export const privateKeySchema = pemSchema.refine(
+  isPrivateKey,
+  'Expected a private key in PEM format',
+);
 
 const serviceAccountSchema = z.object(
   { project_id: z.string(), client_email: z.string(), private_key: privateKeySchema },

@@ -54,6 +54,17 @@ describe('createPushGateway', () => {
     );
   });
 
+  it('reads a key that is written on one line with escaped line breaks', async () => {
+    const gateway = createGateway({
+      ...APNS_ENVIRONMENT,
+      APNS_PRIVATE_KEY: key.replaceAll('\n', '\\n'),
+    });
+
+    await gateway.sendPush({ platform: 'ios', token: 'phone' }, MESSAGE);
+
+    expect(vi.mocked(createApnsSender).mock.lastCall![0].token).toMatchObject({ key });
+  });
+
   it('creates the FCM client for an Android device', async () => {
     const account = {
       project_id: 'balladry',
