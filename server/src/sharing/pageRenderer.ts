@@ -23,6 +23,7 @@ const STATIC_FILE_URLS = {
   'inter-400.woff2': '@fontsource/inter/files/inter-latin-400-normal.woff2',
   'inter-700.woff2': '@fontsource/inter/files/inter-latin-700-normal.woff2',
   'literata-400.woff2': '@fontsource/literata/files/literata-latin-400-normal.woff2',
+  'literata-600.woff2': '@fontsource/literata/files/literata-latin-600-normal.woff2',
   'literata-400-italic.woff2': '@fontsource/literata/files/literata-latin-400-italic.woff2',
 };
 

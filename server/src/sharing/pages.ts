@@ -3,13 +3,16 @@ import { z } from 'zod';
 import type { Executor } from '../db/database.js';
 import { getOptionalMediaUrl } from '../media/mediaStorage.js';
 import { listAwards } from '../reveals/story.js';
-import { reveals } from '../reveals/tables.js';
+import { reveals, type RevealRow } from '../reveals/tables.js';
 import { isListedStory } from '../rooms/access.js';
 import { selectReadableSentences } from '../rooms/sentenceView.js';
 import { rooms } from '../rooms/tables.js';
 import { parseInviteCode } from '../text/inviteCode.js';
 import { listRoomTracks } from '../tracks/trackView.js';
 import type { Page } from './pageRenderer.js';
+
+/** Some messengers include the punctuation after a link in it. */
+const TRAILING_PUNCTUATION = /\p{P}{1,3}$/u;
 
 const NOT_FOUND_PAGE: Page = {
   template: 'notFound',
@@ -29,7 +32,16 @@ export function getInvitePage(codeInput: string): Page {
   };
 }
 
-export async function getStoryPage(executor: Executor, roomId: string): Promise<Page> {
+/** A starter story has no writers. */
+function formatOverview({ mood, writerCount }: RevealRow, sentenceCount: number): string {
+  const writers = writerCount === 1 ? '1 writer' : `${writerCount} writers`;
+  return [mood, `${sentenceCount} sentences`, writerCount > 0 && writers]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export async function getStoryPage(executor: Executor, idInput: string): Promise<Page> {
+  const roomId = idInput.replace(TRAILING_PUNCTUATION, '');
   if (!z.uuid().safeParse(roomId).success) return NOT_FOUND_PAGE;
   const [story] = await executor
     .select({ reveal: reveals, seedLine: rooms.seedLine, sentences: selectReadableSentences(null) })
@@ -49,10 +61,17 @@ export async function getStoryPage(executor: Executor, roomId: string): Promise<
     audioPath: song?.audioUrl,
     content: {
       roomId,
-      mood: reveal.mood,
+      overview: formatOverview(reveal, sentences.length),
+      song: song && {
+        name: song.styleName ? `${song.styleName} remix` : 'Original song',
+        audioUrl: song.audioUrl,
+      },
       recap: reveal.recap,
       artworkPath: getOptionalMediaUrl(reveal.cover?.artworkMediaId),
-      sentenceCount: sentences.length,
+      awards: awards.map((award) => ({
+        ...award,
+        sentence: sentences.find(({ id }) => id === award.sentenceId),
+      })),
       sentences: sentences.map((sentence) => ({
         ...sentence,
         number: sentence.index + 1,

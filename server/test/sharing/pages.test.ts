@@ -38,8 +38,42 @@ describe('the story page', () => {
 
     const page = await loadPage(`/stories/${room.id}`);
 
-    const counts = ['.artwork', 'li', '.award', 'audio'].map((selector) => page(selector).length);
+    const counts = ['.artwork', 'li', 'li .award', 'audio'].map(
+      (selector) => page(selector).length,
+    );
     expect(counts).toEqual([1, 5, 3, 1]);
+  });
+
+  it("shows the narrator's reason for each award", async () => {
+    const { room } = await createRevealedStory(server);
+
+    const page = await loadPage(`/stories/${room.id}`);
+
+    expect(page('.citation.gold .reason').text()).toBe('The fake gold citation.');
+  });
+
+  it('says so while the song is missing', async () => {
+    server.generator.generateSong.mockRejectedValue(new Error('Song failure'));
+    const { room } = await createRevealedStory(server);
+
+    const page = await loadPage(`/stories/${room.id}`);
+
+    expect(page('.song h2').text()).toBe('The song isn’t ready yet');
+  });
+
+  it('does not name the author of a removed sentence', async () => {
+    const { room } = await createRevealedStory(server);
+    await server.query('update sentences set removed_at = now() where index = 4');
+
+    const page = await loadPage(`/stories/${room.id}`);
+
+    expect(page('li:last-child p').text()).toBe('This sentence was removed.');
+  });
+
+  it('opens from a link that includes the punctuation after it', async () => {
+    const { room } = await createRevealedStory(server);
+
+    await server.anonymous.get(`/stories/${room.id}).`).expect(200);
   });
 
   it('has an absolute Open Graph image', async () => {
