@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import compromise from 'compromise';
 import { splitWords } from '../../src/generator/language/plainWords.js';
 import { tokenizeText } from '../../src/generator/language/tokens.js';
 import { redactPersonNames } from '../../src/generator/names/redactPersonNames.js';
 import { createNarrator } from '../../src/generator/narrator/narrator.js';
+import { createRandomSource, pickItem } from '../../src/generator/random.js';
 import { formatShare, readHeadlines } from './dataSets.js';
 import { HEADLINE_NAME_WORDS, LABELLED_HEADLINE_COUNT } from './headlineNames.js';
 
@@ -28,9 +30,21 @@ function listIdentifyingWords(name: string): string[] {
   return splitWords(name).filter((word) => word.length > 1 && !tokenizeText(word)[0]?.isStopWord);
 }
 
-/** Reads the CoNLL format: a token and its tag on each line, and a blank line after each text. */
-function readWnutTexts(dataDirectory: string): LabelledText[] {
-  const content = readFileSync(join(dataDirectory, 'wnut17-dev.conll'), 'utf8');
+/** Replaces each name with one from compromise's lexicon, which redaction does not read. */
+function substituteNames(conllText: string): string {
+  const { lexicon } = (compromise.model() as { one: { lexicon: Record<string, unknown> } }).one;
+  const names = Object.keys(lexicon).filter((word) =>
+    /^(?:MaleName|FemaleName|FirstName|LastName|Person)$/.test(String(lexicon[word])),
+  );
+  const random = createRandomSource(2);
+  return conllText.replace(/(.+)\tB-person(?:\n.+\tI-person)*/g, (_, firstWord: string) => {
+    const name = pickItem(random, names);
+    return `${/^\p{Lu}/u.test(firstWord) ? CASINGS['Title Case']!(name) : name}\tB-person`;
+  });
+}
+
+/** Parses the CoNLL format: a token and its tag on each line, and a blank line after each text. */
+function parseWnutTexts(content: string): LabelledText[] {
   const removeTags = (lines: string): string => lines.replace(/\t.*\n?/g, ' ').trim();
   return content
     .trim()
@@ -86,7 +100,9 @@ function describeNounRetention(headlines: string[], applyCasing: (text: string) 
 }
 
 export async function evaluateNames({ dataDirectory }: { dataDirectory: string }): Promise<void> {
-  await printRemoval('WNUT-17', readWnutTexts(dataDirectory));
+  const conllText = readFileSync(join(dataDirectory, 'wnut17-dev.conll'), 'utf8');
+  await printRemoval('WNUT-17', parseWnutTexts(conllText));
+  await printRemoval('WNUT-17 with other names', parseWnutTexts(substituteNames(conllText)));
 
   const headlines = readHeadlines(dataDirectory).slice(-LABELLED_HEADLINE_COUNT);
   for (const [casing, applyCasing] of Object.entries(CASINGS)) {

@@ -70,6 +70,12 @@ export const DETERMINERS = createWordSet(`
   a an the this that these those my your his her its our their some any no every each another
 `);
 
+/** Words that headlines omit, so that a sentence with one is written with its articles. */
+export const PROSE_MARKERS = createWordSet(`
+  i im me my we our you your ur he she him is are was were do does did dont lol lmao omg
+  hey please thanks
+`);
+
 /** Verbs whose bare subject in a headline is usually a person. */
 export const REPORTING_VERBS = createWordSet(`
   says said tells told denies denied admits resigns resigned quits tweets tweeted slams blasts

@@ -1,101 +1,14 @@
 import { getNounSenses, isCommonLemma } from '../language/wordNet.js';
-import {
-  DETERMINERS,
-  HONORIFICS,
-  NAME_PARTICLES,
-  OCCUPATION_TITLES,
-  REPORTING_VERBS,
-  TWO_WORD_NAMES,
-} from './nameWords.js';
-import { classifyWord, isGivenName, isNonPersonProperNoun, type WordKind } from './wordKinds.js';
+import { DETERMINERS, HONORIFICS, OCCUPATION_TITLES, REPORTING_VERBS } from './nameWords.js';
+import { readWords, type Word } from './newsWords.js';
+import { findPossibleNicknames } from './nicknames.js';
+import { isGivenName } from './wordKinds.js';
 
 const REPLACEMENT = 'someone';
-/** A handle or hashtag, or a word (group 1) with an optional clitic (group 2). */
-const WORD_PATTERN =
-  /[@#][\p{L}\d_]+|(\d*\p{L}[\p{L}\p{M}\d]*?(?:['’]\p{L}{3,})?)(n['’]t|['’](?:s|d|m|ll|re|ve))?(?![\p{L}\p{M}\d])/giu;
-const NUMBER_WITH_UNIT_PATTERN = /^\d+(?:st|nd|rd|th|s|k|m|bn|am|pm|ft|kg|km|lb|mph)$/;
-/** What may separate the parts of one name: "Jean-Luc", "J. K. Rowling". */
-const NAME_SEPARATOR_PATTERN = /^(?:\s+|-)$/;
-const ABBREVIATION_SEPARATOR_PATTERN = /^\s*\.\s*$/;
 /** Title Case leaves short words in lower case. */
 const MAX_MINOR_WORD_LENGTH = 3;
 /** Low, so that a rare given name counts: a lost noun costs less than a leaked surname. */
 const MIN_PREFIX_SIMILARITY = 0.25;
-
-interface Word {
-  /** Lower case, without accents or the clitic. */
-  normal: string;
-  kind: WordKind;
-  startIndex: number;
-  /** Excludes the clitic, so that a possessive survives. */
-  endIndex: number;
-  isCapitalized: boolean;
-  isPossessive: boolean;
-  isSentenceStart: boolean;
-  /** `true` if no punctuation separates this word from the previous one. */
-  isAdjacent: boolean;
-}
-
-function getWordKind(normal: string, clitic: string): WordKind {
-  if (/^n/i.test(clitic) || NUMBER_WITH_UNIT_PATTERN.test(normal)) return 'function';
-  if (/^[@#]/.test(normal) || HONORIFICS.has(normal)) return 'name';
-  return classifyWord(normal);
-}
-
-function splitWords(text: string): Word[] {
-  const words: Word[] = [];
-  let separatorIndex = 0;
-  for (const match of text.matchAll(WORD_PATTERN)) {
-    const [matchedText, stem = matchedText, clitic = ''] = match;
-    const normal = stem.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
-    const previous = words.at(-1);
-    const separator = text.slice(separatorIndex, match.index);
-    const isAfterAbbreviation =
-      previous !== undefined &&
-      (previous.normal.length === 1 || HONORIFICS.has(previous.normal)) &&
-      ABBREVIATION_SEPARATOR_PATTERN.test(separator);
-    words.push({
-      normal,
-      kind: getWordKind(normal, clitic),
-      startIndex: match.index,
-      endIndex: match.index + stem.length,
-      isCapitalized: stem !== stem.toLowerCase(),
-      isPossessive: /s$/i.test(clitic),
-      isSentenceStart: !previous || (/[.!?:|"“‘\n]/.test(separator) && !isAfterAbbreviation),
-      isAdjacent: isAfterAbbreviation || NAME_SEPARATOR_PATTERN.test(separator),
-    });
-    separatorIndex = match.index + matchedText.length;
-  }
-  return words;
-}
-
-/** Marks both words of a two-word proper noun, such as "North Korea" or "White House". */
-function markProperCompounds(words: Word[]): void {
-  for (const [index, word] of words.entries()) {
-    const previous = words[index - 1];
-    if (previous === undefined || !word.isAdjacent || !word.isCapitalized) continue;
-    if (
-      previous.kind !== 'function' &&
-      isNonPersonProperNoun(`${previous.normal} ${word.normal}`)
-    ) {
-      previous.kind = word.kind = 'proper';
-    }
-  }
-}
-
-/** Marks a listed name of two ordinary words, and a particle before a name. */
-function markNameCompounds(words: Word[]): void {
-  for (const [index, word] of words.entries()) {
-    const previous = words[index - 1];
-    if (previous === undefined || !word.isAdjacent) continue;
-    const isAfterDeterminer = DETERMINERS.has(words[index - 2]?.normal ?? '');
-    if (TWO_WORD_NAMES.has(`${previous.normal} ${word.normal}`) && !isAfterDeterminer) {
-      previous.kind = word.kind = 'name';
-    } else if (NAME_PARTICLES.has(previous.normal) && word.kind === 'name') {
-      previous.kind = 'name';
-    }
-  }
-}
 
 /** Returns `true` for Title Case and for capitals, where a capital letter does not mark a name. */
 function isTitleCase(words: Word[]): boolean {
@@ -145,16 +58,18 @@ function isNamePrefix({ normal, isPossessive }: Word): boolean {
 }
 
 function findNames(words: Word[]): Set<Word> {
+  const nicknames = findPossibleNicknames(words);
   const isCapitalInformative = !isTitleCase(words);
   const isLowerCaseInformative = areNamesCapitalized(words);
   const names = new Set<Word>();
 
   function isName(word: Word, previous?: Word, next?: Word): boolean {
-    if (word.kind === 'name') return true;
+    if (word.kind === 'name' || nicknames.has(word)) return true;
     if (word.kind === 'function' || OCCUPATION_TITLES.has(word.normal)) return false;
     if (!word.isCapitalized && isLowerCaseInformative) return false;
     if (previous !== undefined && names.has(previous) && isNamePrefix(previous)) return true;
     if (word.kind === 'proper') return false;
+    if (word.isCapitalized && next !== undefined && nicknames.has(next)) return true;
     if (word.isCapitalized && isCapitalInformative && !word.isSentenceStart) return true;
     return isNameInContext(word, previous, next);
   }
@@ -175,9 +90,7 @@ function findNames(words: Word[]): Set<Word> {
  * only if it is a dictionary word that does not act as a name, so unknown words are replaced too.
  */
 export function redactPersonNames(text: string): string {
-  const words = splitWords(text);
-  markProperCompounds(words);
-  markNameCompounds(words);
+  const words = readWords(text);
   const names = findNames(words);
   let redactedText = '';
   let copiedLength = 0;

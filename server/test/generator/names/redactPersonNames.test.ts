@@ -40,6 +40,23 @@ describe('redactPersonNames', () => {
     expect(redactPersonNames('goat bites cook twice')).toBe('goat bites someone twice');
   });
 
+  it.each([
+    ['as the subject of prose', 'Teapot is my hero', 'someone is my hero'],
+    ['as a form of address', 'where are you teapot', 'where are you someone'],
+  ])('replaces a bare noun %s', (_role, text, expected) => {
+    expect(redactPersonNames(text)).toBe(expected);
+  });
+
+  it('keeps a bare noun in a headline that follows a comment', () => {
+    const text = 'You must read this: Goat opens bakery';
+
+    expect(redactPersonNames(text)).toBe(text);
+  });
+
+  it('replaces a role that a name qualifies', () => {
+    expect(redactPersonNames('Goat bites Okonkwo lawyer')).toBe('Goat bites someone');
+  });
+
   it('keeps that word after an article', () => {
     expect(redactPersonNames('goat bites the cook')).toBe('goat bites the cook');
   });
