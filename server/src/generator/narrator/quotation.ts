@@ -5,6 +5,7 @@ import type { AnalyzedSentence } from './analysis/story.js';
 
 const URL_PATTERN = /https?:|www\./i;
 const MAX_CODE_POINTS_PER_WORD = 8;
+const MIN_CLAUSE_SHARE = 0.6;
 const graphemeSegmenter = new Intl.Segmenter();
 
 function truncateCodePoints(text: string, maxCodePointCount: number): string {
@@ -16,8 +17,10 @@ function truncateCodePoints(text: string, maxCodePointCount: number): string {
   return truncatedText;
 }
 
-/** A cut quotation should not end in "of the". */
-function trimFunctionWords(text: string): string {
+/** A cut quotation ends with a clause if that keeps most of it, and never in "of the". */
+function trimEnding(text: string): string {
+  const clauses = /^.+(?=[,;.!?] | (?:and|but|because|while|until) )/.exec(text)?.[0] ?? '';
+  if (clauses.length >= MIN_CLAUSE_SHARE * text.length) return clauses;
   const words = text.split(' ');
   const lastIndex = words.findLastIndex((word) => !FUNCTION_WORDS.has(word.toLowerCase()));
   return lastIndex === -1 ? text : words.slice(0, lastIndex + 1).join(' ');
@@ -36,9 +39,7 @@ export function formatQuotation(text: string, maxWordCount: number): string | un
   const words = fullText.split(' ').slice(0, maxWordCount).join(' ');
   const shortText = truncateCodePoints(words, maxWordCount * MAX_CODE_POINTS_PER_WORD);
   if (!hasVisibleContent(shortText)) return undefined;
-  return shortText === fullText
-    ? fullText
-    : `${trimFunctionWords(shortText).replace(/[\s.,;:]+$/, '')}…`;
+  return shortText === fullText ? fullText : `${trimEnding(shortText).replace(/[\s.,;:]+$/, '')}…`;
 }
 
 /** Returns what a player wrote of `sentence`: all of it, or an opener's seed. A link is not quoted. */

@@ -6,7 +6,7 @@ import { findPlayerText, formatQuotation } from './quotation.js';
 import { EARNEST_MOODS } from './scoring/mood.js';
 import { scoreHumor } from './scoring/quality.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
-import { hasSlot, tryRenderTemplate, type Slots } from './template.js';
+import { capitalizeText, hasSlot, tryRenderTemplate, type Slots } from './template.js';
 import {
   EARNEST_CLAUSES,
   MOOD_VERDICTS,
@@ -20,7 +20,10 @@ const MAX_RECAP_LENGTH = 220;
 /** For the beginning, and for the ending. */
 const MAX_EDGE_LENGTH = 90;
 const MAX_QUOTE_WORD_COUNT = 16;
-const CUT_QUOTE_WORD_COUNT = 8;
+/** A quotation that must be cut keeps the most words that fit. */
+const CUT_QUOTE_WORD_COUNTS = [13, 10, 8];
+/** A closing line that tells nothing of the story. */
+const SIGN_OFF_PATTERN = /^(?:(?:the )?end|fin|lol|lmao|haha+|ok|okay|idk)\W*$/i;
 const COUNT_WORDS = 'two three four five six seven eight nine ten'.split(' ');
 const WRY_CLAUSES = { beginning: RECAP_BEGINNINGS, middle: RECAP_MIDDLES, ending: RECAP_ENDINGS };
 
@@ -34,6 +37,11 @@ interface RecapInput {
 interface Stage {
   templates: readonly string[];
   maxLength: number;
+}
+
+/** A quotation may open a sentence of the recap, so it gets the capitals that its writer omitted. */
+function quoteSentence(text: string, maxWordCount: number): string | undefined {
+  return formatQuotation(capitalizeText(text).replace(/(?<= )i(?=['’ ])/g, 'I'), maxWordCount);
 }
 
 /** Fills one of the stage's templates that use `slotName`, or any of them if it is omitted. */
@@ -57,7 +65,7 @@ function describeSentence(
   stage: Stage,
 ): string | undefined {
   const { subject, quotableText } = findPlayerText(sentence);
-  const quote = formatQuotation(quotableText, MAX_QUOTE_WORD_COUNT);
+  const quote = quoteSentence(quotableText, MAX_QUOTE_WORD_COUNT);
   const entities = collectEntities([sentence]).filter(({ phrase }) => !phrase.isPlural);
   return (
     tryRenderClause(random, stage, { event: findEvent(sentence) }, 'event') ??
@@ -95,7 +103,9 @@ function describeEdge(
     sentences.map((sentence) => findPlayerText(sentence).quotableText).find(Boolean) ?? '';
   return (
     describeStage(random, sentences.slice(0, 1), stage) ??
-    tryRenderClause(random, stage, { quote: formatQuotation(text, CUT_QUOTE_WORD_COUNT) }, 'quote')
+    CUT_QUOTE_WORD_COUNTS.map((wordCount) =>
+      tryRenderClause(random, stage, { quote: quoteSentence(text, wordCount) }, 'quote'),
+    ).find(Boolean)
   );
 }
 
@@ -131,7 +141,9 @@ export function writeRecap(random: RandomSource, input: RecapInput): string {
   const isEarnest = EARNEST_MOODS.includes(mood);
   const clauses = isEarnest ? EARNEST_CLAUSES : WRY_CLAUSES;
   // The players' last sentence is the ending, even if the narrator answered it.
-  const lastIndex = input.story.findLastIndex(({ isNarrated }) => !isNarrated);
+  const lastIndex = input.story.findLastIndex(
+    ({ isNarrated, text }) => !isNarrated && !SIGN_OFF_PATTERN.test(text),
+  );
   const story = input.story.slice(0, Math.max(lastIndex, 0) + 1);
   const beginning = describeEdge(random, story.slice(0, 1), clauses.beginning);
   if (beginning === undefined && story.length > 1) {

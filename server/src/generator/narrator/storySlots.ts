@@ -88,12 +88,16 @@ interface StorySlotOptions {
 
 export function createStorySlots(random: RandomSource, options: StorySlotOptions): Slots {
   const { entities, actionSentences, focus } = options;
-  const pickFirst = (kind: NounKind): NounPhrase | undefined =>
-    focus?.kind === kind ? focus : pickPhrase(random, entities, kind);
+  // "One of the raccoons" is clumsy, so a plural fills a slot only where nothing else can.
+  const singularEntities = entities.filter(({ phrase }) => !phrase.isPlural);
+  const pickFirst = (kind: NounKind, fallbackEntities = entities): NounPhrase | undefined =>
+    focus?.kind === kind
+      ? focus
+      : (pickPhrase(random, singularEntities, kind) ?? pickPhrase(random, fallbackEntities, kind));
   const hero = pickFirst('character');
-  const other = pickPhrase(random, entities, 'character', hero);
-  const object = pickFirst('object');
-  const prop = pickPhrase(random, entities, 'object', object);
+  const other = pickPhrase(random, singularEntities, 'character', hero);
+  const object = pickFirst('object', hero === undefined ? entities : []);
+  const prop = pickPhrase(random, singularEntities, 'object', object);
   const location = pickFirst('location');
   const topic = pickFirst('concept');
   const definiteLocation = location && formatDefinite(location);

@@ -7,6 +7,7 @@ import { fillFillers } from '../../../src/generator/narrator/template.js';
 import * as citations from '../../../src/generator/narrator/templates/citations.js';
 import * as continuations from '../../../src/generator/narrator/templates/continuations.js';
 import * as newsOpeners from '../../../src/generator/narrator/templates/newsOpeners.js';
+import * as openerLeads from '../../../src/generator/narrator/templates/openerLeads.js';
 import * as photoOpeners from '../../../src/generator/narrator/templates/photoOpeners.js';
 import * as promptOpeners from '../../../src/generator/narrator/templates/promptOpeners.js';
 import { PROMPTS } from '../../../src/generator/narrator/templates/prompts.js';
@@ -27,13 +28,14 @@ function listTemplates(value: unknown): string[] {
 
 describe.each([
   ['prompt openers', promptOpeners, 100, `${STORY_SLOTS} premise subject question quote`],
+  ['opener leads', openerLeads, 40, ''],
   ['photo openers', photoOpeners, 20, 'scene color subject quote'],
   ['news openers', newsOpeners, 20, 'realm aHero subject secondSubject do doing'],
   ['twists', twists, 150, STORY_SLOTS],
-  ['continuations', continuations, 150, STORY_SLOTS],
+  ['continuations', continuations, 150, `${STORY_SLOTS} quote`],
   ['titles', titles, 60, `${STORY_SLOTS} heroes quote`],
   ['recap clauses', recaps, 150, `${STORY_SLOTS} event subject quote writers`],
-  ['citations', citations, 30, `${STORY_SLOTS} word`],
+  ['citations', citations, 30, `${STORY_SLOTS} word quote`],
   ['prompts', PROMPTS, 200, ''],
 ])('%s', (_, source, minCount, slotNames) => {
   const templates = listTemplates(source);

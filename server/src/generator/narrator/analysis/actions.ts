@@ -56,12 +56,16 @@ function lacksArticle({ kind, lemma, isName, isPlural, hasDeterminer }: NounPhra
 
 /** A possessive or demonstrative would lose its referent, so it becomes "the". */
 function formatComplement({ verbIndex, complement, phrases: [phrase] }: Predicate): string {
-  const text = joinTokens(
-    complement.map((token) =>
-      POSSESSIVE_PATTERN.test(token.normal) ? { ...token, text: 'the' } : token,
-    ),
+  const objectIndex = Number(PARTICLE_PATTERN.test(complement[0]?.normal ?? ''));
+  const needsArticle = phrase?.startIndex === verbIndex + 1 + objectIndex && lacksArticle(phrase);
+  return joinTokens(
+    complement.map((token, index) => {
+      if (POSSESSIVE_PATTERN.test(token.normal)) return { ...token, text: 'the' };
+      return needsArticle && index === objectIndex
+        ? { ...token, text: `the ${token.text}` }
+        : token;
+    }),
   );
-  return phrase?.startIndex === verbIndex + 1 && lacksArticle(phrase) ? `the ${text}` : text;
 }
 
 function isUnusableWord({ normal, lemma }: Token): boolean {

@@ -18,7 +18,8 @@ export const OBJECT_NOUNS = createWordSet(`
   phone chest mug tank bill check will card piano mirror sock key ring fridge taco cookie
   table glass television magazine football baseball basketball soda battery whistle brush chain
   crystal arrow tattoo outfit prize album novel video radio alarm orange honey nail seat screw beef
-  trailer fry hood doughnut wand spoon putter
+  trailer fry hood doughnut wand spoon putter coaster folder poster drawer freezer sweater diaper burner
+  dishwasher duster hanger lighter heater cracker wrapper sticker ruler marker
 `);
 
 /** Nouns that are locations, by the preposition that they take. */
@@ -55,7 +56,7 @@ export const IGNORED_NOUNS = createWordSet(`
   male female member story guy best worst little sir darling sweetheart sweetie babe fellow
   master counsel youth mankind cattle rip mine haven art track feed wash release base crack load
   coast climb spit slide wrap strip diet stretch transport lick structure setup addition universe
-  facility equipment product virus shooter hostage poker
+  gaze glance core landing facility equipment product virus shooter hostage poker
 `);
 
 /** Subjects that the narrator does not joke about. */
@@ -82,7 +83,7 @@ export const MASS_NOUNS = createWordSet(`
 /** Adjectives that make no sense once their noun is taken out of its sentence. */
 export const IGNORED_MODIFIERS = createWordSet(`
   other same own first last next whole entire only few many several more most much such very
-  certain single various previous following nearest best worst good real right wrong
+  sorry third certain single various previous following nearest best worst good real right wrong
 `);
 
 /** Verbs that are not actions, or whose complement is rarely a plain noun phrase. */

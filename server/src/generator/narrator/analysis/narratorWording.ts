@@ -5,6 +5,7 @@ import { capitalizeText } from '../template.js';
 import * as continuations from '../templates/continuations.js';
 import { FILLERS } from '../templates/fillers.js';
 import { GENERIC_NEWS_OPENERS, NEWS_OPENERS, NEWS_REALMS } from '../templates/newsOpeners.js';
+import { EVENT_LEADS, LEADS } from '../templates/openerLeads.js';
 import { CAPTIONED_PHOTO_OPENERS, PHOTO_OPENERS } from '../templates/photoOpeners.js';
 import * as promptOpeners from '../templates/promptOpeners.js';
 import { GENERIC_TWISTS, TWISTS } from '../templates/twists.js';
@@ -32,6 +33,19 @@ const getMatchersByKeyword = createLazyLoader(() => {
   return matchersByKeyword;
 });
 
+/** A player may begin a sentence with the same words, so a lead alone identifies nothing. */
+const getLeadMatchers = createLazyLoader(() =>
+  [...LEADS, ...EVENT_LEADS].map(createTemplateMatcher),
+);
+
+function findLead(opener: string): { template: string; length: number } | undefined {
+  for (const { template, match } of getLeadMatchers()) {
+    const result = match(opener);
+    if (result !== null) return { template, length: result[0].length };
+  }
+  return undefined;
+}
+
 function listMatches(text: string): { template: string; result: RegExpExecArray }[] {
   const matches = [];
   for (const keyword of new Set(['', ...text.split(' ')])) {
@@ -54,8 +68,9 @@ export function findUsedTemplates(sentences: readonly string[]): Set<string> {
 
 /** Returns the lower-case words that the narrator supplied, or `undefined` for a player's line. */
 export function findNarratorWording(sentence: string): Set<string> | undefined {
-  const wording = findTemplates(sentence).join(' ');
-  if (wording === '') return undefined;
+  const templates = findTemplates(sentence);
+  if (templates.length === 0) return undefined;
+  const wording = [findLead(sentence)?.template ?? '', ...templates].join(' ');
   const fillers = Object.entries(FILLERS)
     .flatMap(([name, values]) => (wording.includes(`{${name}}`) ? values : []))
     .filter((value) => sentence.toLowerCase().includes(value.toLowerCase()));
@@ -65,9 +80,8 @@ export function findNarratorWording(sentence: string): Set<string> | undefined {
 
 /** Returns the part of an opener that came from the room's seed: a noun phrase or a quotation. */
 export function findSeed(opener: string): { subject?: string; quote?: string } {
-  const lead = listMatches(opener).find(({ template }) => template.endsWith(','))?.result[0] ?? '';
   // Of two templates that match, the longer one leaves less of its wording in the seed.
-  const groups = [opener.slice(lead.length).trimStart(), opener]
+  const groups = [opener.slice(findLead(opener)?.length).trimStart(), opener]
     .flatMap((text) =>
       listMatches(text).sort((first, second) => second.template.length - first.template.length),
     )

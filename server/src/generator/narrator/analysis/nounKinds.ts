@@ -38,7 +38,7 @@ const KINDS_BY_CATEGORY: Partial<Record<NounCategory, NounKind>> = {
 };
 /** WordNet files body parts under "animal" too. */
 const CHARACTER_HYPERNYMS = new Set(['organism', 'imaginary being', 'spiritual being']);
-const LOCATION_HYPERNYMS = new Set(['building', 'room', 'housing', 'place of business']);
+const LOCATION_HYPERNYMS = new Set(['building', 'room', 'housing', 'place of business', 'area']);
 
 const getProfanityMatcher = createLazyLoader(() => {
   const obscenity: typeof Obscenity = createRequire(import.meta.url)('obscenity');

@@ -1,5 +1,6 @@
 import type { Token } from '../../language/tokens.js';
 import { getNounSenses, isDictionaryWord, type NounCategory } from '../../language/wordNet.js';
+import { OCCUPATION_TITLES } from '../../names/nameWords.js';
 import { classifyWord, isGivenName } from '../../names/wordKinds.js';
 import { capitalizeText } from '../template.js';
 import { IGNORED_MODIFIERS, NON_NAMES, PLURAL_ONLY_NOUNS } from './lexicon.js';
@@ -27,6 +28,8 @@ const DETERMINER_PATTERN =
 const PLAIN_WORD_PATTERN = /^\p{L}[\p{L}-]{1,19}$/u;
 const FAMILY_NAME_PATTERN = /^(?:grandma|grandpa|granny|mom|mum|dad|nana)$/;
 const TITLE_PATTERN = /^(?:Mr|Mrs|Ms|Dr)\.?$/;
+/** Such as "HR" or "TV"; a longer one, such as "NASA", can act like a person. */
+const ACRONYM_PATTERN = /^[A-Z]{2}$/;
 const MAX_NAME_WORD_COUNT = 3;
 /** A capitalised word of these categories, such as "Humanity", is not a character's name. */
 const ABSTRACT_CATEGORIES = new Set<NounCategory | undefined>(['attribute', 'feeling', 'state']);
@@ -46,6 +49,14 @@ export function isVerb(token: Token | undefined): boolean {
   return token?.partOfSpeech === 'VERB' || token?.partOfSpeech === 'AUX';
 }
 
+/** "bob sighed" has no article, which the noun "bob" would need. */
+function isBareSubject(tokens: readonly Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  const isModified = isDeterminer(previous) || isModifier(tokens, index - 1);
+  const isSubject = isNoun(tokens[index]) && isVerb(tokens[index + 1]) && !isVerb(previous);
+  return isSubject && (!isModified || OCCUPATION_TITLES.has(previous!.normal));
+}
+
 function isNameWord(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   if (token === undefined || token.isStopWord) return false;
@@ -54,6 +65,7 @@ function isNameWord(tokens: readonly Token[], index: number): boolean {
   if (FAMILY_NAME_PATTERN.test(token.normal)) return !isDeterminer(tokens[index - 1]);
   if (!isCapitalized(token.text)) {
     if (!isGivenName(token.normal)) return false;
+    if (isBareSubject(tokens, index)) return true;
     const isMostlyName = classifyWord(token.normal) === 'name' && !isDeterminer(tokens[index - 1]);
     return isMostlyName || !isCommonWord(token);
   }
@@ -76,6 +88,7 @@ function classifyName(tokens: readonly Token[], start: number, end: number): Nou
     if (tokens[end]?.partOfSpeech === 'VERB' && start === 0) return 'character';
     return sense.category === 'location' && !isPersonName ? 'location' : undefined;
   }
+  if (words.length === 1 && ACRONYM_PATTERN.test(tokens[start]!.text)) return undefined;
   const isAbstraction = words.length === 1 && ABSTRACT_CATEGORIES.has(sense?.category);
   return isPersonName || (isActor && !isAbstraction) ? 'character' : undefined;
 }

@@ -21,6 +21,18 @@ export interface AnalyzedSentence {
 /** The most that a writer can see. */
 const RECENT_SENTENCE_COUNT = VISIBLE_COUNT_RANGE.maximum;
 
+/** "The cat is secretly a lawyer" has one character, not two. */
+function isPredicateNoun(tokens: Token[], phrases: NounPhrase[], phrase: NounPhrase): boolean {
+  if (phrase.kind !== 'character' || phrase.isName) return false;
+  const verbIndex = tokens.findLastIndex(
+    ({ partOfSpeech }, index) => index < phrase.startIndex && partOfSpeech !== 'ADV',
+  );
+  return (
+    ['be', 'become'].includes(tokens[verbIndex]?.lemma ?? '') &&
+    phrases.some(({ kind, endIndex }) => kind === 'character' && endIndex === verbIndex)
+  );
+}
+
 export function analyzeSentence(text: string): AnalyzedSentence {
   const tokens = readTokens(text);
   const narratorWords = findNarratorWording(text);
@@ -33,7 +45,10 @@ export function analyzeSentence(text: string): AnalyzedSentence {
     (predicate) =>
       !narratorWords?.has(predicate.verb.normal) && predicate.phrases.every(isOwnPhrase),
   );
-  return { text, tokens, phrases: phrases.filter(isOwnPhrase), predicates, isNarrated };
+  const mentions = phrases.filter(
+    (phrase) => isOwnPhrase(phrase) && !isPredicateNoun(tokens, phrases, phrase),
+  );
+  return { text, tokens, phrases: mentions, predicates, isNarrated };
 }
 
 /** Analyses the last few of `texts`, or all of them if those few mention nothing usable. */

@@ -4,7 +4,7 @@ import { isDictionaryWord } from '../../language/wordNet.js';
 
 const INDEFINITE_PRONOUN_PATTERN = /^(?:every|some|any|no)(?:one|body|thing)$/;
 const ARTICLE_PATTERN = /^(?:an?|the|my|your|his|our|their|its)$/;
-const OBJECT_PRONOUN_PATTERN = /^(?:me|him|us|them)$/;
+const OBJECT_START_PATTERN = /^(?:me|him|us|them|another|every(?:one|body|thing)?)$/;
 const NOMINAL_TAGS = new Set(['NOUN', 'PROPN', 'ADJ']);
 
 function findVerbLemma({ normal }: Token): string | undefined {
@@ -33,9 +33,9 @@ function isHiddenVerb(tokens: readonly Token[], index: number): boolean {
   const isIndefiniteSubject = /^an?$/.test(opener?.normal ?? '') && previous.normal !== 'few';
   if (isThirdPerson && isIndefiniteSubject && isDictionaryWord(previous.lemma, 'noun')) return true;
   if (previous.partOfSpeech === 'ADJ') return false;
-  if (
-    [ARTICLE_PATTERN, OBJECT_PRONOUN_PATTERN].some((pattern) => pattern.test(next?.normal ?? ''))
-  ) {
+  // "Dinosaurs return": a plural does not modify a noun.
+  if (index === 1 && previous.normal === `${previous.lemma}s` && !next?.isWord) return true;
+  if ([ARTICLE_PATTERN, OBJECT_START_PATTERN].some((pattern) => pattern.test(next?.normal ?? ''))) {
     return true;
   }
   const isPunctuatedSentence = /^[.!]/.test(tokens.at(-1)!.text);
@@ -59,20 +59,24 @@ function isHiddenNoun(tokens: readonly Token[], index: number): boolean {
   );
 }
 
-/** "Sarah married the shark" has an adjective, and no verb, according to the tagger. */
-function isHiddenPastVerb(tokens: readonly Token[], index: number): boolean {
+/** "Sarah married the shark" and "Friends open a bakery" have an adjective according to the tagger. */
+function isVerbTaggedAsAdjective(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index]!, tokens[index + 1]];
+  const nextTags = token.normal.endsWith('ed') ? ['DET', 'ADP'] : ['DET'];
   return (
     token.partOfSpeech === 'ADJ' &&
-    token.normal.endsWith('ed') &&
     ['NOUN', 'PROPN', 'PRON'].includes(previous?.partOfSpeech ?? '') &&
-    ['DET', 'ADP'].includes(next?.partOfSpeech ?? '')
+    nextTags.includes(next?.partOfSpeech ?? '')
   );
 }
 
 function repairToken(token: Token, index: number, tokens: readonly Token[]): Token {
   if (INDEFINITE_PRONOUN_PATTERN.test(token.normal)) {
     return { ...token, partOfSpeech: 'PRON', isStopWord: true };
+  }
+  // An untagged word after an article is a noun: "my ex".
+  if (token.partOfSpeech === 'X' && ARTICLE_PATTERN.test(tokens[index - 1]?.normal ?? '')) {
+    return { ...token, partOfSpeech: 'NOUN' };
   }
   // "Someone visits a school": a noun cannot follow this pronoun.
   const isAfterPronoun = tokens[index - 1]?.normal === 'someone' && token.partOfSpeech === 'NOUN';
@@ -86,7 +90,7 @@ export function repairTags(taggedTokens: readonly Token[]): Token[] {
   const tokens = taggedTokens.map(repairToken);
   for (const [index, token] of tokens.entries()) {
     if (['VERB', 'AUX'].includes(token.partOfSpeech)) break;
-    const isVerb = isHiddenVerb(tokens, index) || isHiddenPastVerb(tokens, index);
+    const isVerb = isHiddenVerb(tokens, index) || isVerbTaggedAsAdjective(tokens, index);
     const lemma = isVerb ? findVerbLemma(token) : undefined;
     if (lemma !== undefined) return tokens.with(index, { ...token, partOfSpeech: 'VERB', lemma });
   }

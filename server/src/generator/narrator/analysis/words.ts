@@ -1,7 +1,7 @@
 import { memoizeByWord } from '../../language/memoize.js';
 import { tokenizeText, type Token } from '../../language/tokens.js';
 import { getCommonNounSenses, isDictionaryWord } from '../../language/wordNet.js';
-import { classifyWord } from '../../names/wordKinds.js';
+import { classifyWord, isGivenName } from '../../names/wordKinds.js';
 import { capitalizeText } from '../template.js';
 import { repairTags } from './tagRepair.js';
 
@@ -44,7 +44,10 @@ export function isEnglish(tokens: readonly Token[]): boolean {
   const words = tokens.filter((token) => token.isWord);
   const unknownWords = words.filter(
     (word) =>
-      !/^[A-Z]/.test(word.text) && !isCommonWord(word) && !isDictionaryWord(word.lemma, 'noun'),
+      !/^[A-Z]/.test(word.text) &&
+      !isCommonWord(word) &&
+      !isDictionaryWord(word.lemma, 'noun') &&
+      !isGivenName(word.normal),
   );
   const hasStopWord = words.some((word) => word.isStopWord && word.text.length > 1);
   const maxUnknownShare = hasStopWord ? MAX_UNKNOWN_SHARE : MAX_UNKNOWN_SHARE / 2;
@@ -85,6 +88,23 @@ function mergeHyphenatedWords(tokens: Token[]): Token[] {
   return mergedTokens;
 }
 
+/** The tokenizer splits every contraction except "I'm", which the tagger then takes for a name. */
+function splitFirstPerson(token: Token): Token | Token[] {
+  if (!/^i['’]m$/i.test(token.text)) return token;
+  const word = { ...token, isWord: true, isStopWord: true };
+  return [
+    { ...word, text: 'I', normal: 'i', lemma: 'i', partOfSpeech: 'PRON' },
+    {
+      ...word,
+      text: token.text.slice(1),
+      normal: 'am',
+      lemma: 'be',
+      partOfSpeech: 'AUX',
+      precedingSpaces: '',
+    },
+  ];
+}
+
 function hasUninformativeCase(tokens: Token[]): boolean {
   const words = tokens.filter(
     (token) => token.isWord && token.text.length > 3 && token.text !== 'someone',
@@ -113,20 +133,23 @@ function isFalseName([first, second]: Token[]): boolean {
   );
 }
 
-function restoreApostrophes(text: string): string {
+/** Restores the apostrophes and capitals that hasty writers omit. */
+function restoreSpelling(text: string): string {
   return text
     .replace(
       /\b((?:ca|do|does|did|is|was|were|are|has|have|had|could|would|should)n)(t)\b/gi,
       "$1'$2",
     )
-    .replace(/\b(?:(i)(m|ve)|(you|they)(re|ve)|(that|there|what|he|she)(s))\b/gi, "$1$3$5'$2$4$6");
+    .replace(/\b(?:(i)(m|ve)|(you|they)(re|ve)|(that|there|what|he|she)(s))\b/gi, "$1$3$5'$2$4$6")
+    .replace(/(?<![\w#.-])i(?=['’ ])/g, 'I')
+    .replace(/(?<=^| )(?:mon|tues|wednes|thurs|fri|satur|sun)day/g, capitalizeText);
 }
 
 /** Tokenizes `text`, first restoring the apostrophes and the case that the tagger needs. */
 export function readTokens(text: string): Token[] {
-  let tokens = tokenizeText(restoreApostrophes(text));
+  let tokens = tokenizeText(restoreSpelling(text));
   if (hasUninformativeCase(tokens)) tokens = tokenizeText(joinTokens(tokens.map(restoreCase)));
   else if (isFalseName(tokens))
     tokens = tokenizeText(joinTokens(tokens.with(0, restoreCase(tokens[0]!))));
-  return repairTags(mergeHyphenatedWords(tokens));
+  return repairTags(mergeHyphenatedWords(tokens).flatMap(splitFirstPerson));
 }

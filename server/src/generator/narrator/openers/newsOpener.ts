@@ -20,6 +20,8 @@ import {
 } from '../templates/newsOpeners.js';
 
 const URL_PATTERN = /\S+\.[a-z]{2,}(?:\/\S*)?(?!\S)/gi;
+/** A deed or a character says more about the news than another of its nouns does. */
+const DETAIL_BY_SLOT = { do: 2, doing: 2, aHero: 1.5, subject: 1.5, secondSubject: 0.5 };
 
 /** A second check after redaction, which also drops places and any word that could be a name. */
 function isCommonPhrase({ kind, isName, writtenNoun }: NounPhrase): boolean {
@@ -44,7 +46,12 @@ function scoreSubject({ kind, lemma }: NounPhrase): number {
 
 function createNewsSlots(newsText: string): Slots {
   if (isGraveNews(newsText)) return {};
-  const sentence = analyzeSentence(redactPersonNames(newsText.replace(URL_PATTERN, ' ')));
+  // A full stop tells the analysis that a headline has a verb.
+  const headline = newsText
+    .replace(URL_PATTERN, ' ')
+    .trim()
+    .replace(/\p{L}$/u, '$&.');
+  const sentence = analyzeSentence(redactPersonNames(headline));
   const phrases = sentence.phrases.filter(isCommonPhrase);
   const hero = phrases.find(({ kind }) => kind === 'character');
   const [subject, ...otherSubjects] = phrases
@@ -65,10 +72,18 @@ function createNewsSlots(newsText: string): Slots {
   };
 }
 
-function countNewsSlots(template: string): number {
-  return ['aHero', 'subject', 'secondSubject', 'do', 'doing'].filter((name) =>
-    hasSlot(template, name),
-  ).length;
+function measureDetail(template: string): number {
+  return Object.entries(DETAIL_BY_SLOT).reduce(
+    (sum, [name, detail]) => sum + (hasSlot(template, name) ? detail : 0),
+    0,
+  );
+}
+
+/** Orders `templates` from those that carry the most of the news to those that carry the least. */
+function listDetailTiers(templates: readonly string[]): string[][] {
+  return [3, 2, 1].map((minDetail) =>
+    templates.filter((template) => measureDetail(template) >= minDetail),
+  );
 }
 
 /** Only common words of `newsText` reach the result, so it names no real person or place. */
@@ -77,18 +92,13 @@ export function writeNewsOpener(random: RandomSource, newsText: string): Opener 
     ...createNewsSlots(newsText),
     realm: fillFillers(random, pickItem(random, NEWS_REALMS)),
   };
-  const detailedOpeners = NEWS_OPENERS.filter((template) => countNewsSlots(template) > 1);
   return {
     text: renderTemplate(random, {
-      tiers: [detailedOpeners, NEWS_OPENERS, GENERIC_NEWS_OPENERS],
+      tiers: [...listDetailTiers(NEWS_OPENERS), GENERIC_NEWS_OPENERS],
       slots,
     }),
     seedLine: renderTemplate(random, {
-      tiers: [
-        NEWS_SEED_LINES.filter((template) => hasSlot(template, 'subject')),
-        NEWS_SEED_LINES,
-        GENERIC_NEWS_SEED_LINES,
-      ],
+      tiers: [...listDetailTiers(NEWS_SEED_LINES), GENERIC_NEWS_SEED_LINES],
       slots,
     }),
   };

@@ -20,8 +20,8 @@ export interface ClausePremise {
   isPresentTense: boolean;
   /** `true` if the clause opens with its subject and says that something happens. */
   isEvent: boolean;
-  /** `true` if the last sentence has no verb, so that no remark can be joined to it. */
-  endsInFragment: boolean;
+  /** `true` if it has several sentences or ends in an emoji, so that no clause can be joined to it. */
+  isClosed: boolean;
 }
 
 export type Premise =
@@ -30,7 +30,7 @@ export type Premise =
 const MAX_CLAUSE_WORD_COUNT = 25;
 const MAX_PHRASE_WORD_COUNT = 16;
 const INSTRUCTION_PATTERN =
-  /^(?:please )?(?:(?:write|tell)(?: me| us)?(?: an? (?:\w+ )?(?:story|tale))? (?:about|of|where|in which)|an? (?:story|tale) (?:about|where)|imagine(?: that| if)?|describe) /i;
+  /^(?:please |let['’]?s )?(?:(?:write|tell)(?: me| us)?(?: an? (?:\w+ )?(?:story|tale))? (?:about|of|where|in which)|(?:an? )?(?:story|tale) (?:about|where)|imagine(?: that| if)?|describe) /i;
 /** "The day the internet died" gives the clause that follows "the day". */
 const OCCASION_PATTERN =
   /^(?:the|that) (?:day|night|time|year)(?: that| when)? (?=(?:the|an?|my|our|i|we) )/i;
@@ -39,11 +39,16 @@ const WHAT_IF_PATTERN = /^what if ((?:(?!\b(?:were|would)\b)[^?])+)\??$/i;
 const TRAILING_OFF_PATTERN =
   /\b(?:an?|the|and|but|or|to|of|is|was|until|when|then) ?(?:\.{2,}|…)$/i;
 const QUESTION_START_PATTERN =
-  /^(?:(?:who|what|why|how|whose|which)\b|(?:where|when) (?:is|are|was|were|do|does|did|will)\b|(?:is|are|can|does|did|has) )/i;
-const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when|to)$/;
-const CLAUSE_BOUNDARY_PATTERN = /^(?:[;—–]|and|but|because|so|until|while|which|where|who)$/;
+  /^(?:(?:who|what|why|how|whose|which)\b(?! (?:i|we|to)\b)|(?:where|when) (?:is|are|was|were|do|does|did|will)\b|(?:is|are|can|does|did|has) )/i;
+const RELATIVE_WORD_PATTERN = /^(?:who|that|which|where|whose|when)$/;
+const PARTICIPLE_PATTERN = /^(?:named|called|made|filled|covered|trapped|stuck|gone)$/;
+/** A clause may follow these words, so that a later verb is not the main one. */
+const CLAUSE_OPENING_PATTERN =
+  /^(?:and|but|or|because|if|until|while|think|believe|say|know|claim|swear|insist|realize|discover|learn|find|wish|hope|forget|pretend|sure)$/;
+const CLAUSE_BOUNDARY_PATTERN =
+  /^(?:[;—–]|and|but|because|so|until|while|which|where|who|even|although|unless)$/;
 const STATE_VERB_PATTERN = /^(?:have|live|know|like|love|hate|need|want|own|share|run|exist)$/;
-const SUBORDINATOR_PATTERN = /^(?:when|if|because|while|after|before|until|where)$/;
+const SUBORDINATOR_PATTERN = /^(?:when|if|because|while|after|before|until|where|how|why|what)$/;
 const SUBJECT_PRONOUN_PATTERN = /^(?:i|you|we|they|he|she|it|there|everyone|nobody|someone)$/;
 
 function isSentenceEnd({ text }: Token): boolean {
@@ -54,22 +59,45 @@ function countWords(tokens: readonly Token[]): number {
   return joinTokens(tokens).split(' ').length;
 }
 
+function isParticiple(tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1]!, tokens[index]!, tokens[index + 1]];
+  return (
+    isGerund(token) ||
+    (isDeterminer(previous) && previous.partOfSpeech !== 'PRON') ||
+    PARTICIPLE_PATTERN.test(token.normal) ||
+    next?.normal === 'by' ||
+    (token.normal === 'set' && /^(?:in|on|at)$/.test(next?.normal ?? ''))
+  );
+}
+
+/** In "a dragon who hates gold opens a bank", "opens" follows a relative clause that is complete. */
+function resumesMainClause(
+  tokens: readonly Token[],
+  relativeIndex: number,
+  index: number,
+): boolean {
+  const clause = tokens.slice(relativeIndex + 1, index);
+  return (
+    clause.some(isVerb) &&
+    ['NOUN', 'PROPN', 'ADJ'].includes(clause.at(-1)!.partOfSpeech) &&
+    !clause.some(({ lemma }) => CLAUSE_OPENING_PATTERN.test(lemma)) &&
+    tokens[index]!.normal.endsWith('s')
+  );
+}
+
 /** Returns the finite verb of the main clause, if there is one. */
 function findMainVerb(tokens: readonly Token[]): Token | undefined {
   const isImperative = tokens[0]?.partOfSpeech === 'VERB' && tokens[0].normal === tokens[0].lemma;
   if (isImperative) return undefined;
-  let isInsideRelativeClause = false;
+  let relativeIndex: number | undefined;
   for (const [index, token] of tokens.entries()) {
-    const previous = tokens[index - 1];
-    if (index > 0 && RELATIVE_WORD_PATTERN.test(token.normal)) isInsideRelativeClause = true;
-    if (token.text === ',') isInsideRelativeClause = false;
-    if (previous === undefined || isInsideRelativeClause || !isVerb(token)) continue;
-    const isParticiple =
-      isGerund(token) ||
-      (isDeterminer(previous) && previous.partOfSpeech !== 'PRON') ||
-      /^(?:named|called|made|filled|covered|trapped|stuck)$/.test(token.normal) ||
-      tokens[index + 1]?.normal === 'by';
-    if (!isParticiple) return token;
+    if (index === 0) continue;
+    const isInfinitiveMarker = token.normal === 'to' && isVerb(tokens[index + 1]);
+    if (isInfinitiveMarker || RELATIVE_WORD_PATTERN.test(token.normal)) relativeIndex = index;
+    if (token.text === ',') relativeIndex = undefined;
+    if (!isVerb(token) || isParticiple(tokens, index)) continue;
+    if (relativeIndex === undefined || resumesMainClause(tokens, relativeIndex, index))
+      return token;
   }
   return undefined;
 }
@@ -95,7 +123,9 @@ function formatInline(tokens: readonly Token[], phrases: readonly NounPhrase[]):
     const isLowered = index === 0 && isCommonWord(token) && !/\p{Lu}.*\p{Lu}/u.test(token.text);
     return isLowered ? { ...token, text: token.text.toLowerCase() } : token;
   });
-  return joinTokens(inlineTokens).replace(/[\s.!,;:…]+$/, '');
+  return joinTokens(inlineTokens)
+    .replace(/(?<=\p{L}{3}[.!?] )\p{Ll}/gu, (letter) => letter.toUpperCase())
+    .replace(/[\s.!,;:…]+$/, '');
 }
 
 function addDeterminer(text: string, phrase: NounPhrase): string {
@@ -110,7 +140,25 @@ function isSubordinateClause(tokens: readonly Token[]): boolean {
   return SUBORDINATOR_PATTERN.test(tokens[0]?.normal ?? '') && tokens.filter(isVerb).length < 2;
 }
 
+/** "Running late for my own funeral" and "Stranded on an island" leave out their subject. */
+function lacksSubject(tokens: readonly Token[]): boolean {
+  const [first, second] = tokens;
+  if (first?.partOfSpeech !== 'VERB' || second === undefined || tokens.slice(1).some(isVerb)) {
+    return false;
+  }
+  if (isGerund(first)) return second.isWord && !['NOUN', 'PROPN'].includes(second.partOfSpeech);
+  return (
+    /^(?:\w+ed|stuck|lost)$/.test(first.normal) && /^(?:in|on|at|by|inside)$/.test(second.normal)
+  );
+}
+
 function parseStatement(tokens: Token[]): Premise {
+  if (lacksSubject(tokens)) {
+    const subject = tokens.some(({ normal }) => /^(?:my|me)$/.test(normal)) ? 'I am' : 'you are';
+    return parseStatement(
+      readTokens(`${subject} ${tokens[0]!.normal} ${joinTokens(tokens.slice(1))}`),
+    );
+  }
   if (isSubordinateClause(tokens)) return { form: 'other' };
   const phrases = findNounPhrases(tokens);
   const mainVerb = findMainVerb(tokens);
@@ -128,7 +176,7 @@ function parseStatement(tokens: Token[]): Premise {
       text,
       isPresentTense: isPresentVerb(lastVerb ?? mainVerb),
       isEvent,
-      endsInFragment: lastVerb === undefined,
+      isClosed: lastSentenceIndex > 0 || /\p{Extended_Pictographic}\p{M}?$/u.test(text),
     };
   }
   const [firstPhrase] = phrases;
@@ -153,6 +201,7 @@ export function parsePremise(prompt: string): Premise {
     .replace(/^\[ ?[A-Z]{2} ?\] /, '')
     .replace(INSTRUCTION_PATTERN, '')
     .replace(OCCASION_PATTERN, '')
+    .replace(/^(?:best|worst) /i, (superlative) => `the ${superlative.toLowerCase()}`)
     .replace(WHAT_IF_PATTERN, '$1');
   const tokens = readTokens(text);
   const isQuestion = /^[^.!]+\?$/.test(text);

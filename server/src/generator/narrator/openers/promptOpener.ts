@@ -5,15 +5,13 @@ import { analyzeSentence } from '../analysis/story.js';
 import { formatQuotation } from '../quotation.js';
 import { collectEntities, createStorySlots } from '../storySlots.js';
 import { renderTemplate, tryRenderTemplate } from '../template.js';
+import { EVENT_LEADS, LEADS } from '../templates/openerLeads.js';
 import {
-  EVENT_LEADS,
-  LONG_EVENT_OPENERS,
-  LONG_STATE_OPENERS,
+  ASIDE_OPENERS,
   PREMISE_OPENERS,
   QUESTION_OPENERS,
   QUOTE_OPENERS,
   SCENE_OPENERS,
-  STATE_LEADS,
   SUBJECT_OPENERS,
 } from '../templates/promptOpeners.js';
 import { PROMPTS } from '../templates/prompts.js';
@@ -22,33 +20,44 @@ import { parsePremise, type ClausePremise, type Premise } from './premise.js';
 const MAX_QUOTE_WORD_COUNT = 20;
 /** The narrator's additions must not bury the premise. */
 const MAX_ADDED_WORD_COUNT = 12;
-const MIN_ADDED_WORD_COUNT = 10;
-const LEAD_PROBABILITY = 0.88;
-/** A lead would contradict a premise that sets its own time. */
-const OWN_TIME_PATTERN =
-  /^(?:it['’]?s|it (?:is|was)) (?:\d|midnight|noon|the year)|^(?:one (?:day|night|morning)|once upon|today|tonight|yesterday)\b/i;
+const MIN_JOINED_WORD_COUNT = 10;
+/** Most asides need this many words. */
+const ASIDE_WORD_COUNT = 3;
+const LEAD_PROBABILITY = 0.9;
+/** A premise that opens with a storytelling formula takes no lead. */
+const FORMULA_PATTERN = /^(?:one (?:day|night|morning)|once upon|suddenly)\b/i;
 
 export function writePrompt(random: RandomSource): string {
   return renderTemplate(random, { tiers: [[pickItem(random, PROMPTS)]] });
+}
+
+function countWords(text: string): number {
+  return parseSentence(text).wordCount;
+}
+
+/** Returns a phrase of at most `maxWordCount` words and a space, or nothing. */
+function pickLead(random: RandomSource, premise: ClausePremise, maxWordCount: number): string {
+  if (FORMULA_PATTERN.test(premise.text)) return '';
+  const leads = premise.isEvent ? [...LEADS, ...EVENT_LEADS] : LEADS;
+  const shortLeads = leads.filter((lead) => countWords(lead) <= maxWordCount);
+  return shortLeads.length > 0 ? `${pickItem(random, shortLeads)} ` : '';
 }
 
 function embedClause(random: RandomSource, premise: ClausePremise): string | undefined {
   const sentence = analyzeSentence(premise.text);
   const entities = collectEntities([sentence]).filter(({ phrase }) => !phrase.isPlural);
   const focus = entities[0]?.phrase;
-  const leads = premise.isEvent ? EVENT_LEADS : STATE_LEADS;
-  const hasLead = random() < LEAD_PROBABILITY && !OWN_TIME_PATTERN.test(premise.text);
-  const lead = hasLead ? `${pickItem(random, leads)} ` : '';
+  const premiseWordCount = countWords(premise.text);
+  const spareWordCount = Math.min(MAX_ADDED_WORD_COUNT, MAX_SENTENCE_WORDS - premiseWordCount);
+  const canJoinRemark = !premise.isClosed && spareWordCount >= MIN_JOINED_WORD_COUNT;
+  const hasLead = !canJoinRemark || random() < LEAD_PROBABILITY;
+  const lead = hasLead ? pickLead(random, premise, spareWordCount - ASIDE_WORD_COUNT) : '';
   // A remark about the premise's own nouns is twice as likely as a general one.
-  const remarks = [...SCENE_OPENERS, ...SCENE_OPENERS, ...PREMISE_OPENERS];
-  const premiseWordCount = parseSentence(premise.text).wordCount;
-  const isLong = premiseWordCount + MIN_ADDED_WORD_COUNT > MAX_SENTENCE_WORDS;
+  const remarks = canJoinRemark ? [...SCENE_OPENERS, ...SCENE_OPENERS, ...PREMISE_OPENERS] : [];
   return tryRenderTemplate(random, {
-    tiers: [
-      isLong || premise.endsInFragment ? [] : remarks.map((template) => lead + template),
-      premise.isEvent ? LONG_EVENT_OPENERS : LONG_STATE_OPENERS,
-      ['{premise}.'],
-    ],
+    tiers: [remarks, ASIDE_OPENERS, ['{premise}.']].map((templates) =>
+      templates.map((template) => lead + template),
+    ),
     slots: {
       ...createStorySlots(random, { entities, actionSentences: [], focus }),
       premise: premise.text,
@@ -56,7 +65,7 @@ function embedClause(random: RandomSource, premise: ClausePremise): string | und
     isPresentTense: premise.isPresentTense,
     isAcceptable: (text) => {
       const { violation, wordCount } = parseSentence(text);
-      return violation === null && wordCount <= premiseWordCount + MAX_ADDED_WORD_COUNT;
+      return violation === null && wordCount <= premiseWordCount + spareWordCount;
     },
   });
 }

@@ -36,11 +36,36 @@ export const CITATIONS: Record<AwardName, readonly string[]> = {
     'For “{word}.” The judges looked it up, and it is allowed.',
     'For bravery in the vicinity of {object}.',
     'For conduct {inPlace} that stopped just short of a fine.',
-    'For {doing} with the materials available.',
+    'For {doing}, on a modest budget.',
     'For raising questions about {hero} that remain open.',
     'For a solid, load-bearing “{word}.”',
     'For bringing {object}. Nobody else brought anything.',
     'For believing in {hero}, on no evidence.',
+  ],
+};
+
+/** `{quote}` is a short sentence, or its last clause, in which the narrator recognises no noun or action. */
+export const QUOTE_CITATIONS: Record<AwardName, readonly string[]> = {
+  gold: [
+    'For “{quote}” and the silence that followed.',
+    'For “{quote}” and for meaning it.',
+    'For “{quote}” in a year when nobody else dared.',
+    'For “{quote}” as it will appear on the monument.',
+    'For “{quote}” and the damage done.',
+  ],
+  silver: [
+    'For “{quote}” with no supporting documents.',
+    'For “{quote}” and a completely straight face.',
+    'For “{quote}” at exactly the wrong moment.',
+    'For “{quote}” when a lesser writer would have explained.',
+    'For “{quote}” and no further comment.',
+  ],
+  bronze: [
+    'For “{quote}” when somebody had to say it.',
+    'For “{quote}” under time pressure.',
+    'For “{quote}” and for leaving the rest to others.',
+    'For “{quote}” and for surviving the appeal.',
+    'For “{quote}” and its continuing consequences.',
   ],
 };
 

@@ -68,6 +68,22 @@ export const CHARACTER_CONTINUATIONS: readonly string[] = [
   '{hero} had been banned from {place} once already, under a different name.',
   '{hero} set up camp {inPlace} and waited for the noise to come back.',
   'Nobody {inPlace} would meet {heroPossessive} eye, except the {animal}.',
+  '{hero} tucked {object} under one arm and tried to look like a delivery.',
+  '{hero} gave {object} one last chance to come clean.',
+  '{hero} had lost {object} once before, in {year}, and had hoped that was the end of it.',
+  '{hero} buried {object} behind the {venue}, and it got home first.',
+  '{hero} showed {object} to a {official}, who went pale and locked the door.',
+  '{hero} turned {object} over and found a serial number, and a countdown.',
+  '{hero} swapped {object} for a {item} and waited to see who would scream.',
+  '{hero} apologized to {object}, just in case.',
+  '{hero} put {object} down very slowly, as one does when something growls.',
+  '{hero} had been told to keep {object} away from water, and here came the rain.',
+  '{hero} listed {object} online as “barely cursed” and had {count} offers by lunch.',
+  '{hero} made room for {object} in the plan, by removing the part where everyone gets home.',
+  '{hero} offered {other} half of everything, without saying that it was mostly debt.',
+  '{hero} sent {other} in first, as a compliment.',
+  '{hero} began to suspect {other}, mainly because of the cape.',
+  '{hero} asked {other} to hold a {item} and not to react to anything.',
 ];
 
 /** `{hero}` is the one who performs the action. */
@@ -90,6 +106,14 @@ export const ACTOR_CONTINUATIONS: readonly string[] = [
   '{hero} would later claim that {doing} had been {stranger}’s idea.',
   'Only after {doing} did {hero} notice the school tour.',
   '{hero} had only meant to {do} a little, but these things have a momentum.',
+  '{hero} had read that {doing} builds character, but not whose.',
+  '{hero} was good at {doing}, and that was exactly what worried {authority}.',
+  '{hero} had lied on the application about being able to {do}, and was as surprised as anyone.',
+  '{hero} had put off {doing} for {count} years, and now remembered why.',
+  '{hero} described {doing} as “a one-time thing” and quietly booked {weekday} as well.',
+  '{hero} had now tried {doing}, which left only the plan with the catapult.',
+  '{hero} looked up from {doing} to find a {animal} holding a scorecard.',
+  '{hero} kept the receipt, in case {doing} turned out to be deductible.',
 ];
 
 export const OBJECT_CONTINUATIONS: readonly string[] = [
@@ -142,6 +166,45 @@ export const ACTION_CONTINUATIONS: readonly string[] = [
   'The security footage would later make {doing} look almost deliberate.',
   '{doing} earned a slow clap from somewhere inside the wall.',
   'Most people would have stopped at {doing}, but most people had not been dared by a {animal}.',
+];
+
+export const QUESTION_CONTINUATIONS: readonly string[] = [
+  'It was a fair question, and the {animal} in the corner clearly knew the answer.',
+  'The answer arrived {count} minutes later, on a stretcher.',
+  'Only {stranger} knew, and {stranger} wanted cash.',
+  'Nobody answered, but something under the floor cleared its throat.',
+  'The last person to ask that now ran a {venue} under another name.',
+  'There was a short answer and a long answer, and the long one had already been seen in the garden.',
+  'By way of a reply, someone slid a {item} across the table.',
+  'That question had been banned since {year}, and sirens were already audible.',
+  'Everyone turned to the {official}, who was halfway out of the window.',
+  'The answer was in the other envelope, the one that was moving.',
+];
+
+/** For a sentence in which somebody speaks. */
+export const SPEECH_CONTINUATIONS: readonly string[] = [
+  'It had sounded better in rehearsal, and there was a second verse.',
+  'Unfortunately, those exact words were also the password.',
+  'A {official} asked for that to be repeated, slowly, into the flowerpot.',
+  'This was the wrong thing to say within earshot of a {animal}.',
+  'In {town}, those words are legally a bid, and the auctioneer nodded.',
+  '“That is just what {stranger} said,” came a voice from the cupboard.',
+  'The remark was met with silence, and then with a {item}.',
+  'It would all have been more convincing without the hiccups.',
+  '“Prove it,” said somebody who had not been there a moment ago.',
+  'Those words would later appear on a plaque, near the crater.',
+];
+
+/** `{quote}` is a whole sentence of one or two words. */
+export const FRAGMENT_CONTINUATIONS: readonly string[] = [
+  '“{quote}” was entered into the minutes, and the meeting moved on to the smell.',
+  '“{quote}” was also the last thing {stranger} had said before the incident.',
+  'Nobody could argue with “{quote}” but a {official} was willing to try.',
+  'By {weekday}, “{quote}” was on T-shirts, and somebody wanted royalties.',
+  'Far away, a {animal} heard “{quote}” and knew that it was time.',
+  'Scholars would spend {count} years on “{quote}” and miss what was behind them.',
+  'As spells go, “{quote}” was a short one, but the floor was already softening.',
+  'The translator rendered “{quote}” as a challenge, and the other side accepted.',
 ];
 
 export const SETTING_CONTINUATIONS: readonly string[] = [

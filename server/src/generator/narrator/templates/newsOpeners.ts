@@ -18,6 +18,21 @@ export const NEWS_OPENERS: readonly string[] = [
   '{realm}, a wizard was hired to deal with {subject} and made things considerably worse.',
   '{realm}, the inquiry into {subject} called its first witness, who ran.',
   '{realm}, {aHero} made the front page and spent the morning buying every copy.',
+  '{realm}, {aHero} was knighted for {doing}, and arrested on the way out.',
+  '{realm}, {aHero} had {count} days to {do} or be turned back into a {animal}.',
+  '{realm}, {aHero} apologized for {doing} and asked when there might be another chance.',
+  '{realm}, {aHero} resigned over {subject}, then came back for a coat and saw something worse.',
+  '{realm}, {aHero} was the only one who knew the truth about {subject}, and talked when nervous.',
+  '{realm}, {aHero} won {subject} in a card game and was advised to run.',
+  '{realm}, the oracle was asked about {subject} and {secondSubject}, and requested a day off.',
+  '{realm}, parliament could save {subject} or {secondSubject}, and broke for lunch.',
+  '{realm}, a {animal} was stopped at the border with detailed notes on {subject} and {secondSubject}.',
+  '{realm}, the king had been told about {secondSubject}, but nobody dared bring up {subject}.',
+  '{realm}, it became illegal to mention {subject}, and nobody could think of anything else.',
+  '{realm}, {stranger} was made Minister for {subject} by leaving the room last.',
+  '{realm}, the dragon agreed to stay out of politics, and then heard about {subject}.',
+  '{realm}, {aHero} woke up famous and began, carefully, to find out why.',
+  '{realm}, {aHero} issued a statement, then a correction, then a ransom note.',
 ];
 
 export const GENERIC_NEWS_OPENERS: readonly string[] = [
@@ -25,6 +40,10 @@ export const GENERIC_NEWS_OPENERS: readonly string[] = [
   '{realm}, something had happened, and {stranger} was paid by the hour to deny it.',
   '{realm}, the town crier read the day’s news silently, twice, and went home to pack.',
   '{realm}, the news broke on {weekday}, and {stranger} was sent to glue it back together.',
+  '{realm}, the government announced that everything was fine, from a boat.',
+  '{realm}, the evening news was just a man shaking his head.',
+  '{realm}, tomorrow’s paper arrived a day early, and {stranger} was in it.',
+  '{realm}, the royal spokesman said “no comment” before anyone had asked.',
 ];
 
 export const NEWS_REALMS: readonly string[] = [
@@ -52,10 +71,25 @@ export const NEWS_SEED_LINES: readonly string[] = [
   '{subject}, {secondSubject} and a cover-up',
   'A tall tale about {doing}',
   '{aHero} makes the news in a land far away',
+  '{aHero} stands accused of {doing}',
+  '{aHero} has a plan to {do}',
+  '{aHero} can explain about {subject}',
+  '{aHero} versus {subject}',
+  'Questions for {aHero} about {subject}',
+  'A kingdom divided over {doing}',
+  'First {subject}, now {secondSubject}',
+  'Nobody mention {subject}, or {secondSubject}',
+  'The palace denies linking {subject} to {secondSubject}',
+  'Bad news for {subject}, worse for {secondSubject}',
+  'The truth about {subject}, or something like it',
+  'The queen has been told about {subject}',
+  '{aHero} is helping the wizards with their inquiries',
 ];
 
 export const GENERIC_NEWS_SEED_LINES: readonly string[] = [
   'News from a country that does not exist',
   'A developing story, according to no one',
   'Officials in a distant land decline to comment',
+  'The palace would like everyone to stay calm',
+  'A scandal, details to follow',
 ];

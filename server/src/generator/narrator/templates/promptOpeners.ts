@@ -3,39 +3,48 @@
  * their own, because later twists, covers and lyrics draw on the nouns of the story.
  */
 
-/** Phrases that may precede a premise that states an event. */
-export const EVENT_LEADS: readonly string[] = [
-  'At {time} on {weekday},',
-  'One {weather} {weekday},',
-  'On a {weather} day in {month},',
-  'At exactly {time},',
-  'Despite {count} warnings,',
-  'After {count} quiet years,',
-  'For the first time since {year},',
-  'One {weekday} in {month},',
-  'With {count} minutes’ notice,',
-];
-
-/** Phrases that may precede a premise that states how things are. */
-export const STATE_LEADS: readonly string[] = [
-  'As of {time} on {weekday},',
-  'As of one {weather} {weekday},',
-  'As foretold in {month} {year},',
-  'Despite {count} complaints,',
-  'Officially, as of {time},',
-  'According to {stranger},',
-  'By {count} votes to two,',
-  'Under rules dating from {year},',
-];
-
-/** For a premise that leaves no room for a remark. */
-export const LONG_EVENT_OPENERS: readonly string[] = [
-  'At {time} on {weekday}, {premise}.',
-  'At exactly {time}, {premise}.',
-];
-export const LONG_STATE_OPENERS: readonly string[] = [
-  'As of {time} on {weekday}, {premise}.',
-  'As foretold in {month} {year}, {premise}.',
+/** For a premise that is too long, or too closed, to take a joined remark. */
+export const ASIDE_OPENERS: readonly string[] = [
+  '{premise}. Nobody [is|was] thrilled.',
+  '{premise}. Opinions [vary|varied] considerably.',
+  '{premise}. Refunds [are|were] unlikely.',
+  '{premise}. Lunch [is|was] postponed.',
+  '{premise}. Paperwork [looms|loomed].',
+  '{premise}. Morale [holds|held], barely.',
+  '{premise}. Precedent [is|was] thin.',
+  '{premise}. Experts [look|looked] away.',
+  '{premise}. Training [was|had been] brief.',
+  '{premise}. Bets [are|were] placed.',
+  '{premise}. Lawyers [begin|began] circling.',
+  '{premise}. Optimism [is|was] discouraged.',
+  '{premise}. Parking [is|was] unaffected.',
+  '{premise}. Apologies [are|were] drafted.',
+  '{premise}. Volunteers [are|were] scarce.',
+  '{premise}. Panic [is|was] optional.',
+  '{premise}. Nobody [takes|took] minutes.',
+  '{premise}. Historians [brace|braced] themselves.',
+  '{premise}. Insurers [stop|stopped] answering.',
+  '{premise}. Mistakes [are|were] imminent.',
+  '{premise}. Dignity [is|was] negotiable.',
+  '{premise}. Supervision [is|was] minimal.',
+  '{premise}. {stranger} [has|had] questions.',
+  '{premise}. {stranger} [blames|blamed] {town}.',
+  '{premise}. {stranger} [wants|wanted] answers.',
+  '{premise}. {stranger} [starts|started] packing.',
+  '{premise}. {stranger} [predicted|had predicted] this.',
+  '{premise}. {stranger} [denies|denied] involvement.',
+  '{premise}. {stranger} [smells|smelled] opportunity.',
+  '{premise}. {stranger} [is|was] livid.',
+  '{premise}. {stranger} [keeps|kept] receipts.',
+  '{premise}. {town} [declines|declined] comment.',
+  '{premise}. The manual [is|was] no help.',
+  '{premise}. The timing [is|was] poor.',
+  '{premise}. The neighbors [have|had] theories.',
+  '{premise}. This [is|was] somehow {stranger}’s fault.',
+  '{premise}. It [is|was] also {stranger}’s birthday.',
+  '{premise}. {stranger} [has|had] been told to handle it.',
+  '{premise}. A {official} [is|was] looking into it.',
+  '{premise}. Complaints [go|went] to {stranger}, who [is|was] on vacation.',
 ];
 
 /** `{premise}` is the creator's own clause, and the other slots come from it. */
