@@ -113,7 +113,7 @@ export const legal = {
     },
     deletion: {
       title: 'Deleting your data',
-      body: 'Deleting your data in Profile removes your account, email address, notification token, listening history and photos. Your sentences stay in their stories, credited to “a stranger”, and so do the songs made from them.',
+      body: 'Deleting your data in Profile removes your account, email address, notification token, listening history and photos. Your sentences stay in their stories, credited to “a stranger”, and so do the songs made from them. If your account was suspended, we keep a one-way fingerprint of your email address and a mark on your subscription, only so that the suspension still applies.',
     },
   },
   creditGroups: {

@@ -10,10 +10,17 @@ import { useTranslation } from '@/i18n';
 
 type AccountAction = 'signOut' | 'deletion';
 
+interface AccountSectionProps {
+  user: User | undefined;
+  /** The server refuses a banned user's profile, but accepts the deletion. */
+  isBanned: boolean;
+}
+
 /** Stays mounted without `user`, since both actions clear the cache while their sheet is open. */
-export function AccountSection({ user }: { user: User | undefined }): ReactNode {
+export function AccountSection({ user, isBanned }: AccountSectionProps): ReactNode {
   const { t } = useTranslation();
-  const isDisabled = useIsOffline() || !user;
+  const isDisabled = useIsOffline() || (!user && !isBanned);
+  const mayHaveSubscription = isBanned || user?.pro;
   const mutations = { signOut: useSignOutMutation(), deletion: useDeleteAccountMutation() };
   const [pendingAction, setPendingAction] = useState<AccountAction | null>(null);
   const version = Constants.expoConfig?.version;
@@ -48,7 +55,6 @@ export function AccountSection({ user }: { user: User | undefined }): ReactNode 
           <ListRow
             icon="log-out-outline"
             title={t('profile.signOut.action')}
-            subtitle={user.email}
             isDisabled={isDisabled}
             onPress={() => setPendingAction('signOut')}
           />
@@ -69,7 +75,9 @@ export function AccountSection({ user }: { user: User | undefined }): ReactNode 
 
       <ConfirmSheet {...getSheetProps('signOut')} />
       <ConfirmSheet {...getSheetProps('deletion')} isDestructive>
-        {user?.pro && <Text variant="bodyStrong">{t('profile.deletion.subscription')}</Text>}
+        {mayHaveSubscription && (
+          <Text variant="bodyStrong">{t('profile.deletion.subscription')}</Text>
+        )}
       </ConfirmSheet>
     </>
   );

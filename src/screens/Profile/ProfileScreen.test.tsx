@@ -161,6 +161,17 @@ describe('deleting data', () => {
     expect(screen.getByText(/Cancel the subscription in your app store/)).toBeOnTheScreen();
   });
 
+  it('is open to a banned user', async () => {
+    const refusal = defineRefusal('get', '/me', 403, 'BANNED');
+    const { server } = await renderProfile({}, new FakeServer([refusal]));
+    await screen.findByText(/This account was suspended/);
+
+    await pressControl('Delete my data');
+    await pressControl('Delete for good');
+
+    expect(server.getRequests('DELETE /me')).toHaveLength(1);
+  });
+
   it('keeps the token when the request fails', async () => {
     const refusal = defineRefusal('delete', '/me', 503, 'SERVICE_UNAVAILABLE');
     const { server, services } = await renderProfile({}, new FakeServer([refusal]));

@@ -3,9 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
 
 import { getErrorMessage } from '@/api/errorMessage';
+import { getErrorCode } from '@/api/failure';
 import { createQueryKey } from '@/api/queryKeys';
 import { useCurrentUserQuery } from '@/api/users';
-import { ErrorState, ListRow, RowGroup, Screen, TabHeader } from '@/components';
+import { EmptyState, ErrorState, ListRow, RowGroup, Screen, TabHeader } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 
@@ -14,14 +15,17 @@ import { CreditsCard } from './CreditsCard';
 import { IdentityCard } from './IdentityCard';
 import { NicknameButton } from './NicknameButton';
 import { ProfileSkeleton } from './ProfileSkeleton';
-import { SettingsSections } from './SettingsSections';
+import { AppSettings, UserSettings } from './SettingsSections';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const { data: user, error, refetch } = useCurrentUserQuery();
+  const { data, error, refetch } = useCurrentUserQuery();
+  const isBanned = getErrorCode(error) === 'BANNED';
+  // The cache can still hold the user from before the ban.
+  const user = isBanned ? undefined : data;
 
   // No event announces a monthly reset or a lapsed subscription.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -32,6 +36,15 @@ export function ProfileScreen(): ReactNode {
   }
 
   function renderPlaceholder(): ReactNode {
+    if (isBanned) {
+      return (
+        <EmptyState
+          icon="ban-outline"
+          title={t('profile.bannedTitle')}
+          message={getErrorMessage(error)}
+        />
+      );
+    }
     if (!error && !isOffline) return <ProfileSkeleton />;
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refreshProfile()} />;
   }
@@ -60,8 +73,9 @@ export function ProfileScreen(): ReactNode {
         </RowGroup>
       )}
       {user && <CreditsCard user={user} />}
-      <SettingsSections />
-      <AccountSection user={user} />
+      {!isBanned && <UserSettings />}
+      <AppSettings />
+      <AccountSection user={user} isBanned={isBanned} />
     </Screen>
   );
 }

@@ -19,10 +19,10 @@ const LEGAL_LINKS = [
   { document: 'credits', icon: 'code-slash-outline' },
 ] as const;
 
-export function SettingsSections(): ReactNode {
+/** The settings that the server stores. */
+export function UserSettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { preference, setPreference } = useThemeStore();
 
   return (
     <>
@@ -44,7 +44,18 @@ export function SettingsSections(): ReactNode {
         <NotificationSwitch flag="notifyOnReveal" icon="musical-notes-outline" />
         <NotificationSwitch flag="notifyOnTurn" icon="create-outline" />
       </RowGroup>
+    </>
+  );
+}
 
+/** The settings and documents that need no server. */
+export function AppSettings(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { preference, setPreference } = useThemeStore();
+
+  return (
+    <>
       <SectionHeader title={t('profile.sections.appearance')} />
       <SegmentedControl
         accessibilityLabel={t('profile.sections.appearance')}
