@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fixedColors, radii } from '@/theme';
+import { fixedColors, getPastelColor, radii } from '@/theme';
 
 import { Text } from './Text';
 
 const INITIAL_SIZE_RATIO = 0.44;
 
-/** The same `name` always gets the same colour. */
+/** The same `name` always gets the same color. */
 function getAvatarColor(name: string): string {
   const codePointSum = [...name].reduce(
     (sum, character) => sum + (character.codePointAt(0) ?? 0),
     0,
   );
-  return fixedColors.avatars[codePointSum % fixedColors.avatars.length] ?? fixedColors.avatars[0];
+  return getPastelColor(codePointSum);
 }
 
 export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactNode {

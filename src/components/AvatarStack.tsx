@@ -6,19 +6,14 @@ import { createStylesHook, radii } from '@/theme';
 import { Avatar } from './Avatar';
 
 const AVATAR_SIZE = 24;
+const MAX_AVATAR_COUNT = 3;
 
-export function AvatarStack({
-  names,
-  maxCount = 3,
-}: {
-  names: readonly string[];
-  maxCount?: number;
-}): ReactNode {
+export function AvatarStack({ names }: { names: readonly string[] }): ReactNode {
   const styles = useStyles();
   if (names.length === 0) return null;
   return (
     <View style={styles.stack}>
-      {names.slice(0, maxCount).map((name, index) => (
+      {names.slice(0, MAX_AVATAR_COUNT).map((name, index) => (
         <View key={index} style={[styles.outline, index > 0 && styles.overlapping]}>
           <Avatar name={name} size={AVATAR_SIZE} />
         </View>

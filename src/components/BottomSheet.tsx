@@ -168,7 +168,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     // Overrides the fixed height that RBSheet would animate.
     height: 'auto',
     flexShrink: 1,
-    paddingBottom: spacing.lg,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     borderTopWidth: 1,
@@ -184,7 +183,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SCREEN_GUTTER,
   },
   title: { flex: 1, paddingTop: 7 },
-  content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.lg },
   contentAboveFooter: { paddingBottom: FOOTER_FADE_HEIGHT },
-  footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: SCREEN_GUTTER },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
 }));

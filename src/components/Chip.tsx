@@ -2,37 +2,25 @@ import type { ReactNode } from 'react';
 
 import { createStylesHook, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 interface ChipProps {
   label: string;
   onPress: () => void;
-  isSelected?: boolean;
-  isDisabled?: boolean;
-  icon?: IconName;
+  isSelected: boolean;
 }
 
-export function Chip({
-  label,
-  onPress,
-  isSelected = false,
-  isDisabled,
-  icon,
-}: ChipProps): ReactNode {
+export function Chip({ label, onPress, isSelected }: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'accent' : 'text';
   return (
     <PressableScale
       accessibilityLabel={label}
       aria-selected={isSelected}
-      isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={isSelected ? 'accent' : 'text'}>
         {label}
       </Text>
     </PressableScale>
@@ -41,9 +29,7 @@ export function Chip({
 
 const useStyles = createStylesHook(({ colors }) => ({
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
@@ -12,14 +12,13 @@ interface ComposingBlockProps {
   title?: string;
   /** Says what is being made. */
   message?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ComposingBlock({ title, message, style }: ComposingBlockProps): ReactNode {
+export function ComposingBlock({ title, message }: ComposingBlockProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <ActivityIndicator color={colors.accentFill} aria-hidden />
       <View accessible style={styles.texts}>
         <Text variant="bodyStrong">{title ?? t('common.composing')}</Text>

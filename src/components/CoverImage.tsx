@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 
 import { createStylesHook, radii } from '@/theme';
 
@@ -18,7 +18,6 @@ interface CoverImageProps {
   radius?: number;
   /** Omit it where adjacent text names the story. */
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function CoverImage({
@@ -27,11 +26,10 @@ export function CoverImage({
   size = '100%',
   radius = radii.thumbnail,
   accessibilityLabel,
-  style,
 }: CoverImageProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { width: size, borderRadius: radius }, style]}>
+    <View style={[styles.frame, { width: size, borderRadius: radius }]}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -46,6 +44,7 @@ export function CoverImage({
       ) : (
         <Icon name="musical-notes" size={22} color="textSecondary" />
       )}
+      <View style={[styles.outline, { borderRadius: radius }]} />
     </View>
   );
 }
@@ -57,6 +56,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.surfaceRaised,
+  },
+  // Separates a cover from a background of the same color.
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    pointerEvents: 'none',
   },
   image: { position: 'absolute', inset: 0 },
 }));

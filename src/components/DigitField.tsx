@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { createStylesHook, radii, spacing, useTheme } from '@/theme';
+import { applyOpacity, createStylesHook, radii, spacing, useTheme } from '@/theme';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -79,7 +79,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     minHeight: 60,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: applyOpacity(colors.textSecondary, 0.4),
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, createStylesHook, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { RecordSleeve } from './RecordSleeve';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -17,15 +18,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.state}>
-      <View style={styles.outerCircle}>
-        <View style={styles.innerCircle}>
-          <Icon name={icon} size={30} color="accent" />
-        </View>
-      </View>
-      <Text variant="section" align="center" role="heading">
+      <RecordSleeve icon={icon} />
+      <Text variant="section" align="center" role="heading" style={styles.title}>
         {title}
       </Text>
       {message !== undefined && (
@@ -43,29 +39,16 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
   },
-  outerCircle: {
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: applyOpacity(colors.accentFill, 0.07),
-  },
-  innerCircle: {
-    width: 68,
-    height: 68,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.accentSoft,
-  },
+  title: { marginTop: spacing.md },
   message: { maxWidth: 280 },
   actions: { width: '100%', maxWidth: 260, gap: spacing.sm, marginTop: spacing.md },
-}));
+});

@@ -9,7 +9,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** A literal colour that overrides `color`, for an icon on artwork or a gradient. */
+  /** A literal color that overrides `color`, for an icon on artwork or a gradient. */
   tint?: string;
 }
 

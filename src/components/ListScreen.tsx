@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './ScreenFrame';
 import { SkeletonGroup } from './Skeleton';
+import { useIsScrolled } from './useIsScrolled';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 const SKELETON_ROW_COUNT = 4;
@@ -43,7 +44,7 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   listKey?: string;
 }
 
-/** A virtualised list with pull to refresh, paging, and loading, empty, error and offline states. */
+/** A virtualized list with pull to refresh, paging, and loading, empty, error and offline states. */
 export function ListScreen<Item>({
   query,
   items,
@@ -62,6 +63,7 @@ export function ListScreen<Item>({
   const isOffline = useIsOffline();
   const contentStyle = useContentStyle(Boolean(frameProps.footer));
   const refreshControl = useRefreshControl(onRefresh, frameProps.area);
+  const { isScrolled, handleScroll } = useIsScrolled(listKey);
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
 
@@ -90,7 +92,7 @@ export function ListScreen<Item>({
   }
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} isContentScrolled={isScrolled}>
       <FlatList
         key={listKey}
         ref={listRef}
@@ -105,6 +107,7 @@ export function ListScreen<Item>({
         contentContainerStyle={[contentStyle, { gap: itemGap }]}
         keyboardShouldPersistTaps="handled"
         onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+        onScroll={handleScroll}
         refreshControl={refreshControl}
       />
     </ScreenFrame>

@@ -16,7 +16,7 @@ export function OfflineBanner(): ReactNode {
   if (!isOffline) return null;
   return (
     <View accessible role="alert" style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={18} color="accent" />
+      <Icon name="cloud-offline-outline" size={16} color="accent" />
       <Text variant="label" style={styles.message}>
         {t('common.offline.banner')}
       </Text>
@@ -26,17 +26,18 @@ export function OfflineBanner(): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   banner: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     marginHorizontal: SCREEN_GUTTER,
     marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.control,
+    borderRadius: radii.button,
     backgroundColor: colors.surfaceRaised,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { createStylesHook, radii, spacing } from '@/theme';
 
@@ -9,38 +8,24 @@ import { Text } from './Text';
 
 interface RadioOptionProps {
   title: string;
-  description?: string;
   isSelected: boolean;
   onSelect: () => void;
 }
 
 /** One choice in a `role="radiogroup"` view. */
-export function RadioOption({
-  title,
-  description,
-  isSelected,
-  onSelect,
-}: RadioOptionProps): ReactNode {
+export function RadioOption({ title, isSelected, onSelect }: RadioOptionProps): ReactNode {
   const styles = useStyles();
   return (
     <PressableScale
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={title}
-      accessibilityHint={description}
       onPress={() => onSelect()}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <Text variant="bodyStrong" color={isSelected ? 'accent' : 'text'} style={styles.title}>
+        {title}
+      </Text>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={22}
@@ -64,5 +49,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
-  texts: { flex: 1 },
+  title: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './ScreenFrame';
+import { useIsScrolled } from './useIsScrolled';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
@@ -30,14 +31,20 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const defaultContentStyle = useContentStyle(Boolean(frameProps.footer));
   const refreshControl = useRefreshControl(onRefresh, frameProps.area);
+  const { isScrolled, handleScroll } = useIsScrolled();
 
   return (
-    <ScreenFrame {...frameProps} isContentKeyboardAware={isScrollable}>
+    <ScreenFrame
+      {...frameProps}
+      isContentKeyboardAware={isScrollable}
+      isContentScrolled={isScrollable && isScrolled}
+    >
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={CARET_CLEARANCE}
           contentContainerStyle={[defaultContentStyle, contentStyle]}
           keyboardShouldPersistTaps="handled"
+          onScroll={handleScroll}
           refreshControl={refreshControl}
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           {...scrollViewProps}

@@ -32,6 +32,8 @@ interface ContentProps {
   children: ReactNode;
   /** True if `children` scroll clear of the keyboard by themselves; otherwise the frame shrinks. */
   isContentKeyboardAware?: boolean;
+  /** Draws a divider where the header cuts off the content. */
+  isContentScrolled: boolean;
 }
 
 /** The bottom safe-area inset, or 0 inside a tab, where the tab bar covers it. */
@@ -60,6 +62,7 @@ export function ScreenFrame({
   backdrop,
   isHeaderFloating = false,
   isContentKeyboardAware = false,
+  isContentScrolled,
   testID,
   children,
 }: ScreenFrameProps & ContentProps): ReactNode {
@@ -91,6 +94,9 @@ export function ScreenFrame({
           <View style={[{ paddingTop: insets.top }, isHeaderFloating && styles.floatingHeader]}>
             {header}
             <OfflineBanner />
+            {isContentScrolled && (
+              <View style={[styles.divider, { backgroundColor: colors.border }]} />
+            )}
           </View>
           {children}
           {footer && (
@@ -125,5 +131,6 @@ const styles = StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'box-none',
   },
+  divider: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.sm },
 });

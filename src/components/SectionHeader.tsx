@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
   },
   trailing: { marginLeft: 'auto' },
 });

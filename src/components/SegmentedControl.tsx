@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_TARGET, radii } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -60,7 +60,9 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStylesHook(({ colors }) => ({
   control: {
     flexDirection: 'row',
-    padding: spacing.xs,
+    padding: 3,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },

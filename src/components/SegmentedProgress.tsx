@@ -13,14 +13,12 @@ interface SegmentedProgressProps {
   total: number;
   /** Highlights the segment after `value`: the sentence being written. */
   isNextHighlighted?: boolean;
-  accessibilityLabel?: string;
 }
 
 export function SegmentedProgress({
   value,
   total,
   isNextHighlighted = false,
-  accessibilityLabel,
 }: SegmentedProgressProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,9 +30,7 @@ export function SegmentedProgress({
     <View
       accessible
       role="progressbar"
-      accessibilityLabel={
-        accessibilityLabel ?? t('common.sentenceProgress', { sentenceCount: value, cap: total })
-      }
+      accessibilityLabel={t('common.sentenceProgress', { sentenceCount: value, cap: total })}
       style={styles.bar}
     >
       {total > MAX_SEGMENT_COUNT ? (

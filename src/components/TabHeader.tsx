@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_GUTTER, spacing } from '@/theme';
+import { HEADER_HEIGHT, SCREEN_GUTTER, spacing } from '@/theme';
 
 import { Text } from './Text';
 
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: spacing.sm,
   },

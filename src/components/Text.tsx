@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
-const MAX_FONT_SCALE = 2;
 const MAX_LARGE_FONT_SCALE = 1.4;
 const LARGE_FONT_SIZE = 22;
 

@@ -1,7 +1,15 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { createStylesHook, radii, spacing, typography, useTheme, type TextVariant } from '@/theme';
+import {
+  createStylesHook,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  typography,
+  useTheme,
+  type TextVariant,
+} from '@/theme';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -66,7 +74,7 @@ export function TextField({
             aria-disabled={isDisabled}
             editable={!isDisabled}
             keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textSecondary}
             selectionColor={colors.accentFill}
             onFocus={(event) => {
@@ -133,7 +141,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.sm,
     textAlignVertical: 'top',
   },
-  trailing: { justifyContent: 'center', paddingRight: spacing.xs },
+  trailing: { justifyContent: 'center', paddingRight: 10 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

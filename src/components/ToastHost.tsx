@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import {
   applyOpacity,
   createStylesHook,
+  HEADER_HEIGHT,
   radii,
   SCREEN_GUTTER,
   spacing,
@@ -21,8 +22,6 @@ import { dismissToast, registerToastHost, useToastStore } from './toastStore';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-/** Keeps the header's buttons reachable; the keyboard and the mini player rule out the bottom. */
-const HEADER_CLEARANCE = 60;
 
 const TONE_ICONS = {
   info: { name: 'information-circle', color: 'primaryText' },
@@ -59,8 +58,10 @@ export function ToastHost({ isInline = false }: { isInline?: boolean }): ReactNo
       entering={FadeInUp.duration(200)}
       style={[
         styles.toast,
+        tone === 'error' && styles.error,
         isLargeText && styles.stacked,
-        isInline ? styles.inline : [styles.floating, { top: insets.top + HEADER_CLEARANCE }],
+        // Below the header's buttons; the keyboard and the mini player rule out the bottom.
+        isInline ? styles.inline : [styles.floating, { top: insets.top + HEADER_HEIGHT }],
       ]}
     >
       <Pressable
@@ -100,6 +101,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
     boxShadow: `0 10px 30px ${applyOpacity('#08051A', isDark ? 0.6 : 0.2)}`,
   },
+  error: { borderColor: colors.error },
   inline: { marginBottom: spacing.sm },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   floating: { position: 'absolute', left: 0, right: 0 },

@@ -3,7 +3,7 @@ import { fixedColors } from './tokens';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
-/** WCAG 2 relative luminance of a `#RRGGBB` colour. */
+/** WCAG 2 relative luminance of a `#RRGGBB` color. */
 function computeLuminance(hexColor: string) {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
@@ -37,9 +37,12 @@ describe.each(['dark', 'light'] as const)('the %s scheme', (scheme) => {
 });
 
 it('has legible text on buttons, awards and avatars', () => {
-  const { actionGradient, avatars, awards, ink } = fixedColors;
+  const { actionGradient, awards, goldGradient, ink, pastels } = fixedColors;
 
   expect(
-    findIllegiblePairs([ink], [...actionGradient, ...avatars, ...Object.values(awards)]),
+    findIllegiblePairs(
+      [ink],
+      [...actionGradient, ...goldGradient, ...Object.values(pastels), ...Object.values(awards)],
+    ),
   ).toEqual([]);
 });

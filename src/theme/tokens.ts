@@ -11,21 +11,41 @@ export const radii = {
 
 export const SCREEN_GUTTER = spacing.lg;
 export const MIN_TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 60;
+/** The limit of the system's text size for all but the largest type. */
+export const MAX_FONT_SCALE = 2;
 
 export type Gradient = readonly [string, string];
 
-/** Colours that are the same in both colour schemes. */
+/** Colors that are the same in both color schemes. */
 export const fixedColors = {
   ink: '#211B3D',
   white: '#FFFFFF',
   scrim: '#08051AB3',
   actionGradient: ['#FFB74D', '#F57C00'],
   proGradient: ['#7C3AED', '#5B21B6'],
+  goldGradient: ['#FCD34D', '#F5A623'],
   awards: { gold: '#FCD34D', silver: '#D8DEE9', bronze: '#E7A977' },
-  avatars: ['#F9A8D4', '#81C784', '#64B5F6', '#FFB74D', '#C4B5FD', '#5EEAD4', '#FCA5A5'],
+  /** For avatars, icon tiles and pictures. `ink` is legible on each. */
+  pastels: {
+    pink: '#F9A8D4',
+    green: '#81C784',
+    blue: '#64B5F6',
+    amber: '#FFB74D',
+    lilac: '#C4B5FD',
+    teal: '#5EEAD4',
+    coral: '#FCA5A5',
+  },
 } as const;
 
-/** Appends `opacity` (0 to 1) to a `#RRGGBB` colour. */
+const PASTEL_COLORS = Object.values(fixedColors.pastels);
+
+/** Cycles through `fixedColors.pastels`. */
+export function getPastelColor(index: number): string {
+  return PASTEL_COLORS[index % PASTEL_COLORS.length] ?? fixedColors.pastels.pink;
+}
+
+/** Appends `opacity` (0 to 1) to a `#RRGGBB` color. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   return (
     hexColor +

@@ -26,6 +26,7 @@ export const common = {
     epic: 'Epic',
     chill: 'Chill',
   },
+  awards: { gold: 'Gold', silver: 'Silver', bronze: 'Bronze' },
   tabs: { Write: 'Write', Radio: 'Radio', MyStories: 'My Stories', Profile: 'Profile' },
   tabWithUnread: '{{label}}, {{count}} new',
   offline: {

@@ -4,7 +4,7 @@ export const joinRoom = {
   heroEyebrow: 'Six characters',
   heroTitle: 'A friend’s story is missing your sentence.',
   label: 'Invite code',
-  placeholder: '••••••',
+  placeholder: '––––––',
   hint: 'An invite link or the whole message works too.',
   submit: 'Join',
   unknownCode: 'No room has that code. Check it and try again.',

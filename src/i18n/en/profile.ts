@@ -1,6 +1,7 @@
 export const profile = {
   title: 'Profile',
   guest: 'Writing as a guest',
+  bannedTitle: 'You can’t write here anymore',
   statistics: {
     sentences_one: 'Sentence',
     sentences_other: 'Sentences',
@@ -10,7 +11,6 @@ export const profile = {
     likes_other: 'Likes',
     count: '{{total, number}}',
     unknown: '–',
-    awards: { gold: 'Gold', silver: 'Silver', bronze: 'Bronze' },
   },
   nickname: {
     edit: 'Change name',

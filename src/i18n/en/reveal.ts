@@ -39,8 +39,10 @@ export const reveal = {
     mostLiked: 'Most liked',
     report: 'Report sentence {{position, number}}',
   },
-  awards: { title: 'Awards', gold: 'Gold', silver: 'Silver', bronze: 'Bronze' },
+  end: 'The end',
+  awards: 'Awards',
   recap: 'The narrator’s recap',
+  listen: 'Now hear it sung',
   pro: {
     title: 'Make more of it',
     actionLabel: '{{action}}, {{cost}}',

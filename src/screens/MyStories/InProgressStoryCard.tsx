@@ -3,10 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RoomSummary } from '@/api/types';
-import { Card, Icon, SegmentedProgress, Text, type IconName } from '@/components';
+import { Card, Icon, Text, type IconName } from '@/components';
 import { useTranslation } from '@/i18n';
 import { isLockedByOther } from '@/lib/roomStatus';
-import { WriterSummary } from '@/screens/Write/WriterSummary';
+import { RoomProgress } from '@/screens/Write/RoomProgress';
 import { spacing, type ColorName } from '@/theme';
 
 const STAGES = {
@@ -66,15 +66,7 @@ export const InProgressStoryCard = memo(function InProgressStoryCard({
       <Text variant="storySmall" numberOfLines={3}>
         {seedLine}
       </Text>
-      <SegmentedProgress value={sentenceCount} total={cap} />
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <WriterSummary names={room.writerNames} count={room.writerCount} />
-        </View>
-        <Text variant="caption" color="textSecondary">
-          <Text variant="label">{sentenceCount}</Text>/{cap}
-        </Text>
-      </View>
+      <RoomProgress room={room} />
     </Card>
   );
 });

@@ -13,7 +13,7 @@ import { RevealedStoryCard } from './RevealedStoryCard';
 import { StoryCardSkeleton } from './StoryCardSkeleton';
 
 /** A new reveal selects the list that the tab's badge points to, unless the user is looking. */
-function useSelectedStatus(unreadCount: number) {
+function useSelectedStatus(unreadCount: number): [OwnRoomStatus, (status: OwnRoomStatus) => void] {
   const isFocused = useIsFocused();
   const [status, setStatus] = useState<OwnRoomStatus>(unreadCount > 0 ? 'revealed' : 'inProgress');
   const [previousUnreadCount, setPreviousUnreadCount] = useState(unreadCount);
@@ -21,7 +21,7 @@ function useSelectedStatus(unreadCount: number) {
     setPreviousUnreadCount(unreadCount);
     if (unreadCount > previousUnreadCount && !isFocused) setStatus('revealed');
   }
-  return [status, setStatus] as const;
+  return [status, setStatus];
 }
 
 export function MyStoriesScreen(): ReactNode {

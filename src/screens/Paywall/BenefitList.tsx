@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCreditCatalogQuery } from '@/api/assets';
-import { GradientFill, Icon, Text, type IconName } from '@/components';
+import { IconTile, Text, type IconName } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { ProFeature } from '@/navigation/routes';
-import { createStylesHook, fixedColors, radii, spacing } from '@/theme';
+import { fixedColors, spacing } from '@/theme';
+
+const { amber, blue, lilac, pink, teal } = fixedColors.pastels;
 
 interface Benefit {
   icon: IconName;
+  color: string;
   title: string;
   description: string;
   features: ProFeature[];
@@ -35,17 +38,21 @@ function useBenefits(): Benefit[] {
   });
 
   return [
-    { icon: 'sparkles', features: [], ...creditTexts },
-    { icon: 'disc', features: ['remix'], ...getTexts('remix') },
-    { icon: 'color-palette', features: ['illustration'], ...getTexts('illustration') },
-    { icon: 'film', features: ['video'], ...getTexts('video') },
-    { icon: 'infinite', features: ['autoDj', 'backgroundPlay'], ...getTexts('radio') },
+    { icon: 'sparkles', color: amber, features: [], ...creditTexts },
+    { icon: 'disc', color: pink, features: ['remix'], ...getTexts('remix') },
+    { icon: 'color-palette', color: teal, features: ['illustration'], ...getTexts('illustration') },
+    { icon: 'film', color: blue, features: ['video'], ...getTexts('video') },
+    {
+      icon: 'infinite',
+      color: lilac,
+      features: ['autoDj', 'backgroundPlay'],
+      ...getTexts('radio'),
+    },
   ];
 }
 
 /** The benefit behind `feature`, which the user has just tapped, comes first. */
 export function BenefitList({ feature }: { feature?: ProFeature }): ReactNode {
-  const styles = useStyles();
   const benefits = useBenefits();
   const featuredBenefit = benefits.find(({ features }) => feature && features.includes(feature));
   const otherBenefits = benefits.filter((benefit) => benefit !== featuredBenefit);
@@ -53,14 +60,9 @@ export function BenefitList({ feature }: { feature?: ProFeature }): ReactNode {
 
   return (
     <View role="list" style={styles.list}>
-      {orderedBenefits.map(({ icon, title, description }, index) => (
+      {orderedBenefits.map(({ icon, color, title, description }) => (
         <View key={icon} role="listitem" accessible style={styles.row}>
-          <View style={styles.tile}>
-            {index === 0 && <GradientFill colors={fixedColors.proGradient} />}
-            <View>
-              <Icon name={icon} color="accent" tint={index === 0 ? fixedColors.white : undefined} />
-            </View>
-          </View>
+          <IconTile icon={icon} backgroundColor={color} size={40} />
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">
@@ -73,17 +75,8 @@ export function BenefitList({ feature }: { feature?: ProFeature }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tile: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.accentSoft,
-  },
   texts: { flex: 1 },
-}));
+});

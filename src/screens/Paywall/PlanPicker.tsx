@@ -41,7 +41,7 @@ function PlanCard({
       accessibilityHint={saving}
       isDisabled={isDisabled}
       onPress={() => onSelect()}
-      style={[styles.slot, styles.card, isSelected && styles.selectedCard]}
+      style={[styles.column, styles.card, isSelected && styles.selectedCard]}
     >
       <View style={styles.title}>
         <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
@@ -111,7 +111,7 @@ export function PlanPickerSkeleton(): ReactNode {
     <SkeletonGroup>
       <View style={[styles.group, styles.row]}>
         {[0, 1].map((index) => (
-          <View key={index} style={styles.slot}>
+          <View key={index} style={styles.column}>
             <Skeleton width="100%" height={CARD_HEIGHT} radius={radii.button} />
           </View>
         ))}
@@ -123,7 +123,7 @@ export function PlanPickerSkeleton(): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   group: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   row: { flexDirection: 'row' },
-  slot: { flex: 1 },
+  column: { flex: 1 },
   card: {
     minHeight: CARD_HEIGHT,
     justifyContent: 'center',

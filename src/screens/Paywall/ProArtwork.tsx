@@ -12,12 +12,12 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
+import { VinylRecordShape } from '@/components';
 import { fixedColors, useTheme } from '@/theme';
 
-const { ink, white, actionGradient, proGradient, awards, avatars } = fixedColors;
-const [pink, , , , lilac, teal] = avatars;
+const { ink, white, proGradient, awards } = fixedColors;
+const { amber, pink, teal } = fixedColors.pastels;
 
-const GROOVE_RADII = [29, 35, 41, 47, 53];
 const SPARKLE_PATH = 'M0 -8Q1.2 -1.2 8 0Q1.2 1.2 0 8Q-1.2 1.2 -8 0Q-1.2 -1.2 0 -8Z';
 const SPARKLES = [
   'translate(22 34) scale(0.9)',
@@ -34,7 +34,7 @@ function Picture(): ReactNode {
   return (
     <G transform="translate(80 76) rotate(-11)">
       <G clipPath="url(#pictureFrame)">
-        <Rect {...PICTURE_FRAME} fill="url(#sunset)" />
+        <Rect {...PICTURE_FRAME} fill="url(#pictureFill)" />
         <Circle cx={-12} cy={-6} r={19} fill={white} opacity={0.9} />
         <Path d="M-45 22L-27 3L-12 18L6 -4L45 28V45H-45Z" fill={proGradient[0]} />
         <Path d="M-45 33Q-18 20 4 32T45 30V45H-45Z" fill={ink} />
@@ -48,36 +48,10 @@ function Picture(): ReactNode {
 function VideoClip(): ReactNode {
   return (
     <G transform="translate(241 74) rotate(11)">
-      <Rect {...CLIP_FRAME} fill="url(#lagoon)" stroke={white} strokeWidth={2.5} />
+      <Rect {...CLIP_FRAME} fill="url(#clipFill)" stroke={white} strokeWidth={2.5} />
       <Circle cx={3} cy={-12} r={17} fill={white} />
       <Path d="M-2 -20L11 -12L-2 -4Z" fill={proGradient[1]} />
       <Path d="M-16 22H22M-9 33H15" stroke={white} strokeWidth={5} strokeLinecap="round" />
-    </G>
-  );
-}
-
-function VinylRecord(): ReactNode {
-  return (
-    <G transform="translate(160 72)">
-      <Circle r={61} fill={ink} stroke={lilac} strokeWidth={2} />
-      {GROOVE_RADII.map((radius) => (
-        <Circle key={radius} r={radius} fill="none" stroke={lilac} strokeOpacity={0.22} />
-      ))}
-      <Path
-        d="M0 0L20 -56A60 60 0 0 1 46 -38ZM0 0L-20 56A60 60 0 0 1 -46 38Z"
-        fill={white}
-        opacity={0.13}
-      />
-      <Circle r={22} fill="url(#label)" />
-      <Path
-        d="M-3 8V-8L9 -11V5"
-        fill="none"
-        stroke={ink}
-        strokeWidth={2.6}
-        strokeLinejoin="round"
-      />
-      <Circle cx={-6} cy={8} r={4.2} fill={ink} />
-      <Circle cx={6} cy={5} r={4.2} fill={ink} />
     </G>
   );
 }
@@ -98,9 +72,8 @@ export function ProArtwork({ height }: { height: number }): ReactNode {
     <View aria-hidden>
       <Svg width="100%" height={height} viewBox="0 0 320 140">
         <Defs>
-          <VerticalGradient id="sunset" from={pink} to={actionGradient[0]} />
-          <VerticalGradient id="lagoon" from={teal} to={proGradient[0]} />
-          <VerticalGradient id="label" from={actionGradient[0]} to={actionGradient[1]} />
+          <VerticalGradient id="pictureFill" from={pink} to={amber} />
+          <VerticalGradient id="clipFill" from={teal} to={proGradient[0]} />
           <RadialGradient id="glow">
             <Stop offset={0.3} stopColor={colors.primary} stopOpacity={isDark ? 0.6 : 0.3} />
             <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
@@ -112,7 +85,9 @@ export function ProArtwork({ height }: { height: number }): ReactNode {
         <Rect width={320} height={140} fill="url(#glow)" />
         <Picture />
         <VideoClip />
-        <VinylRecord />
+        <G transform="translate(160 72)">
+          <VinylRecordShape />
+        </G>
         {SPARKLES.map((transform) => (
           <Path
             key={transform}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components';
 import { spacing } from '@/theme';
@@ -7,11 +7,14 @@ import { spacing } from '@/theme';
 import { ProArtwork } from './ProArtwork';
 import { useIsCompact } from './useIsCompact';
 
+const TALL_SCREEN_HEIGHT = 900;
+
 export function ProHero({ headline }: { headline: string }): ReactNode {
   const isCompact = useIsCompact();
+  const regularArtworkHeight = useWindowDimensions().height >= TALL_SCREEN_HEIGHT ? 200 : 140;
   return (
     <View style={styles.hero}>
-      <ProArtwork height={isCompact ? 96 : 140} />
+      <ProArtwork height={isCompact ? 96 : regularArtworkHeight} />
       <Text
         variant="storyTitle"
         role="heading"

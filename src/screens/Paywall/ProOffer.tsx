@@ -32,7 +32,7 @@ export function ProOffer({ feature, checkout }: ProOfferProps): ReactNode {
   const plans = [...(plansQuery.data ?? [])].sort((left, right) => right.price - left.price);
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const isBusy = checkout.isPurchasing || checkout.isRestoring;
-  const hasFailed = !selectedPlan && !isOffline && !plansQuery.isPending;
+  const arePlansMissing = !selectedPlan && !isOffline && !plansQuery.isPending;
 
   function renderPlans(): ReactNode {
     if (checkout.isAwaitingApproval) {
@@ -54,7 +54,7 @@ export function ProOffer({ feature, checkout }: ProOfferProps): ReactNode {
         />
       );
     }
-    if (!isOffline && !hasFailed) return <PlanPickerSkeleton />;
+    if (!isOffline && !arePlansMissing) return <PlanPickerSkeleton />;
     return (
       <Notice
         icon={isOffline ? 'cloud-offline-outline' : 'storefront-outline'}
@@ -66,7 +66,7 @@ export function ProOffer({ feature, checkout }: ProOfferProps): ReactNode {
 
   function renderAction(): ReactNode {
     if (checkout.isAwaitingApproval) return null;
-    if (hasFailed) {
+    if (arePlansMissing) {
       return (
         <Button
           variant="secondary"

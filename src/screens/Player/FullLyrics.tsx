@@ -23,10 +23,9 @@ export function FullLyrics({ lyrics }: { lyrics: LyricLine[] }): ReactNode {
   const lastDragAtRef = useRef(0);
 
   function scrollToLine(index: number) {
-    const lineOffset = lineOffsetsRef.current[index];
-    if (lineOffset === undefined || Date.now() - lastDragAtRef.current < MANUAL_SCROLL_HOLD_MS)
-      return;
-    scrollViewRef.current?.scrollTo({ y: Math.max(lineOffset - MIN_TOUCH_TARGET, 0) });
+    if (Date.now() - lastDragAtRef.current < MANUAL_SCROLL_HOLD_MS) return;
+    // The previous line stays in view, above the one being sung.
+    scrollViewRef.current?.scrollTo({ y: lineOffsetsRef.current[index - 1] ?? 0 });
   }
 
   useEffect(() => scrollToLine(activeIndex), [activeIndex]);
@@ -46,7 +45,7 @@ export function FullLyrics({ lyrics }: { lyrics: LyricLine[] }): ReactNode {
           onPress={isOffline ? undefined : () => seekPlayback(line.startMs / 1000)}
           onLayout={({ nativeEvent }) => {
             lineOffsetsRef.current[index] = nativeEvent.layout.y;
-            if (index === activeIndex) scrollToLine(index);
+            if (index === activeIndex - 1) scrollToLine(activeIndex);
           }}
           style={[
             styles.line,

@@ -21,10 +21,6 @@ import { TransportControls } from './TransportControls';
 import { VersionsButton } from './VersionsButton';
 
 const MIN_REGULAR_HEIGHT = 700;
-const LAYOUTS = {
-  regular: { gap: spacing.lg, titleLineCount: 2, lyricRowCount: 3, playButtonSize: 72 },
-  compact: { gap: spacing.sm, titleLineCount: 1, lyricRowCount: 2, playButtonSize: 56 },
-};
 
 interface NowPlayingProps {
   track: Track;
@@ -40,14 +36,14 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
   const sourceKind = usePlayerStore((state) => state.source.kind);
   const lyrics = useTrackQuery(track.id).data?.lyrics;
   const [areLyricsExpanded, setAreLyricsExpanded] = useState(false);
-  const layout = height / fontScale >= MIN_REGULAR_HEIGHT ? LAYOUTS.regular : LAYOUTS.compact;
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
 
   return (
     <SwipeDownArea isEnabled={!areLyricsExpanded} onDismiss={onClose}>
       <Screen
         area="radio"
         isScrollable={false}
-        contentStyle={[styles.content, { gap: layout.gap }]}
+        contentStyle={[styles.content, { gap: isCompact ? spacing.sm : spacing.lg }]}
         backdrop={
           <LinearGradient
             colors={[getCoverColor(track, theme), theme.colors.background]}
@@ -69,23 +65,39 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
         ) : (
           <CoverStage track={track} />
         )}
-        <TrackHeading track={track} titleLineCount={layout.titleLineCount} />
+        <TrackHeading track={track} isCompact={isCompact}>
+          {isCompact && (
+            <IconButton
+              variant="plain"
+              color="text"
+              icon="book-outline"
+              iconSize={24}
+              accessibilityLabel={t('player.readStory')}
+              onPress={onReadStory}
+            />
+          )}
+        </TrackHeading>
         {!areLyricsExpanded && !isLargeText && (
-          <LyricsPreview trackId={track.id} rowCount={layout.lyricRowCount} />
+          <LyricsPreview trackId={track.id} rowCount={isCompact ? 2 : 3} />
         )}
-        <View style={styles.transport}>
+        <View>
           <SeekBar track={track} />
-          <TransportControls playButtonSize={layout.playButtonSize} />
+          <View style={styles.controls}>
+            <IconButton
+              variant="plain"
+              color="textSecondary"
+              icon={areLyricsExpanded ? 'image-outline' : 'mic-outline'}
+              accessibilityLabel={t(
+                areLyricsExpanded ? 'player.lyrics.hide' : 'player.lyrics.show',
+              )}
+              isDisabled={!areLyricsExpanded && !lyrics?.length}
+              onPress={() => setAreLyricsExpanded(!areLyricsExpanded)}
+            />
+            <TransportControls playButtonSize={isCompact ? 56 : 72} />
+            <VersionsButton track={track} />
+          </View>
         </View>
-        <View style={styles.actions}>
-          <IconButton
-            variant="round"
-            icon={areLyricsExpanded ? 'image-outline' : 'mic-outline'}
-            iconSize={20}
-            accessibilityLabel={t(areLyricsExpanded ? 'player.lyrics.hide' : 'player.lyrics.show')}
-            isDisabled={!areLyricsExpanded && !lyrics?.length}
-            onPress={() => setAreLyricsExpanded(!areLyricsExpanded)}
-          />
+        {!isCompact && (
           <Button
             variant="secondary"
             size="small"
@@ -94,8 +106,7 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
             onPress={onReadStory}
             style={styles.readStory}
           />
-          <VersionsButton track={track} />
-        </View>
+        )}
       </Screen>
     </SwipeDownArea>
   );
@@ -103,12 +114,7 @@ export function NowPlaying({ track, onClose, onReadStory }: NowPlayingProps): Re
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-  transport: { marginBottom: spacing.xs },
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  readStory: { flexShrink: 1 },
+  // The margin aligns the outer icons, not their touch targets, with the seek bar.
+  controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
+  readStory: { alignSelf: 'center' },
 });

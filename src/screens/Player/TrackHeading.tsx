@@ -12,10 +12,12 @@ import { spacing } from '@/theme';
 
 interface TrackHeadingProps {
   track: Track;
-  titleLineCount: number;
+  isCompact: boolean;
+  /** Further buttons, before the favorite button. */
+  children?: ReactNode;
 }
 
-export function TrackHeading({ track, titleLineCount }: TrackHeadingProps): ReactNode {
+export function TrackHeading({ track, isCompact, children }: TrackHeadingProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFavorite = useTrackQuery(track.id).data?.isFavorite;
@@ -24,13 +26,14 @@ export function TrackHeading({ track, titleLineCount }: TrackHeadingProps): Reac
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text variant="headline" role="heading" numberOfLines={titleLineCount}>
+        <Text variant={isCompact ? 'section' : 'headline'} role="heading" numberOfLines={2}>
           {track.title}
         </Text>
-        <Text color="textSecondary" numberOfLines={1}>
+        <Text variant={isCompact ? 'caption' : 'body'} color="textSecondary" numberOfLines={1}>
           {formatTrackSummary(track, formatByline(track))}
         </Text>
       </View>
+      {children}
       <IconButton
         variant="plain"
         icon={isFavorite ? 'heart' : 'heart-outline'}
@@ -51,7 +54,7 @@ export function TrackHeading({ track, titleLineCount }: TrackHeadingProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   favorite: { marginRight: -spacing.sm },
 });

@@ -5,7 +5,7 @@ import { togglePlayback } from '@/player/playback';
 import { PlayButton } from '@/player/PlayButton';
 import { usePlayerStore } from '@/player/playerStore';
 import { SkipButton } from '@/player/SkipButton';
-import { spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 const SKIP_ICON_SIZE = 28;
 
@@ -28,5 +28,5 @@ export function TransportControls({ playButtonSize }: { playButtonSize: number }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
 });

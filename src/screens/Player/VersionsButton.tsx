@@ -23,9 +23,9 @@ export function VersionsButton({ track }: { track: Track }): ReactNode {
   return (
     <>
       <IconButton
-        variant="round"
-        icon="albums-outline"
-        iconSize={20}
+        variant="plain"
+        color="textSecondary"
+        icon="disc-outline"
         accessibilityLabel={t('player.versions.title')}
         onPress={() => setIsOpen(true)}
       />

@@ -8,16 +8,16 @@ import {
   Button,
   EmptyState,
   ListRow,
+  ListRowSkeleton,
   ListScreen,
   RowGroup,
   showToast,
-  Skeleton,
   StackHeader,
   Text,
 } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 function BlockedWriterRow({
   block: { id, displayName: name, createdAt },
@@ -75,7 +75,7 @@ export function BlockedWritersScreen(): ReactNode {
       itemGap={spacing.sm}
       keyExtractor={(block) => block.id}
       renderItem={({ item }) => <BlockedWriterRow block={item} />}
-      skeletonRow={<Skeleton height={74} radius={radii.card} />}
+      skeletonRow={<ListRowSkeleton />}
       emptyState={
         <EmptyState
           icon="happy-outline"

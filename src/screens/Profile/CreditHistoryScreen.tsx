@@ -7,15 +7,15 @@ import {
   EmptyState,
   HeroCard,
   ListRow,
+  ListRowSkeleton,
   ListScreen,
   RowGroup,
-  Skeleton,
   StackHeader,
   Text,
   type IconName,
 } from '@/components';
 import { useTranslation } from '@/i18n';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { CreditBalance } from './CreditBalance';
 
@@ -70,7 +70,7 @@ export function CreditHistoryScreen(): ReactNode {
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <LedgerRow entry={item} />}
       onRefresh={() => Promise.all([query.refetch(), refetchUser()])}
-      skeletonRow={<Skeleton height={69} radius={radii.card} />}
+      skeletonRow={<ListRowSkeleton />}
       emptyState={
         <EmptyState
           icon="receipt-outline"

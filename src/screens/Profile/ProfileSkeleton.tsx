@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Skeleton, SkeletonGroup } from '@/components';
+import { ListRowSkeleton, Skeleton, SkeletonGroup } from '@/components';
 import { radii } from '@/theme';
 
 /** Has the heights of a guest's identity card, sign-in row and credits card. */
@@ -8,7 +8,7 @@ export function ProfileSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
       <Skeleton height={238} radius={radii.hero} />
-      <Skeleton height={69} radius={radii.card} />
+      <ListRowSkeleton />
       <Skeleton height={276} radius={radii.card} />
     </SkeletonGroup>
   );

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStatisticsQuery } from '@/api/profile';
-import { Icon, Text } from '@/components';
+import { Medal, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { AWARD_NAMES } from '@/screens/Reveal/awards';
-import { applyOpacity, createStylesHook, fixedColors, radii, spacing } from '@/theme';
+import { applyOpacity, createStylesHook, radii, spacing } from '@/theme';
 
-const MEDAL_SIZE = 28;
 /** A third of the card's width fits no larger label. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
@@ -33,7 +32,9 @@ export function WritingStatistics(): ReactNode {
       <View style={styles.row}>
         {totals.map(({ name, count }) => (
           <View key={name} accessible testID={`statistic-${name}`} style={styles.total}>
-            <Text variant="headline">{formatCount(count)}</Text>
+            <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+              {formatCount(count)}
+            </Text>
             <Text
               variant="caption"
               color="textSecondary"
@@ -48,9 +49,7 @@ export function WritingStatistics(): ReactNode {
       <View style={[styles.row, styles.awardRow]}>
         {AWARD_NAMES.map((name) => (
           <View key={name} accessible testID={`statistic-${name}`} style={styles.award}>
-            <View style={[styles.medal, { backgroundColor: fixedColors.awards[name] }]}>
-              <Icon name="medal" size={15} tint={fixedColors.ink} />
-            </View>
+            <Medal awardName={name} size={28} />
             <View>
               <Text variant="bodyStrong">{formatCount(statistics?.awardCounts[name])}</Text>
               <Text
@@ -58,7 +57,7 @@ export function WritingStatistics(): ReactNode {
                 color="textSecondary"
                 maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               >
-                {t(`profile.statistics.awards.${name}`)}
+                {t(`common.awards.${name}`)}
               </Text>
             </View>
           </View>
@@ -73,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
   awardRow: { borderTopWidth: 1, borderTopColor: colors.border },
   total: { flex: 1, alignItems: 'center' },
+  count: { fontSize: 20 },
   award: {
     flex: 1,
     flexDirection: 'row',
@@ -80,12 +80,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-  },
-  medal: {
-    width: MEDAL_SIZE,
-    height: MEDAL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
   },
 }));

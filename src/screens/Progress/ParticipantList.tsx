@@ -25,11 +25,11 @@ export function ParticipantList({ room }: { room: Room }): ReactNode {
   const { data: participants } = useParticipantsQuery(room.id);
   const removal = useRemoveParticipantMutation(room.id);
   // The selection outlives `isConfirming`, so that the sheet keeps its title while it closes.
-  const [selected, setSelected] = useState<Participant>();
+  const [selectedParticipant, setSelectedParticipant] = useState<Participant>();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmRemoval(participant: Participant): void {
-    setSelected(participant);
+    setSelectedParticipant(participant);
     setIsConfirming(true);
   }
 
@@ -74,16 +74,16 @@ export function ParticipantList({ room }: { room: Room }): ReactNode {
     <>
       <SectionHeader title={t('progress.participants.title')} />
       <RowGroup>{participants.map(renderRow)}</RowGroup>
-      {selected && (
+      {selectedParticipant && (
         <ConfirmSheet
           isDestructive
           isOpen={isConfirming}
           onClose={() => setIsConfirming(false)}
-          title={t('progress.participants.removeTitle', { name: selected.displayName })}
+          title={t('progress.participants.removeTitle', { name: selectedParticipant.displayName })}
           message={t('progress.participants.removeMessage')}
           confirmLabel={t('progress.participants.removeConfirm')}
           isLoading={removal.isPending}
-          onConfirm={() => removeParticipant(selected)}
+          onConfirm={() => removeParticipant(selectedParticipant)}
         />
       )}
     </>

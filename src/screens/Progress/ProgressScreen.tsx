@@ -19,15 +19,15 @@ const TRANSITION_DURATION_MS = 500;
 
 export function ProgressScreen({ navigation, route }: RootScreenProps<'Progress'>): ReactNode {
   const { t } = useTranslation();
-  const { roomId, isInviteOpen: opensWithInvite } = route.params;
+  const { roomId, isInviteOpen: shouldOpenInvite } = route.params;
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
   const query = useRoomQuery(roomId);
   const [isInviteOpen, setIsInviteOpen] = useState(false);
 
-  const isGone = getErrorCode(query.error) === 'NOT_FOUND';
+  const isNotFound = getErrorCode(query.error) === 'NOT_FOUND';
   const hasFailed = query.data?.status === 'failed';
-  const room = isGone || hasFailed ? undefined : query.data;
+  const room = isNotFound || hasFailed ? undefined : query.data;
   const isFinished = room !== undefined && isStoryFinished(room);
 
   useEffect(() => {
@@ -35,15 +35,15 @@ export function ProgressScreen({ navigation, route }: RootScreenProps<'Progress'
   }, [isFinished, isFocused, navigation, roomId]);
 
   useEffect(() => {
-    if (!opensWithInvite) return;
+    if (!shouldOpenInvite) return;
     const timeout = setTimeout(() => setIsInviteOpen(true), TRANSITION_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [opensWithInvite]);
+  }, [shouldOpenInvite]);
 
   function renderContent(): ReactNode {
     if (room) return <ProgressDetails room={room} />;
-    if (isGone || hasFailed) {
-      const reason = isGone ? 'gone' : 'failed';
+    if (isNotFound || hasFailed) {
+      const reason = isNotFound ? 'gone' : 'failed';
       return (
         <EmptyState
           icon="book-outline"

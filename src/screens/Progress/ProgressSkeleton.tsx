@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Skeleton, SkeletonGroup } from '@/components';
-import { radii } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { RING_SIZE } from './ProgressSummary';
 
 export function ProgressSkeleton(): ReactNode {
   return (
-    <SkeletonGroup style={{ alignItems: 'center' }}>
+    <SkeletonGroup style={{ alignItems: 'center', paddingTop: spacing.md }}>
       <Skeleton width={RING_SIZE} height={RING_SIZE} radius={radii.full} />
       <Skeleton width="90%" height={20} />
       <Skeleton width="60%" height={20} />

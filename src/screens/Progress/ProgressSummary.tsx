@@ -58,7 +58,12 @@ export function ProgressSummary({ room }: { room: Room }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   // A nested line height would replace that of the enclosing text.
   cap: { lineHeight: undefined },
   writers: {

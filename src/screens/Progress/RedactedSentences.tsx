@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Room } from '@/api/types';
 import { Card, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { applyOpacity, fixedColors, radii, spacing, useTheme } from '@/theme';
+import { applyOpacity, getPastelColor, radii, spacing, useTheme } from '@/theme';
 
 const ROW_COUNT = 3;
 /** Decoration only: the app never receives the hidden text or its length. */
@@ -17,8 +17,10 @@ export function RedactedSentences({ room }: { room: Room }): ReactNode {
 
   function renderRow(index: number): ReactNode {
     const isOwn = room.ownSentenceIndexes.includes(index);
-    const otherColor = fixedColors.avatars[index % ROW_COUNT] ?? colors.primary;
-    const color = applyOpacity(isOwn ? colors.accentFill : otherColor, isDark ? 0.3 : 0.55);
+    const color = applyOpacity(
+      isOwn ? colors.accentFill : getPastelColor(index % ROW_COUNT),
+      isDark ? 0.3 : 0.55,
+    );
     return (
       <View key={index} style={styles.row}>
         <Text variant="label" color="textSecondary" align="right" style={styles.position}>

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Room } from '@/api/types';
 import { Button, Icon, Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { canTakeTurn } from '@/lib/roomStatus';
-import { spacing } from '@/theme';
+import { applyOpacity, createStylesHook, radii, spacing } from '@/theme';
 
 /** The height of a `Button`, so that the footer does not jump when the turn becomes available. */
 const STATUS_HEIGHT = 50;
 
 export function TurnAction({ room }: { room: Room }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
@@ -37,13 +38,18 @@ export function TurnAction({ room }: { room: Room }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   status: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: STATUS_HEIGHT,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: applyOpacity(colors.textSecondary, 0.4),
+    borderRadius: radii.button,
   },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, ListScreen, StackHeader } from '@/components';
+import { EmptyState, ListScreen, StackHeader } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -10,12 +10,18 @@ import { formatByline, formatTrackSummary } from '@/player/trackLabels';
 import { TrackRow, TrackRowSkeleton } from '@/player/TrackRow';
 import { spacing } from '@/theme';
 
+import { FavoritesHero, FavoritesHeroSkeleton } from './FavoritesHero';
 import { useTrackList } from './useTrackList';
 
 export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { query, tracks, pressTrack, playFromStart } = useTrackList({ kind: 'favorites' });
+
+  function renderHero(): ReactNode {
+    if (tracks?.length) return <FavoritesHero tracks={tracks} onPlayAll={playFromStart} />;
+    return !tracks && !query.isError && !isOffline && <FavoritesHeroSkeleton />;
+  }
 
   return (
     <ListScreen
@@ -36,17 +42,7 @@ export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>): R
           onPress={() => pressTrack(track)}
         />
       )}
-      listHeader={
-        tracks?.length ? (
-          <Button
-            variant="secondary"
-            icon="play"
-            label={t('radio.favorites.playAll')}
-            isDisabled={isOffline}
-            onPress={playFromStart}
-          />
-        ) : undefined
-      }
+      listHeader={renderHero()}
       skeletonRow={<TrackRowSkeleton />}
       emptyState={
         <EmptyState

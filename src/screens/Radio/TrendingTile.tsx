@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Track } from '@/api/types';
 import { Icon, Skeleton, Text } from '@/components';
@@ -8,9 +8,16 @@ import { isActiveStatus, useTrackStatus } from '@/player/playerStore';
 import { TrackCover } from '@/player/TrackCover';
 import { formatPlayCount, formatVersionName } from '@/player/trackLabels';
 import { TrackPressable } from '@/player/TrackPressable';
-import { radii, spacing } from '@/theme';
+import { applyOpacity, fixedColors, radii, SCREEN_GUTTER, spacing } from '@/theme';
 
-const TILE_SIZE = 148;
+/** The part of a third tile shows that the shelf scrolls. */
+const VISIBLE_TILE_COUNT = 2.35;
+const MAX_TILE_SIZE = 180;
+
+function useTileSize(): number {
+  const contentWidth = useWindowDimensions().width - SCREEN_GUTTER - 2 * spacing.md;
+  return Math.min(Math.round(contentWidth / VISIBLE_TILE_COUNT), MAX_TILE_SIZE);
+}
 
 /** A tile has room for one label, so the most specific one is shown. */
 function formatCategory(track: Track): string {
@@ -20,6 +27,7 @@ function formatCategory(track: Track): string {
 
 export function TrendingTile({ track, onPress }: { track: Track; onPress: () => void }): ReactNode {
   const status = useTrackStatus(track.id);
+  const size = useTileSize();
   const subtitle = `${formatCategory(track)} · ${formatPlayCount(track.plays)}`;
 
   return (
@@ -28,20 +36,26 @@ export function TrendingTile({ track, onPress }: { track: Track; onPress: () => 
       title={track.title}
       subtitle={subtitle}
       onPress={onPress}
-      style={styles.tile}
+      style={{ width: size }}
     >
-      <TrackCover track={track} size={TILE_SIZE} radius={radii.button} />
-      <View style={styles.titleRow}>
-        {isActiveStatus(status) && <Icon name="volume-high" size={16} color="accent" />}
-        <Text
-          variant="bodyStrong"
-          color={status ? 'accent' : 'text'}
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {track.title}
-        </Text>
+      <View>
+        <TrackCover track={track} size={size} radius={radii.button} />
+        <View style={styles.playIndicator}>
+          <Icon
+            name={isActiveStatus(status) ? 'volume-high' : 'play'}
+            size={14}
+            tint={fixedColors.white}
+          />
+        </View>
       </View>
+      <Text
+        variant="label"
+        color={status ? 'accent' : 'text'}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {track.title}
+      </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {subtitle}
       </Text>
@@ -50,18 +64,29 @@ export function TrendingTile({ track, onPress }: { track: Track; onPress: () => 
 }
 
 export function TrendingTileSkeleton(): ReactNode {
+  const size = useTileSize();
+
   return (
-    <View style={[styles.tile, styles.skeleton]}>
-      <Skeleton height={TILE_SIZE} radius={radii.button} />
-      <Skeleton width="80%" />
+    <View style={[styles.skeleton, { width: size }]}>
+      <Skeleton height={size} radius={radii.button} />
+      <Skeleton width="80%" height={13} />
       <Skeleton width="50%" height={11} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_SIZE },
-  skeleton: { gap: 11 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm },
-  title: { flex: 1 },
+  skeleton: { gap: 10 },
+  playIndicator: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: applyOpacity(fixedColors.ink, 0.8),
+  },
+  title: { marginTop: spacing.sm },
 });

@@ -45,6 +45,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginTop: -spacing.xs,
     marginHorizontal: -SCREEN_GUTTER,
     marginBottom: -TITLE_OVERLAP,
+    overflow: 'hidden',
     backgroundColor: colors.surfaceRaised,
   },
   edge: { position: 'absolute', left: 0, right: 0, bottom: -1, pointerEvents: 'none' },

@@ -1,38 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Sentence } from '@/api/types';
-import { Card, GradientFill, Icon, Text } from '@/components';
+import { Card, Medal, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { applyOpacity, fixedColors, radii, spacing, useTheme } from '@/theme';
+import { applyOpacity, fixedColors, spacing, useTheme } from '@/theme';
 
 import { getAuthorName } from './authorName';
-import type { AwardName } from './awards';
+import type { Award } from './awards';
 
-const MEDAL_SIZE = 40;
-
-interface AwardCardProps {
-  name: AwardName;
-  sentence: Sentence;
-  citation: string | null;
-}
-
-export function AwardCard({ name, sentence, citation }: AwardCardProps): ReactNode {
+export function AwardCard({ name, sentence, citation }: Award): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const awardColor = fixedColors.awards[name];
+
   return (
-    <Card style={[styles.card, { borderColor: applyOpacity(awardColor, isDark ? 0.35 : 1) }]}>
-      <GradientFill
-        colors={[applyOpacity(awardColor, isDark ? 0.16 : 0.3), applyOpacity(awardColor, 0)]}
-      />
+    <Card style={[styles.card, { borderColor: applyOpacity(awardColor, isDark ? 0.45 : 1) }]}>
       <View accessible style={styles.winner}>
-        <View style={[styles.medal, { backgroundColor: awardColor }]}>
-          <Icon name="medal" size={22} tint={fixedColors.ink} />
-        </View>
+        <Medal awardName={name} size={40} />
         <View style={styles.names}>
           <Text variant="eyebrow" color="textSecondary" style={isDark && { color: awardColor }}>
-            {t(`reveal.awards.${name}`)}
+            {t(`common.awards.${name}`)}
           </Text>
           <Text variant="bodyStrong">{getAuthorName(sentence)}</Text>
         </View>
@@ -48,14 +35,7 @@ export function AwardCard({ name, sentence, citation }: AwardCardProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, overflow: 'hidden' },
+  card: { gap: spacing.sm },
   winner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  medal: {
-    width: MEDAL_SIZE,
-    height: MEDAL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
   names: { flex: 1 },
 });

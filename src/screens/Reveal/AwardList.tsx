@@ -1,46 +1,49 @@
-import type { ReactNode } from 'react';
+import * as Haptics from 'expo-haptics';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import type { Reveal } from '@/api/reveals';
-import type { Sentence } from '@/api/types';
 import { SectionHeader } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { AwardCard } from './AwardCard';
-import { AWARD_NAMES } from './awards';
+import type { Award } from './awards';
+import { Confetti } from './Confetti';
+import { GoldAwardCard } from './GoldAwardCard';
 
-const AWARD_INTERVAL_MS = 600;
+const AWARD_INTERVAL_MS = 500;
 
 interface AwardListProps {
-  sentences: Sentence[];
-  reveal: Reveal;
-  /** Brings the awards in one by one, gold last. */
+  awards: Award[];
+  /** Brings the awards in one by one, the first with confetti and a haptic. */
   isAnimated: boolean;
 }
 
-export function AwardList({ sentences, reveal, isAnimated }: AwardListProps): ReactNode {
+export function AwardList({ awards, isAnimated }: AwardListProps): ReactNode {
   const { t } = useTranslation();
-  const awards = AWARD_NAMES.flatMap((name) => {
-    const sentence = sentences.find(({ id }) => id === reveal.awards[name]);
-    return sentence && !sentence.isRemoved && !sentence.author.isBlocked ? { name, sentence } : [];
-  });
 
-  if (awards.length === 0) return null;
+  useEffect(() => {
+    if (!isAnimated) return;
+    const timeout = setTimeout(
+      () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+      AWARD_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [isAnimated]);
+
   return (
     <View style={styles.list}>
-      <SectionHeader title={t('reveal.awards.title')} />
-      {awards.map(({ name, sentence }, index) => (
+      <SectionHeader title={t('reveal.awards')} />
+      {awards.map((award, index) => (
         <Animated.View
-          key={name}
-          entering={
-            isAnimated ? ZoomIn.delay((awards.length - index) * AWARD_INTERVAL_MS) : undefined
-          }
+          key={award.name}
+          entering={isAnimated ? ZoomIn.delay((index + 1) * AWARD_INTERVAL_MS) : undefined}
         >
-          <AwardCard name={name} sentence={sentence} citation={reveal.citations[name]} />
+          {award.name === 'gold' ? <GoldAwardCard {...award} /> : <AwardCard {...award} />}
         </Animated.View>
       ))}
+      {isAnimated && <Confetti delayMs={AWARD_INTERVAL_MS} />}
     </View>
   );
 }

@@ -1,18 +1,42 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { GradientFill, Text } from '@/components';
+import { GradientFill, Text, VinylRecord } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
 
+import { useArtworkHeight } from './layout';
+
+/** 33⅓ revolutions per minute. */
+const REVOLUTION_DURATION_MS = 1800;
+const RECORD_HEIGHT_RATIO = 0.4;
+
 export function ComposingArtwork(): ReactNode {
   const { t } = useTranslation();
-  const { colors, heroGradient } = useTheme();
+  const { heroGradient } = useTheme();
+  const recordSize = useArtworkHeight() * RECORD_HEIGHT_RATIO;
+  const angleDeg = useSharedValue(0);
+  const spinStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDeg.get()}deg` }] }));
+
+  useEffect(() => {
+    const revolution = withTiming(360, { duration: REVOLUTION_DURATION_MS, easing: Easing.linear });
+    angleDeg.set(withRepeat(revolution, -1));
+  }, [angleDeg]);
+
   return (
     <>
       <GradientFill colors={heroGradient} />
       <View accessible style={styles.status}>
-        <ActivityIndicator size="large" color={colors.accentFill} style={styles.spinner} />
+        <Animated.View style={[styles.record, spinStyle]}>
+          <VinylRecord size={recordSize} />
+        </Animated.View>
         <Text variant="bodyStrong">{t('common.composing')}</Text>
         <Text variant="caption" color="textSecondary">
           {t('reveal.composing.cover')}
@@ -23,6 +47,6 @@ export function ComposingArtwork(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { zIndex: 1, alignItems: 'center' },
-  spinner: { marginBottom: spacing.md },
+  status: { zIndex: 1, alignItems: 'center', marginBottom: spacing.xl },
+  record: { marginBottom: spacing.sm },
 });

@@ -27,7 +27,7 @@ export function PlaybackControls({
           style={styles.button}
         />
         <Button
-          label={t(isLastSentence ? 'reveal.awards.title' : 'reveal.playback.next')}
+          label={t(isLastSentence ? 'reveal.awards' : 'reveal.playback.next')}
           trailingIcon={isLastSentence ? 'trophy' : 'arrow-down'}
           onPress={playback.showNext}
           style={styles.button}

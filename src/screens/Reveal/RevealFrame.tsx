@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
@@ -7,9 +8,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Screen, StackHeader } from '@/components';
 import { useTranslation } from '@/i18n';
-import { createStylesHook, SCREEN_GUTTER, spacing } from '@/theme';
+import {
+  applyOpacity,
+  createStylesHook,
+  fixedColors,
+  HEADER_HEIGHT,
+  SCREEN_GUTTER,
+  spacing,
+  useTheme,
+} from '@/theme';
 
-import { HEADER_HEIGHT, TITLE_OVERLAP, useArtworkHeight } from './layout';
+import { TITLE_OVERLAP, useArtworkHeight } from './layout';
+
+/** Keeps the light status bar legible on bright artwork. */
+const STATUS_BAR_SCRIM = [
+  applyOpacity(fixedColors.ink, 0.6),
+  applyOpacity(fixedColors.ink, 0),
+] as const;
 
 interface RevealFrameProps extends Pick<
   ComponentProps<typeof Screen>,
@@ -18,6 +33,8 @@ interface RevealFrameProps extends Pick<
   title: string;
   eyebrow?: string;
   hasArtwork?: boolean;
+  /** The background of the titled header. Defaults to that of the screen. */
+  headerColor?: string;
   onShare?: () => void;
 }
 
@@ -26,11 +43,13 @@ export function RevealFrame({
   title,
   eyebrow,
   hasArtwork = false,
+  headerColor,
   onShare,
   scrollViewProps,
   ...screenProps
 }: RevealFrameProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -57,20 +76,31 @@ export function RevealFrame({
     <>
       <Animated.View
         entering={FadeIn.duration(150)}
-        style={[styles.headerBackground, { height: insets.top + HEADER_HEIGHT }]}
+        style={[
+          styles.headerBackground,
+          { height: insets.top + HEADER_HEIGHT, backgroundColor: headerColor ?? colors.background },
+        ]}
       />
       <StackHeader title={title} eyebrow={eyebrow} trailing={shareButton} />
     </>
   ) : (
-    <View style={styles.floatingButtons}>
-      <IconButton
-        icon="chevron-back"
-        variant={buttonVariant}
-        accessibilityLabel={t('common.back')}
-        onPress={navigation.goBack}
-      />
-      {shareButton}
-    </View>
+    <>
+      {hasArtwork && (
+        <LinearGradient
+          colors={STATUS_BAR_SCRIM}
+          style={[styles.scrim, { height: insets.top + HEADER_HEIGHT }]}
+        />
+      )}
+      <View style={styles.floatingButtons}>
+        <IconButton
+          icon="chevron-back"
+          variant={buttonVariant}
+          accessibilityLabel={t('common.back')}
+          onPress={navigation.goBack}
+        />
+        {shareButton}
+      </View>
+    </>
   );
 
   return (
@@ -95,6 +125,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.sm,
     pointerEvents: 'box-none',
   },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   headerBackground: {
     position: 'absolute',
     top: 0,
@@ -102,6 +133,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: 0,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
-    backgroundColor: colors.background,
   },
 }));

@@ -10,6 +10,7 @@ import {
   STORY_TITLE,
 } from '@test/api/revealedStory';
 import { revealHandlers } from '@test/api/revealHandlers';
+import { getFakeAudioPlayer } from '@test/fakeAudio';
 import { deliverEvent, pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName, renderApp } from '@test/renderApp';
 import { renderReveal } from '@test/renderReveal';
@@ -30,6 +31,16 @@ describe('a ready reveal', () => {
     expect(screen.getByText('Nobody paid.')).toBeOnTheScreen();
     expect(screen.getAllByText(/^For (nerve|timing|attending)\.$/)).toHaveLength(3);
     expect(screen.getByText('Original song')).toBeOnTheScreen();
+  });
+
+  it('plays the song in the player from the card after the recap', async () => {
+    const { room } = addRevealedStory(server);
+    await renderReveal(server, room.id);
+
+    await pressControl('Now hear it sung');
+
+    expect(getCurrentRouteName()).toBe('Player');
+    expect(getFakeAudioPlayer().playing).toBe(true);
   });
 
   it('shows markup and template syntax in a title as literal text', async () => {

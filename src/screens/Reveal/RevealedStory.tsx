@@ -7,19 +7,25 @@ import { useMarkRevealReadMutation, type Reveal } from '@/api/reveals';
 import type { Room } from '@/api/types';
 import { HeroCard, Text } from '@/components';
 import { useTranslation } from '@/i18n';
+import { getCoverColor } from '@/player/coverColor';
+import { SongCard } from '@/player/SongCard';
 import { ReportSheet, type ReportTarget } from '@/screens/Report/ReportSheet';
+import { HiddenSentences } from '@/screens/Turn/HiddenSentences';
+import { HEADER_HEIGHT, spacing, useTheme } from '@/theme';
 
 import { AssetSections } from './AssetSections';
 import { AwardList } from './AwardList';
-import { HEADER_HEIGHT } from './layout';
+import { listVisibleAwards } from './awards';
+import { ListenCard } from './ListenCard';
+import { MissingSong } from './MissingSong';
 import { PlaybackControls } from './PlaybackControls';
 import { ProActions } from './ProActions';
 import { RevealFrame } from './RevealFrame';
 import { SentenceList } from './SentenceList';
 import { ShareSheet } from './ShareSheet';
-import { SongSection } from './SongSection';
 import { StoryActions } from './StoryActions';
 import { StoryArtwork } from './StoryArtwork';
+import { StoryEnd } from './StoryEnd';
 import { StoryTitle } from './StoryTitle';
 import { useSentencePlayback } from './useSentencePlayback';
 
@@ -32,6 +38,7 @@ interface RevealedStoryProps {
 
 export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryProps): ReactNode {
   const { t } = useTranslation();
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasScrolledToAwardsRef = useRef(false);
@@ -45,15 +52,19 @@ export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryP
   }, [markRevealRead, room.hasUnreadReveal]);
 
   function scrollToNewestSentence() {
-    if (playback.isPlaying) scrollRef.current?.scrollToEnd();
+    if (playback.isPlaying && playback.shownCount > 0) scrollRef.current?.scrollToEnd();
   }
 
   function scrollToAwards({ nativeEvent }: LayoutChangeEvent) {
     if (!playback.hasPlayedToEnd || hasScrolledToAwardsRef.current) return;
     hasScrolledToAwardsRef.current = true;
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - insets.top - 2 * HEADER_HEIGHT });
+    scrollRef.current?.scrollTo({
+      y: nativeEvent.layout.y - insets.top - HEADER_HEIGHT - spacing.sm,
+    });
   }
 
+  const awards = listVisibleAwards(reveal, room.sentences);
+  const originalTrack = reveal.tracks.find((track) => track.styleName === null);
   const details = [
     reveal.mood && t(`common.moods.${reveal.mood}`),
     t('common.sentences', { count: room.sentenceCount }),
@@ -66,6 +77,7 @@ export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryP
         title={title}
         eyebrow={t('reveal.revealed')}
         hasArtwork={reveal.artworkUrl !== null}
+        headerColor={getCoverColor(reveal, theme)}
         onShare={() => setIsShareOpen(true)}
         onRefresh={onRefresh}
         scrollViewProps={{ ref: scrollRef, onContentSizeChange: scrollToNewestSentence }}
@@ -77,7 +89,12 @@ export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryP
       >
         <StoryArtwork reveal={reveal} title={title} />
         <StoryTitle eyebrow={details.filter(Boolean).join(' · ')} title={title} />
-        <SongSection room={room} reveal={reveal} />
+        {originalTrack ? (
+          <SongCard track={originalTrack} versions={reveal.tracks} />
+        ) : (
+          <MissingSong room={room} status={reveal.songStatus} />
+        )}
+        {playback.shownCount === 0 && <HiddenSentences count={room.sentences.length} />}
         <SentenceList
           sentences={room.sentences.slice(0, playback.shownCount)}
           reveal={reveal}
@@ -86,16 +103,16 @@ export function RevealedStory({ room, reveal, title, onRefresh }: RevealedStoryP
         />
         {!playback.isPlaying && (
           <>
+            <StoryEnd />
             <View onLayout={scrollToAwards}>
-              <AwardList
-                sentences={room.sentences}
-                reveal={reveal}
-                isAnimated={playback.hasPlayedToEnd}
-              />
+              {awards.length > 0 && (
+                <AwardList awards={awards} isAnimated={playback.hasPlayedToEnd} />
+              )}
             </View>
             <HeroCard eyebrow={t('reveal.recap')}>
               <Text variant="narrator">{reveal.recap}</Text>
             </HeroCard>
+            {originalTrack && <ListenCard track={originalTrack} versions={reveal.tracks} />}
             <ProActions reveal={reveal} />
             <AssetSections reveal={reveal} />
             <StoryActions

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -18,7 +18,7 @@ const ENTRANCE_DURATION_MS = 450;
 interface SentenceListProps {
   sentences: Sentence[];
   reveal: Reveal;
-  /** Animates and announces each new sentence, and holds back the awards. */
+  /** Animates and announces each new sentence, dims the earlier ones and holds back the awards. */
   isPlaying: boolean;
   onReport: (target: ReportTarget) => void;
 }
@@ -46,6 +46,7 @@ export function SentenceList({
               sentence={sentence}
               awardName={isPlaying ? undefined : findAwardName(reveal, sentence.id)}
               isMostLiked={!isPlaying && reveal.likes[0]?.sentenceId === sentence.id}
+              isDimmed={isPlaying && sentence !== newestSentence}
               actions={
                 <SentenceActions
                   sentence={sentence}

@@ -6,14 +6,15 @@ import { Badge, Button, Icon, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { applyOpacity, createStylesHook, radii, spacing } from '@/theme';
 
-import { getAuthorName } from './authorName';
 import type { AwardName } from './awards';
 import { NUMBER_COLUMN_WIDTH } from './layout';
+import { SentenceAuthor } from './SentenceAuthor';
 
 interface SentenceRowProps {
   sentence: Sentence;
   awardName: AwardName | undefined;
   isMostLiked: boolean;
+  isDimmed: boolean;
   actions: ReactNode;
 }
 
@@ -21,6 +22,7 @@ export function SentenceRow({
   sentence,
   awardName,
   isMostLiked,
+  isDimmed,
   actions,
 }: SentenceRowProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function SentenceRow({
   if (sentence.isRemoved || (sentence.author.isBlocked && !isExpanded)) {
     return (
       <View style={styles.row}>
-        {positionLabel}
+        <View style={styles.collapsedPosition}>{positionLabel}</View>
         <View style={styles.collapsedBody}>
           <Icon
             name={sentence.isRemoved ? 'shield-outline' : 'eye-off-outline'}
@@ -60,6 +62,7 @@ export function SentenceRow({
     );
   }
 
+  const textColor = isDimmed ? 'textSecondary' : 'text';
   const mostLikedBadge = isMostLiked && (
     <Badge tone="accent" icon="heart" label={t('reveal.sentence.mostLiked')} />
   );
@@ -77,7 +80,9 @@ export function SentenceRow({
           </View>
           {actions}
         </View>
-        <Text variant="narrator">{sentence.text}</Text>
+        <Text variant="narrator" color={textColor}>
+          {sentence.text}
+        </Text>
       </View>
     );
   }
@@ -86,14 +91,14 @@ export function SentenceRow({
     <View style={styles.row}>
       {positionLabel}
       <View style={styles.body}>
-        <Text variant="story">{sentence.text}</Text>
+        <Text variant={sentence.kind === 'human' ? 'story' : 'narrator'} color={textColor}>
+          {sentence.text}
+        </Text>
         <View style={styles.footer}>
           <View style={styles.details}>
-            <Text variant="caption" color="textSecondary">
-              {getAuthorName(sentence)}
-            </Text>
+            <SentenceAuthor sentence={sentence} />
             {awardName && (
-              <Badge tone={awardName} icon="medal" label={t(`reveal.awards.${awardName}`)} />
+              <Badge tone={awardName} icon="trophy" label={t(`common.awards.${awardName}`)} />
             )}
             {mostLikedBadge}
           </View>
@@ -107,7 +112,7 @@ export function SentenceRow({
 const useStyles = createStylesHook(({ colors, isDark }) => ({
   row: { flexDirection: 'row' },
   position: { minWidth: NUMBER_COLUMN_WIDTH, paddingTop: 6, paddingRight: 10, textAlign: 'right' },
-  body: { flex: 1 },
+  body: { flex: 1, gap: 2 },
   footer: { flexDirection: 'row', alignItems: 'center', minHeight: 28 },
   details: {
     flex: 1,
@@ -126,6 +131,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     borderRadius: radii.button,
     backgroundColor: applyOpacity(colors.primary, isDark ? 0.2 : 0.08),
   },
+  collapsedPosition: { paddingTop: spacing.sm },
   collapsedBody: {
     flex: 1,
     flexDirection: 'row',

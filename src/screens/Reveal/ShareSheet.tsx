@@ -1,11 +1,14 @@
 import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { resolveMediaUrl } from '@/api/mediaUrl';
 import type { Reveal } from '@/api/reveals';
 import type { Room } from '@/api/types';
-import { BottomSheet, ListRow, RowGroup } from '@/components';
+import { BottomSheet, CoverImage, ListRow, RowGroup, Text } from '@/components';
 import { useDismissalAction } from '@/hooks/useDismissalAction';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { useStorySharing } from './useStorySharing';
 
@@ -37,6 +40,16 @@ export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetP
       title={t('reveal.share.title')}
       subtitle={shareUrl ? undefined : t('reveal.share.privateHint')}
     >
+      <View style={styles.preview}>
+        <CoverImage
+          uri={coverUrl && resolveMediaUrl(coverUrl)}
+          placeholderHash={reveal.placeholderHash}
+          size={64}
+        />
+        <Text variant="storyStrong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      </View>
       <RowGroup>
         {shareUrl && (
           <ListRow
@@ -78,3 +91,8 @@ export function ShareSheet({ isOpen, onClose, room, reveal, title }: ShareSheetP
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

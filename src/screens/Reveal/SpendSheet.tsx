@@ -6,6 +6,7 @@ import { showErrorToast } from '@/api/errorMessage';
 import type { User } from '@/api/types';
 import { BottomSheet, Button, ErrorState, Skeleton, SkeletonGroup, Text } from '@/components';
 import { useTranslation } from '@/i18n';
+import { ProArtwork } from '@/screens/Paywall/ProArtwork';
 import { radii } from '@/theme';
 
 import { StylePicker } from './StylePicker';
@@ -73,12 +74,14 @@ export function SpendSheet({ isOpen, onClose, kind, roomId, user }: SpendSheetPr
 
   return (
     <BottomSheet {...sheetProps} footer={footer}>
-      {kind === 'remix' && (
+      {kind === 'remix' ? (
         <StylePicker
           remixStyles={catalog.remixStyles}
           selectedId={style}
           onSelect={setSelectedStyle}
         />
+      ) : (
+        <ProArtwork height={120} />
       )}
     </BottomSheet>
   );

@@ -1,23 +1,37 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { resolveMediaUrl } from '@/api/mediaUrl';
 import type { Reveal } from '@/api/reveals';
-import { GradientFill, Icon } from '@/components';
+import { GradientFill, RecordSleeve } from '@/components';
 import { useTranslation } from '@/i18n';
-import { applyOpacity, fixedColors, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { ArtworkFrame } from './ArtworkFrame';
 import { ComposingArtwork } from './ComposingArtwork';
 
 const FADE_IN_DURATION_MS = 400;
-/** Keeps the light status bar legible on bright artwork. */
-const STATUS_BAR_SCRIM = [
-  applyOpacity(fixedColors.ink, 0.6),
-  applyOpacity(fixedColors.ink, 0),
-] as const;
+const ZOOM_DURATION_MS = 1800;
+const INITIAL_SCALE = 1.15;
+
+/** Fills its parent, which must clip it. */
+function ZoomOutOnMount({ children }: { children: ReactNode }): ReactNode {
+  const scale = useSharedValue(INITIAL_SCALE);
+  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(withTiming(1, { duration: ZOOM_DURATION_MS, easing: Easing.out(Easing.cubic) }));
+  }, [scale]);
+
+  return <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>;
+}
 
 export function StoryArtwork({ reveal, title }: { reveal: Reveal; title: string }): ReactNode {
   const { t } = useTranslation();
@@ -26,18 +40,19 @@ export function StoryArtwork({ reveal, title }: { reveal: Reveal; title: string 
   if (reveal.artworkUrl) {
     return (
       <ArtworkFrame>
-        <Image
-          accessible
-          accessibilityLabel={t('reveal.cover', { title })}
-          source={{ uri: resolveMediaUrl(reveal.artworkUrl) }}
-          placeholder={reveal.placeholderHash ? { thumbhash: reveal.placeholderHash } : undefined}
-          placeholderContentFit="cover"
-          // The bottom of the artwork is left empty for the title.
-          contentPosition="top"
-          transition={FADE_IN_DURATION_MS}
-          style={StyleSheet.absoluteFill}
-        />
-        <LinearGradient colors={STATUS_BAR_SCRIM} style={styles.scrim} />
+        <ZoomOutOnMount>
+          <Image
+            accessible
+            accessibilityLabel={t('reveal.cover', { title })}
+            source={{ uri: resolveMediaUrl(reveal.artworkUrl) }}
+            placeholder={reveal.placeholderHash ? { thumbhash: reveal.placeholderHash } : undefined}
+            placeholderContentFit="cover"
+            // The bottom of the artwork is left empty for the title.
+            contentPosition="top"
+            transition={FADE_IN_DURATION_MS}
+            style={StyleSheet.absoluteFill}
+          />
+        </ZoomOutOnMount>
       </ArtworkFrame>
     );
   }
@@ -45,7 +60,9 @@ export function StoryArtwork({ reveal, title }: { reveal: Reveal; title: string 
     return (
       <ArtworkFrame>
         <GradientFill colors={heroGradient} />
-        <Icon name="book-outline" size={72} color="accent" />
+        <View style={styles.sleeve}>
+          <RecordSleeve icon="book-outline" />
+        </View>
       </ArtworkFrame>
     );
   }
@@ -57,5 +74,6 @@ export function StoryArtwork({ reveal, title }: { reveal: Reveal; title: string 
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 100, pointerEvents: 'none' },
+  // Above the frame's fade.
+  sleeve: { zIndex: 1 },
 });

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Icon, PressableScale, Text, type IconName } from '@/components';
+import { IconTile, PressableScale, Text, type IconName } from '@/components';
 import { useTranslation } from '@/i18n';
-import { createStylesHook, fixedColors, radii, spacing, useIsLargeText } from '@/theme';
+import { createStylesHook, getPastelColor, radii, spacing, useIsLargeText } from '@/theme';
 
 /** The server lists the styles; one that this release does not know gets `DEFAULT_ICON`. */
 const ICONS: Record<string, IconName> = {
@@ -34,7 +34,6 @@ export function StylePicker({ remixStyles, selectedId, onSelect }: StylePickerPr
       <View role="radiogroup" accessibilityLabel={t('reveal.pro.stylesLabel')} style={styles.grid}>
         {remixStyles.map(({ id, name, description }, index) => {
           const isSelected = id === selectedId;
-          const backgroundColor = fixedColors.avatars[index % fixedColors.avatars.length];
           return (
             <PressableScale
               key={id}
@@ -45,13 +44,11 @@ export function StylePicker({ remixStyles, selectedId, onSelect }: StylePickerPr
               onPress={() => onSelect(id)}
               style={[styles.tile, isLargeText && styles.fullWidth, isSelected && styles.selected]}
             >
-              <View style={[styles.iconFrame, { backgroundColor }]}>
-                <Icon
-                  name={isSelected ? 'checkmark' : (ICONS[id] ?? DEFAULT_ICON)}
-                  size={18}
-                  tint={fixedColors.ink}
-                />
-              </View>
+              <IconTile
+                icon={isSelected ? 'checkmark' : (ICONS[id] ?? DEFAULT_ICON)}
+                backgroundColor={getPastelColor(index)}
+                size={32}
+              />
               <Text
                 variant="bodyStrong"
                 color={isSelected ? 'accent' : 'text'}
@@ -89,13 +86,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   fullWidth: { flexBasis: '100%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
-  iconFrame: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.thumbnail,
-  },
   name: { flex: 1 },
   // Two lines, so that the sheet keeps its height when the selection changes.
   description: { minHeight: 44 },

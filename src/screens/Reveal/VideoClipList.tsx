@@ -78,6 +78,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     aspectRatio: 9 / 16,
     marginBottom: spacing.sm,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },

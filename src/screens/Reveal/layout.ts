@@ -3,8 +3,6 @@ import { useWindowDimensions } from 'react-native';
 const ARTWORK_ASPECT_RATIO = 0.95;
 const MAX_ARTWORK_HEIGHT_RATIO = 0.5;
 
-export const HEADER_HEIGHT = 60;
-
 /** How far the title block reaches up into the bottom of the artwork. */
 export const TITLE_OVERLAP = 52;
 

@@ -81,5 +81,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // Aligns the ghost button's label, not its padding, with the field.
+    marginRight: -14,
   },
 });

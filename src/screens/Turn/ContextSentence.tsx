@@ -20,15 +20,20 @@ export function ContextSentence({
   onReport,
 }: ContextSentenceProps): ReactNode {
   const { t } = useTranslation();
-  const [isShownAnyway, setIsShownAnyway] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const position = sentence.index + 1;
   const isHuman = sentence.kind === 'human';
-  const isCollapsed = isBlocked && !isShownAnyway;
+  const isCollapsed = isBlocked && !isExpanded;
   const canReport =
     isHuman && !sentence.author.isCurrentUser && !sentence.isRemoved && !isCollapsed;
 
   function renderText(): ReactNode {
-    if (sentence.isRemoved) return <Text color="textSecondary">{t('turn.removedSentence')}</Text>;
+    if (sentence.isRemoved)
+      return (
+        <Text color="textSecondary" style={styles.removedNotice}>
+          {t('turn.removedSentence')}
+        </Text>
+      );
     if (isCollapsed) {
       return (
         <View style={styles.collapsed}>
@@ -39,7 +44,7 @@ export function ContextSentence({
             variant="ghost"
             size="small"
             label={t('turn.showSentence')}
-            onPress={() => setIsShownAnyway(true)}
+            onPress={() => setIsExpanded(true)}
           />
         </View>
       );
@@ -87,5 +92,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     marginVertical: -spacing.sm,
   },
+  removedNotice: { lineHeight: typography.story.lineHeight },
   collapsedNotice: { flex: 1 },
 });

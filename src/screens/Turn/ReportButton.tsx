@@ -23,6 +23,6 @@ export function ReportButton(props: ReportButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The touch target overlaps the neighbouring whitespace, so that the text keeps its width.
+  // The touch target overlaps the neighboring whitespace, so that the text keeps its width.
   button: { alignItems: 'flex-end', marginVertical: -spacing.sm, marginLeft: -spacing.xl },
 });

@@ -70,6 +70,7 @@ export function SentenceComposer({
     return rejection;
   }
 
+  const fieldError = getFieldError();
   const footer = (
     <>
       <Text
@@ -107,9 +108,9 @@ export function SentenceComposer({
         submitBehavior="blurAndSubmit"
         value={input}
         onChangeText={changeInput}
-        error={getFieldError()}
+        error={fieldError}
         footer={footer}
-        style={!isLargeText && styles.field}
+        style={!isLargeText && [styles.field, fieldError !== undefined && styles.fieldWithError]}
         inputStyle={!isLargeText && styles.input}
       />
       <RulesSheet {...rulesGate.sheetProps} />
@@ -119,6 +120,8 @@ export function SentenceComposer({
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexShrink: 0, flexBasis: 168, maxHeight: 280 },
+  // The error's line comes on top of the input's height.
+  fieldWithError: { flexBasis: 194, maxHeight: 306 },
   input: { minHeight: 0 },
   submit: { minWidth: 116, minHeight: 46 },
 });

@@ -1,22 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, IconButton, Text } from '@/components';
+import { Card, IconButton, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { createStylesHook, radii, spacing, useIsLargeText } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
+
+import { ReadPicture, SongPicture, WritePicture } from './HowItWorksPictures';
 
 const DISMISSED_KEY = 'balladry.howItWorksDismissed.v1';
 
 const STEPS = [
-  { id: 'read', icon: 'eye-off-outline' },
-  { id: 'write', icon: 'create-outline' },
-  { id: 'reveal', icon: 'musical-notes-outline' },
+  { id: 'read', Picture: ReadPicture },
+  { id: 'write', Picture: WritePicture },
+  { id: 'reveal', Picture: SongPicture },
 ] as const;
 
 export function HowItWorksCard(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -36,11 +37,9 @@ export function HowItWorksCard(): ReactNode {
         {t('write.howItWorks.title')}
       </Text>
       <View style={[styles.steps, isLargeText && styles.stackedSteps]}>
-        {STEPS.map(({ id, icon }) => (
+        {STEPS.map(({ id, Picture }) => (
           <View key={id} style={isLargeText ? styles.stackedStep : styles.step}>
-            <View style={styles.iconFrame}>
-              <Icon name={icon} size={20} color="primaryText" />
-            </View>
+            <Picture />
             <Text variant="label" align={isLargeText ? 'left' : 'center'} style={styles.label}>
               {t(`write.howItWorks.${id}`)}
             </Text>
@@ -60,20 +59,12 @@ export function HowItWorksCard(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
   steps: { flexDirection: 'row', gap: spacing.lg },
   step: { flex: 1, alignItems: 'center', gap: spacing.sm },
   stackedSteps: { flexDirection: 'column' },
   stackedStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flexShrink: 1 },
-  iconFrame: {
-    width: 42,
-    height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.track,
-  },
   dismiss: { position: 'absolute', top: 2, right: 2 },
-}));
+});

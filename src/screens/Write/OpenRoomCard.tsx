@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { resolveMediaUrl } from '@/api/mediaUrl';
 import type { RoomSummary } from '@/api/types';
-import { Card, CoverImage, LiveIndicator, SegmentedProgress, Skeleton, Text } from '@/components';
+import { Card, CoverImage, LiveIndicator, Skeleton, Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/i18n';
@@ -12,8 +12,8 @@ import { formatTimeAgo } from '@/lib/formatTimeAgo';
 import { isLockedByOther } from '@/lib/roomStatus';
 import { applyOpacity, createStylesHook, spacing } from '@/theme';
 
+import { RoomProgress } from './RoomProgress';
 import { SeedLabel } from './SeedLabel';
-import { WriterSummary } from './WriterSummary';
 
 const TIME_REFRESH_INTERVAL_MS = 30_000;
 
@@ -55,13 +55,7 @@ export const OpenRoomCard = memo(function OpenRoomCard({ room }: { room: RoomSum
         </Text>
         {room.seedMediaUrl && <CoverImage uri={resolveMediaUrl(room.seedMediaUrl)} size={56} />}
       </View>
-      <SegmentedProgress value={sentenceCount} total={cap} />
-      <View style={styles.row}>
-        <WriterSummary names={room.writerNames} count={room.writerCount} />
-        <Text variant="caption" color="textSecondary">
-          <Text variant="label">{sentenceCount}</Text>/{cap}
-        </Text>
-      </View>
+      <RoomProgress room={room} />
     </Card>
   );
 });
@@ -80,7 +74,7 @@ export function OpenRoomCardSkeleton(): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { gap: spacing.sm, paddingBottom: spacing.md },
+  card: { gap: spacing.sm },
   daily: { borderColor: applyOpacity(colors.accentFill, 0.45) },
   row: {
     flexDirection: 'row',
@@ -89,7 +83,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  seed: { flexDirection: 'row', gap: spacing.md, marginBottom: 2 },
+  seed: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   seedText: { flex: 1 },
   skeleton: { gap: spacing.md },
 }));

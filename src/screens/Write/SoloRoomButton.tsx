@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
 interface SoloRoomButtonProps {
-  variant?: 'primary' | 'secondary' | 'ghost';
+  variant?: 'primary' | 'ghost';
   /** Called once the new room has its opener. */
   onOpen: (roomId: string) => void;
 }

@@ -32,6 +32,7 @@ export function WriteHero({ waitingCount, children }: WriteHeroProps): ReactNode
     <HeroCard eyebrow={t('write.hero.eyebrow')} title={getTitle()}>
       <View style={styles.actions}>
         <Button
+          variant={waitingCount === 0 ? 'secondary' : 'primary'}
           icon="shuffle"
           label={t('write.writeNext')}
           isDisabled={isOffline}

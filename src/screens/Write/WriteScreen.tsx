@@ -13,7 +13,10 @@ import { OpenRoomCard, OpenRoomCardSkeleton } from './OpenRoomCard';
 import { SoloRoomButton } from './SoloRoomButton';
 import { WriteHero } from './WriteHero';
 
-function pinDailyRoom(rooms: RoomSummary[], dailyRoom: RoomSummary | null | undefined) {
+function pinDailyRoom(
+  rooms: RoomSummary[],
+  dailyRoom: RoomSummary | null | undefined,
+): RoomSummary[] {
   if (!dailyRoom || isStoryFinished(dailyRoom)) return rooms;
   return [dailyRoom, ...rooms.filter(({ id }) => id !== dailyRoom.id)];
 }
@@ -27,6 +30,7 @@ export function WriteScreen(): ReactNode {
   const dailyQuery = useDailyRoomQuery(isFocused);
   const rooms = query.data && pinDailyRoom(query.data.rooms, dailyQuery.data);
   const waitingCount = query.data?.waitingCount;
+  const isListUnavailable = !rooms && (query.isError || isOffline);
   const openTurn = (roomId: string) => navigation.navigate('Turn', { roomId });
 
   return (
@@ -50,12 +54,9 @@ export function WriteScreen(): ReactNode {
       listHeader={
         <>
           <WriteHero waitingCount={waitingCount}>
-            <SoloRoomButton
-              variant={waitingCount === 0 ? 'secondary' : 'ghost'}
-              onOpen={openTurn}
-            />
+            <SoloRoomButton variant={waitingCount === 0 ? 'primary' : 'ghost'} onOpen={openTurn} />
           </WriteHero>
-          <HowItWorksCard />
+          {!isListUnavailable && <HowItWorksCard />}
           <SectionHeader title={t('write.openStories')} />
         </>
       }

@@ -7,17 +7,20 @@ import type { Room } from '@/api/types';
 import { Button, Card, ComposingBlock, ListRow } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
-import { SongCard } from '@/player/SongCard';
 import { spacing } from '@/theme';
 
-export function SongSection({ room, reveal }: { room: Room; reveal: Reveal }): ReactNode {
+interface MissingSongProps {
+  room: Room;
+  status: Reveal['songStatus'];
+}
+
+/** Replaces the song card while the song is being composed, or after it has failed. */
+export function MissingSong({ room, status }: MissingSongProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const retryMedia = useRetryRevealMediaMutation(room.id);
-  const originalTrack = reveal.tracks.find((track) => track.styleName === null);
 
-  if (originalTrack) return <SongCard track={originalTrack} versions={reveal.tracks} />;
-  if (reveal.songStatus === 'retrying') {
+  if (status === 'retrying') {
     return (
       <ComposingBlock
         title={t('reveal.song.retrying')}
@@ -25,8 +28,7 @@ export function SongSection({ room, reveal }: { room: Room; reveal: Reveal }): R
       />
     );
   }
-  if (reveal.songStatus !== 'failed')
-    return <ComposingBlock message={t('reveal.composing.song')} />;
+  if (status !== 'failed') return <ComposingBlock message={t('reveal.composing.song')} />;
   return (
     <Card style={styles.failure}>
       <ListRow
