@@ -47,6 +47,7 @@ export const PROFILE_SCENES: Record<string, Scene> = {
   'profile-settings': { path, anchorText: 'Appearance' },
   'profile-account': { path, stubs: longestStubs, anchorText: 'Delete my data' },
   ...createRequestScenes('profile', 'GET /me', { path }),
+  'profile-banned': { path, stubs: { 'GET /me': sendProblem(403, 'BANNED') } },
   'profile-name-sheet': { path, steps: [pressControl('Change name')] },
   'profile-sign-out-sheet': { path, stubs: longestStubs, steps: [pressControl('Sign out')] },
   'profile-delete-sheet': { path, stubs: longestStubs, steps: [pressControl('Delete my data')] },

@@ -47,7 +47,8 @@ export const RADIO_SCENES: Record<string, Scene> = {
 
   player: createPlayerScene(waitForText('0:01'), seekToLyrics),
   ...createRequestScenes('player', 'GET /tracks/*', createPlayerScene()),
-  'player-offline-cached': createPlayerScene(disconnectNetwork),
+  'player-offline-cached': createPlayerScene(waitForText('0:01'), disconnectNetwork),
+  'player-paused': createPlayerScene(waitForText('0:01'), pressControl('Pause')),
   'player-lyrics': createPlayerScene(
     waitForText('0:01'),
     seekToLyrics,
@@ -58,6 +59,13 @@ export const RADIO_SCENES: Record<string, Scene> = {
     stubs: longestStubs,
     steps: [pressControl(`Play ${longestTrack.title}`), openPlayer],
   },
+  'player-empty': createPlayerScene(
+    pressControl('More'),
+    pressControl('Stop and close the player'),
+    waitForText('Trending'),
+    (page) => page.goForward(),
+    waitForText('Nothing is playing'),
+  ),
   'player-menu-sheet': createPlayerScene(pressControl('More')),
   'player-versions-sheet': createPlayerScene(pressControl(/^Versions/)),
 };

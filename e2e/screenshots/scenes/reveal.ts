@@ -13,8 +13,14 @@ import {
   tracks,
 } from '../samples';
 import { createRequestScenes, type Scene } from '../scene';
-import { disconnectNetwork, pressControl, type Step } from '../steps';
-import { patchBody, sendBody, sendProblem } from '../stubs';
+import {
+  disconnectNetwork,
+  dropLongTimeouts,
+  pressControl,
+  waitForText,
+  type Step,
+} from '../steps';
+import { patchBody, sendBody, sendPage, sendProblem } from '../stubs';
 
 interface RevealOverrides extends Scene {
   room?: Partial<Room>;
@@ -48,6 +54,27 @@ function createSheetScene(step: Step, overrides: RevealOverrides = {}): Scene {
   return createRevealScene({ ...overrides, steps: [step] });
 }
 
+/** The first view, stopped after `sentenceCount` sentences. It opens from the list of stories. */
+function createFirstViewScene(sentenceCount: number, ...steps: Step[]): Scene {
+  const room = { ...story, hasUnreadReveal: true };
+  const showSentences = story.sentences.slice(0, sentenceCount).map(() => pressControl('Next'));
+  return {
+    path: '/my-stories',
+    hasMotion: true,
+    stubs: {
+      ...createRevealScene({ room }).stubs,
+      'GET /me/rooms': sendPage([room], { unreadCount: 1 }),
+    },
+    steps: [
+      pressControl(/^Revealed/, 'radio'),
+      dropLongTimeouts(1000),
+      pressControl(`${story.title}, New`),
+      ...showSentences,
+      ...steps,
+    ],
+  };
+}
+
 const withoutMedia = { coverUrl: null, artworkUrl: null, tracks: [] };
 const privateRoom = { visibility: 'invite', isPublished: false } as const;
 const readyAssets = {
@@ -70,10 +97,13 @@ export const REVEAL_SCENES: Record<string, Scene> = {
   'reveal-recap': createRevealScene({ anchorText: 'The narrator’s recap' }),
   'reveal-actions': createRevealScene({ room: privateRoom, anchorText: 'Report this story' }),
   ...createRequestScenes('reveal', 'GET /rooms/*', { path }),
-  'reveal-offline-cached': { path, steps: [disconnectNetwork] },
+  'reveal-offline-cached': { path, steps: [waitForText('Original song'), disconnectNetwork] },
   'reveal-unavailable': { path, stubs: { 'GET /rooms/*': sendProblem(404, 'NOT_FOUND') } },
   'reveal-unfinished': createRevealScene({ room: openRoom }),
-  'reveal-first-view': createRevealScene({ room: { hasUnreadReveal: true }, hasMotion: true }),
+  'reveal-playing': { path, steps: [pressControl('Play Original song')] },
+  'reveal-first-view': createFirstViewScene(0),
+  'reveal-first-sentences': createFirstViewScene(3),
+  'reveal-first-awards': createFirstViewScene(story.sentences.length, pressControl('Awards')),
   'reveal-composing': createRevealScene({
     room: { status: 'complete' },
     reveal: { ...withoutMedia, status: 'pending', title: null },

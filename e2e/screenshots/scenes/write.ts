@@ -49,7 +49,13 @@ export const WRITE_SCENES: Record<string, Scene> = {
   'write-first-launch': {},
   write: { steps: [pressControl('Dismiss how it works')] },
   ...createRequestScenes('write', 'GET /rooms', {}),
-  'write-offline-cached': { steps: [disconnectNetwork] },
+  'write-offline-cached': {
+    steps: [
+      pressControl('Dismiss how it works'),
+      waitForText('Prompt of the day'),
+      disconnectNetwork,
+    ],
+  },
   'write-empty': {
     stubs: {
       'GET /rooms': sendPage([], { waitingCount: 0 }),
