@@ -1,9 +1,9 @@
 import { clampValue, convertPitchToFrequency, SAMPLE_RATE } from '../audio/signal.js';
 import type { TimeSpan } from '../composition/timeline.js';
 import { isVowel } from '../lyrics/phonemes.js';
-import { type PhonemeSegment, synthesizeSpeech } from './flite.js';
+import type { PhonemeSegment, Speech } from './flite.js';
 import type { Singer } from './singers.js';
-import { ANALYSIS_FRAME_SEC, analyzeSpeech, type SpeechFrame } from './speechAnalysis.js';
+import { ANALYSIS_FRAME_SEC, createSpeechAnalyzer, type SpeechAnalyzer } from './speechAnalysis.js';
 import { convertToSpokenTime, createTimeMap } from './timeMap.js';
 import { HOP_SIZE, synthesizeVoice } from './vocoder.js';
 
@@ -20,6 +20,8 @@ const FADE_SEC = 0.03;
 /** 0 keeps the spoken vowel levels, and 1 makes them equal. */
 const LEVELING_STRENGTH = 0.8;
 const UNSTRESSED_GAIN = 0.85;
+/** A vowel's level is measured in these frames around its centre. */
+const VOWEL_FRAME_OFFSETS = [-2, -1, 0, 1, 2];
 
 export interface TimedNote extends TimeSpan {
   pitch: number;
@@ -55,42 +57,39 @@ function drawPitchCurve(timesSec: number[], notes: TimedNote[], singer: Singer):
   });
 }
 
-/** Returns a gain for each speech frame that evens out the vowels and ramps between them. */
-function computeLevelingGains(
-  frames: SpeechFrame[],
+/** Returns the gain at a time in the speech, which evens out the vowels and ramps between them. */
+function createLeveler(
+  getSpeechFrame: SpeechAnalyzer,
   segments: PhonemeSegment[],
   notes: TimedNote[],
-): number[] {
+): (spokenSec: number) => number {
   const vowels = segments
     .filter(({ phoneme }) => isVowel(phoneme))
     .map(({ startSec, endSec }) => {
-      const index = Math.round((startSec + endSec) / 2 / ANALYSIS_FRAME_SEC);
-      const middleFrames = frames.slice(index - 2, index + 3);
-      return { index, power: middleFrames.reduce((sum, { power }) => sum + power, 0) };
+      const centerSec = (startSec + endSec) / 2;
+      const middleFrames = VOWEL_FRAME_OFFSETS.map((offset) =>
+        getSpeechFrame(centerSec + offset * ANALYSIS_FRAME_SEC),
+      );
+      return { centerSec, power: middleFrames.reduce((sum, { power }) => sum + power, 0) };
     });
   const meanPower = vowels.reduce((sum, { power }) => sum + power, 0) / vowels.length;
   const gains = vowels.map(({ power }, index) => {
     const levelingGain = Math.min((meanPower / power) ** (LEVELING_STRENGTH / 2), 2.5);
     return (levelingGain * (notes[index]!.isStressed ? 1 : UNSTRESSED_GAIN)) / Math.sqrt(meanPower);
   });
-  return frames.map((_, frameIndex) => {
-    const nextIndex = vowels.findIndex(({ index }) => index > frameIndex);
+  return (spokenSec) => {
+    const nextIndex = vowels.findIndex(({ centerSec }) => centerSec > spokenSec);
     if (nextIndex <= 0) return gains.at(nextIndex)!;
     const [previous, next] = [vowels[nextIndex - 1]!, vowels[nextIndex]!];
-    const progress = (frameIndex - previous.index) / (next.index - previous.index);
+    const progress = (spokenSec - previous.centerSec) / (next.centerSec - previous.centerSec);
     return (1 - progress) * gains[nextIndex - 1]! + progress * gains[nextIndex]!;
-  });
+  };
 }
 
-/** Speaks `pronunciations`, then resynthesises the speech with one of `notes` for each vowel. */
-export function singLine(
-  singer: Singer,
-  pronunciations: string[][],
-  notes: TimedNote[],
-): VocalClip {
-  const speech = synthesizeSpeech(singer.fliteVoiceName, pronunciations);
-  const speechFrames = analyzeSpeech(speech, singer.formantScale);
-  const gains = computeLevelingGains(speechFrames, speech.segments, notes);
+/** Resynthesises `speech` with one of `notes` for each vowel. */
+export function singLine(singer: Singer, speech: Speech, notes: TimedNote[]): VocalClip {
+  const getSpeechFrame = createSpeechAnalyzer(speech, singer.formantScale);
+  const getLevelingGain = createLeveler(getSpeechFrame, speech.segments, notes);
   const timeMap = createTimeMap(speech.segments, notes);
   const [startSec, endSec] = [timeMap[0]!.sungSec, timeMap.at(-1)!.sungSec];
   const timesSec = Array.from(
@@ -100,13 +99,12 @@ export function singLine(
   const pitches = drawPitchCurve(timesSec, notes, singer);
 
   const frames = timesSec.map((timeSec, index) => {
-    const framePosition = convertToSpokenTime(timeMap, timeSec) / ANALYSIS_FRAME_SEC;
-    const frameIndex = clampValue(Math.round(framePosition), 0, speechFrames.length - 1);
+    const spokenSec = convertToSpokenTime(timeMap, timeSec);
     const fade = Math.min(1, (timeSec - startSec) / FADE_SEC, (endSec - timeSec) / FADE_SEC);
     return {
-      speech: speechFrames[frameIndex]!,
+      speech: getSpeechFrame(spokenSec),
       frequencyHz: convertPitchToFrequency(pitches[index]!),
-      gain: fade * gains[frameIndex]!,
+      gain: fade * getLevelingGain(spokenSec),
     };
   });
   return { samples: synthesizeVoice(frames), startSec };

@@ -4,6 +4,7 @@ import { clampValue } from '../audio/signal.js';
 import { type Speech, SPEECH_PITCH_HZ, SPEECH_SAMPLE_RATE } from './flite.js';
 
 export const ANALYSIS_FRAME_SEC = 0.005;
+const HOP_SIZE = ANALYSIS_FRAME_SEC * SPEECH_SAMPLE_RATE;
 const FFT_SIZE = 512;
 const BIN_COUNT = FFT_SIZE / 2 + 1;
 const BIN_WIDTH_HZ = SPEECH_SAMPLE_RATE / FFT_SIZE;
@@ -24,6 +25,8 @@ export interface SpeechFrame {
   voicing: number;
   isSonorant: boolean;
 }
+
+export type SpeechAnalyzer = (timeSec: number) => SpeechFrame;
 
 const fft = new FFT(FFT_SIZE);
 const realBuffer = new Float64Array(FFT_SIZE);
@@ -103,18 +106,37 @@ function measureVoicing(samples: Float32Array, centerIndex: number): number {
   return clampValue((peakCorrelation - 0.45) / 0.2, 0, 1);
 }
 
-/** Returns one frame for every `ANALYSIS_FRAME_SEC` of `speech`, with its formants scaled. */
-export function analyzeSpeech({ samples, segments }: Speech, formantScale: number): SpeechFrame[] {
-  const hopSize = ANALYSIS_FRAME_SEC * SPEECH_SAMPLE_RATE;
-  return Array.from({ length: Math.floor(samples.length / hopSize) }, (_, frameIndex) => {
+/**
+ * Returns a function that gives the frame nearest to a time in `speech`, with its formants scaled.
+ * Frames are analysed on first use, because singing skips the pauses and many others.
+ */
+export function createSpeechAnalyzer(
+  { samples, segments }: Speech,
+  formantScale: number,
+): SpeechAnalyzer {
+  const frameCount = Math.floor(samples.length / HOP_SIZE);
+  const frames = new Map<number, SpeechFrame>();
+
+  function analyzeFrame(frameIndex: number): SpeechFrame {
     const timeSec = frameIndex * ANALYSIS_FRAME_SEC;
     const segment = segments.find(({ endSec }) => timeSec < endSec) ?? segments.at(-1)!;
     const isSonorantFrame = isSonorant(segment.phoneme);
+    const { magnitudes, phases, power } = estimateEnvelope(
+      computePowerSpectrum(samples, frameIndex * HOP_SIZE),
+    );
     return {
-      ...estimateEnvelope(computePowerSpectrum(samples, frameIndex * hopSize)),
+      magnitudes,
+      phases,
+      power,
       binWidthHz: formantScale * BIN_WIDTH_HZ,
-      voicing: isSonorantFrame ? 1 : measureVoicing(samples, frameIndex * hopSize),
+      voicing: isSonorantFrame ? 1 : measureVoicing(samples, frameIndex * HOP_SIZE),
       isSonorant: isSonorantFrame,
     };
-  });
+  }
+
+  return (timeSec) => {
+    const frameIndex = clampValue(Math.round(timeSec / ANALYSIS_FRAME_SEC), 0, frameCount - 1);
+    if (!frames.has(frameIndex)) frames.set(frameIndex, analyzeFrame(frameIndex));
+    return frames.get(frameIndex)!;
+  };
 }

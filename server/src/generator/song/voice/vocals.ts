@@ -15,7 +15,8 @@ import type { SongSection } from '../../generator.js';
 import type { SungLine, SungNote } from '../composition/score.js';
 import { getNoteSpan, type Timeline } from '../composition/timeline.js';
 import type { SongPlan } from '../songPlan.js';
-import { type SingerId, SINGERS } from './singers.js';
+import { synthesizeSpeech, type Utterance } from './flite.js';
+import { type Singer, SINGERS } from './singers.js';
 import { singLine, type VocalClip } from './singing.js';
 
 /** Each line is normalised to this loudness, in mono, before dynamics processing. */
@@ -52,7 +53,7 @@ export interface Vocals {
   lead: Float32Array;
 }
 
-type LineRenderer = (singerId: SingerId, line: SungLine, notes: SungNote[]) => VocalClip;
+type LineRenderer = (line: SungLine, notes: SungNote[]) => VocalClip;
 
 function processVoice(samples: Float32Array): void {
   for (const filter of EQUALIZER) applyFilter(samples, filter);
@@ -62,11 +63,18 @@ function processVoice(samples: Float32Array): void {
   applyGain(samples, computeNormalizationGain([samples], LINE_LUFS));
 }
 
-/** Returns a renderer that synthesises each distinct line once, however often it repeats. */
-function createLineRenderer(timeline: Timeline): LineRenderer {
+function getUtterance({ words }: SungLine): Utterance {
+  return words.flatMap(({ pronunciations }) => pronunciations);
+}
+
+/** Returns a renderer for `lines` that speaks each distinct text and sings each distinct line once. */
+function createLineRenderer(singer: Singer, lines: SungLine[], timeline: Timeline): LineRenderer {
+  const utterances = new Map(lines.map(getUtterance).map((words) => [JSON.stringify(words), words]));
+  const utteranceKeys = [...utterances.keys()];
+  const speeches = synthesizeSpeech(singer.fliteVoiceName, [...utterances.values()]);
   const clips = new Map<string, VocalClip>();
-  return (singerId, line, notes) => {
-    const pronunciations = line.words.flatMap((word) => word.pronunciations);
+  return (line, notes) => {
+    const speechIndex = utteranceKeys.indexOf(JSON.stringify(getUtterance(line)));
     const lineStartSec = getNoteSpan(timeline, notes[0]!).startSec;
     const getOffsetSec = (timeSec: number): number => Number((timeSec - lineStartSec).toFixed(4));
     const timedNotes = notes.map((note) => {
@@ -74,10 +82,10 @@ function createLineRenderer(timeline: Timeline): LineRenderer {
       const { pitch, isStressed } = note;
       return { pitch, isStressed, startSec: getOffsetSec(startSec), endSec: getOffsetSec(endSec) };
     });
-    const cacheKey = JSON.stringify([singerId, pronunciations, timedNotes]);
+    const cacheKey = JSON.stringify([speechIndex, timedNotes]);
     let clip = clips.get(cacheKey);
     if (!clip) {
-      clip = singLine(SINGERS[singerId], pronunciations, timedNotes);
+      clip = singLine(singer, speeches[speechIndex]!, timedNotes);
       processVoice(clip.samples);
       clips.set(cacheKey, clip);
     }
@@ -105,18 +113,20 @@ function addHarmony(mix: StereoSignal, clip: VocalClip): void {
 }
 
 export function renderVocals({ score, timeline, style }: SongPlan): Vocals {
-  const renderLine = createLineRenderer(timeline);
+  const leadSinger = SINGERS[score.leadSingerId];
+  const renderLead = createLineRenderer(leadSinger, score.lines, timeline);
   const lead = new Float32Array(convertSecondsToSamples(timeline.durationSec));
   for (const line of score.lines) {
     const gain = convertDecibelsToGain(SECTION_GAINS_DB[line.section]);
-    addClip(lead, renderLine(score.leadSingerId, line, line.notes), gain);
+    addClip(lead, renderLead(line, line.notes), gain);
   }
 
   const mix: StereoSignal = [lead.slice(), lead.slice()];
-  const { harmonySingerId } = SINGERS[score.leadSingerId];
-  for (const line of score.lines.filter(({ harmonyNotes }) => harmonyNotes.length > 0)) {
-    addDoubles(mix, renderLine(score.leadSingerId, line, line.notes));
-    addHarmony(mix, renderLine(harmonySingerId, line, line.harmonyNotes));
+  const harmonyLines = score.lines.filter(({ harmonyNotes }) => harmonyNotes.length > 0);
+  const renderHarmony = createLineRenderer(SINGERS[leadSinger.harmonySingerId], harmonyLines, timeline);
+  for (const line of harmonyLines) {
+    addDoubles(mix, renderLead(line, line.notes));
+    addHarmony(mix, renderHarmony(line, line.harmonyNotes));
   }
 
   const send = mix[1].slice();
