@@ -23,9 +23,8 @@ function listIconNames({ mentions }: Passage): string[] {
 
 async function evaluateStory(sentences: string[], randomSeed: number): Promise<StoryResult> {
   const summary = await createNarrator().generateSummary({ sentences, randomSeed });
-  const input = { ...summary, sentences, randomSeed };
-  const story = analyzeStory(input);
-  const { layout, compositionName } = drawCoverArtwork(input);
+  const story = analyzeStory({ ...summary, sentences, randomSeed });
+  const { layout, compositionName } = drawCoverArtwork(story);
   const drawnIconNames = layout.subjects.map(({ subject }) => subject.iconName);
   const storyIconNames = story.sentences.flatMap(listIconNames);
   const sharedTitleIconNames = listIconNames(story.title).filter((iconName) =>

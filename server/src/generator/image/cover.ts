@@ -1,5 +1,5 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
-import type { Cover, Mood, SummarizedStoryInput } from '../generator.js';
+import type { Cover, Mood } from '../generator.js';
 import { createRandomSource, pickItem, pickWeightedItem } from '../random.js';
 import type { CoverLayout } from './compositions/composition.js';
 import { COMPOSITIONS } from './compositions/compositions.js';
@@ -14,7 +14,7 @@ import {
   summarizeColors,
 } from './drawing/raster.js';
 import { drawText } from './drawing/text.js';
-import { analyzeStory, extractScene, namesSetting } from './scene/extractScene.js';
+import { type AnalyzedStory, extractScene, namesSetting } from './scene/extractScene.js';
 
 const THUMBNAIL_SIZE = 384;
 const MAX_TITLE_FONT_SIZE = 132;
@@ -40,9 +40,8 @@ interface CoverArtwork {
   drawTitle(): void;
 }
 
-export function drawCoverArtwork(input: SummarizedStoryInput): CoverArtwork {
-  const random = createRandomSource(input.randomSeed);
-  const story = analyzeStory(input);
+export function drawCoverArtwork(story: AnalyzedStory): CoverArtwork {
+  const random = createRandomSource(story.randomSeed);
   const scene = extractScene(story, story.title, random);
   const palette = pickPalette(random, scene);
   const scenicFactor = namesSetting(story.title) ? NAMED_SETTING_WEIGHT_FACTOR : 1;
@@ -58,7 +57,7 @@ export function drawCoverArtwork(input: SummarizedStoryInput): CoverArtwork {
   const layout = composition.draw(context, { scene, palette, random });
   drawGrain(context);
   const drawTitle = (): void =>
-    drawText(context, input.title, layout.titleBox, {
+    drawText(context, story.title.text, layout.titleBox, {
       typeface,
       maxFontSize: MAX_TITLE_FONT_SIZE,
       horizontalAlignment: layout.titleAlignment,
@@ -67,8 +66,8 @@ export function drawCoverArtwork(input: SummarizedStoryInput): CoverArtwork {
   return { canvas, layout, palette, compositionName: composition.name, drawTitle };
 }
 
-export function renderCover(input: SummarizedStoryInput): Cover {
-  const { canvas, layout, drawTitle } = drawCoverArtwork(input);
+export function renderCover(story: AnalyzedStory): Cover {
+  const { canvas, layout, drawTitle } = drawCoverArtwork(story);
   const artwork = encodeJpeg(canvas);
   const colorSummary = summarizeColors(canvas);
   drawTitle();

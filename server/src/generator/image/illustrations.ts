@@ -1,20 +1,20 @@
 import { createCanvas } from '@napi-rs/canvas';
-import type { Illustration, SummarizedStoryInput } from '../generator.js';
+import type { Illustration } from '../generator.js';
 import { createRandomSource, pickNumber, shuffleItems } from '../random.js';
 import { FRAME_WIDTH } from './drawing/geometry.js';
 import { pickPalette } from './drawing/palettes.js';
 import { drawGrain, encodeJpeg, releaseCanvas } from './drawing/raster.js';
 import { drawLandscape } from './landscape/landscape.js';
-import { analyzeStory } from './scene/extractScene.js';
+import type { AnalyzedStory } from './scene/extractScene.js';
 import { createStoryboard } from './scene/storyboard.js';
 
 /** Each illustration of a set has its subject at a different one of these. */
 const SUBJECT_POSITIONS = [380, 512, 644];
 
-export function renderIllustrations(input: SummarizedStoryInput): Illustration[] {
-  const random = createRandomSource(input.randomSeed);
+export function renderIllustrations(story: AnalyzedStory): Illustration[] {
+  const random = createRandomSource(story.randomSeed);
   const subjectPositions = shuffleItems(random, SUBJECT_POSITIONS);
-  return createStoryboard(analyzeStory(input), random).map(({ scene, caption }, index) => {
+  return createStoryboard(story, random).map(({ scene, caption }, index) => {
     const canvas = createCanvas(FRAME_WIDTH, FRAME_WIDTH);
     const context = canvas.getContext('2d');
     drawLandscape(

@@ -1,6 +1,7 @@
 import type { ImageGenerator } from '../generator.js';
 import { createTaskRunner, type WorkerPool } from '../workerPool.js';
 import type * as imageTasks from './imageTasks.js';
+import { analyzeStory } from './scene/extractScene.js';
 
 export function createImageGenerator(pool: WorkerPool): ImageGenerator {
   const runTask = createTaskRunner<typeof imageTasks>(
@@ -8,7 +9,7 @@ export function createImageGenerator(pool: WorkerPool): ImageGenerator {
     new URL('./imageTasks.js', import.meta.url),
   );
   return {
-    generateCover: (input) => runTask('renderCover', input),
-    generateIllustrations: (input) => runTask('renderIllustrations', input),
+    generateCover: async (input) => runTask('renderCover', analyzeStory(input)),
+    generateIllustrations: async (input) => runTask('renderIllustrations', analyzeStory(input)),
   };
 }

@@ -1,5 +1,4 @@
 import { Path2D } from '@napi-rs/canvas';
-import type { SummarizedStoryInput } from '../generator.js';
 import { drawCoverArtwork } from '../image/cover.js';
 import { applyOpacity, mixColors } from '../image/drawing/color.js';
 import { TYPEFACES } from '../image/drawing/fonts.js';
@@ -16,6 +15,7 @@ import {
   strokeCircle,
 } from '../image/drawing/shapes.js';
 import { drawText } from '../image/drawing/text.js';
+import type { AnalyzedStory } from '../image/scene/extractScene.js';
 import { createSprite, drawSprite, FRAME_BOX, type Sprite } from './frame.js';
 
 const APP_NAME = 'Balladry';
@@ -85,7 +85,7 @@ function drawRecord(context: Context, labelColor: string, rotation: number): voi
 
 /** Returns a function that draws the closing card: the record slides out of the story's sleeve. */
 export function createClosingCard(
-  story: SummarizedStoryInput,
+  story: AnalyzedStory,
 ): (context: Context, timeSec: number) => void {
   const { canvas: artwork, palette, drawTitle } = drawCoverArtwork(story);
   drawTitle();
@@ -103,7 +103,7 @@ export function createClosingCard(
     );
     drawText(
       context,
-      story.title,
+      story.title.text,
       { x: 72, y: 1060, width: 880, height: 230 },
       { typeface: TYPEFACES.story, maxFontSize: 84, color: BRAND_COLORS.text },
     );

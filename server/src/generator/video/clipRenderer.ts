@@ -1,22 +1,14 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
-import type { VideoInput } from '../generator.js';
 import { computeSmoothstep, FULL_TURN, getCenter, type Point } from '../image/drawing/geometry.js';
 import { releaseCanvas } from '../image/drawing/raster.js';
 import { type Context, drawIsolated } from '../image/drawing/shapes.js';
-import { analyzeStory } from '../image/scene/extractScene.js';
-import { createStoryboard } from '../image/scene/storyboard.js';
 import { createLazyLoader } from '../language/lazy.js';
-import { createRandomSource } from '../random.js';
 import { createClosingCard, createTitlePlate } from './branding.js';
+import { type ClipPlan, getShotEndMs } from './clipPlan.js';
 import { drawSprite, FRAME_BOX, PIXELS_PER_UNIT, VIDEO_HEIGHT, VIDEO_WIDTH } from './frame.js';
 import { createLyricOverlay } from './lyricOverlay.js';
 import { createShot, type Shot } from './shot.js';
 import type { Timeline } from './timeline.js';
-
-export interface ClipPlan {
-  story: Omit<VideoInput, 'song'>;
-  timeline: Timeline;
-}
 
 export interface ClipRenderer {
   /** Draws the frame at `timeMs`, on the same canvas each time. */
@@ -48,30 +40,20 @@ function computePulse({ lyrics }: Timeline, timeMs: number): number {
   return age * Math.exp(1 - age);
 }
 
-function createSequences(context: Context, { story, timeline }: ClipPlan): Sequence[] {
+function createSequences(
+  context: Context,
+  { story, scenes, timeline, randomSeed }: ClipPlan,
+): Sequence[] {
   const { shotStartsMs, closingStartMs, lyrics } = timeline;
-  const shotEndsMs = [...shotStartsMs.slice(1), closingStartMs];
-  const sungTexts = shotStartsMs.map((startMs, index) =>
-    lyrics
-      .filter((line) => line.startMs >= startMs && line.startMs < shotEndsMs[index]!)
-      .map(({ text }) => text)
-      .join('. '),
-  );
-  // The clip opens on the title's subject, and then follows the lyrics.
-  const panels = createStoryboard(
-    analyzeStory(story),
-    createRandomSource(story.randomSeed),
-    sungTexts.with(0, story.title),
-  );
   const drawLyrics = createLyricOverlay(context, lyrics);
-  const titlePlate = createTitlePlate(story.title);
+  const titlePlate = createTitlePlate(story.title.text);
 
-  const shots = panels.map(({ scene }, index): Sequence => {
+  const shots = scenes.map((scene, index): Sequence => {
     const startMs = index === 0 ? 0 : shotStartsMs[index]! - IRIS_DURATION_MS;
-    const durationSec = (shotEndsMs[index]! - startMs) / 1000;
+    const durationSec = (getShotEndMs(timeline, index) - startMs) / 1000;
     const shotPlan = {
       scene,
-      randomSeed: story.randomSeed ^ (index + 1),
+      randomSeed: randomSeed ^ (index + 1),
       durationSec,
       hasEntrance: index > 0,
     };
@@ -91,9 +73,7 @@ function createSequences(context: Context, { story, timeline }: ClipPlan): Seque
       },
     };
   });
-  const getClosingCard = createLazyLoader(() =>
-    createClosingCard({ ...story, randomSeed: story.coverSeed ?? story.randomSeed }),
-  );
+  const getClosingCard = createLazyLoader(() => createClosingCard(story));
   const closing: Sequence = {
     startMs: closingStartMs,
     getFocus: () => getCenter(FRAME_BOX),

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import h264Encoder from 'h264-mp4-encoder';
-import { type ClipPlan, type ClipRenderer, createClipRenderer } from './clipRenderer.js';
+import type { ClipPlan } from './clipPlan.js';
+import { type ClipRenderer, createClipRenderer } from './clipRenderer.js';
 import { readDeltaFrameSizes } from './container.js';
 import { VIDEO_HEIGHT, VIDEO_WIDTH } from './frame.js';
 import { FRAMES_PER_SECOND } from './timeline.js';

@@ -1,6 +1,6 @@
 import type { VideoGenerator } from '../generator.js';
 import { createTaskRunner, type WorkerPool } from '../workerPool.js';
-import type { ClipPlan } from './clipRenderer.js';
+import { type ClipPlan, planClip } from './clipPlan.js';
 import { FRAMES_PER_SECOND, planTimeline } from './timeline.js';
 import type * as videoTasks from './videoTasks.js';
 
@@ -39,7 +39,7 @@ export function createVideoGenerator(pool: WorkerPool): VideoGenerator {
   return {
     async generateVideo({ song: { audio, lyrics }, ...story }) {
       const songDurationMs = await runTask('readDurationMs', audio);
-      const plan = { story, timeline: planTimeline(lyrics, songDurationMs) };
+      const plan = planClip(story, planTimeline(lyrics, songDurationMs));
       const durationSec = plan.timeline.frameCount / FRAMES_PER_SECOND;
       const audioByteCount = audio.length * Math.min(1, (1000 * durationSec) / songDurationMs);
       const [quantizer, poster] = await Promise.all([

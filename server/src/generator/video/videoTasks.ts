@@ -1,6 +1,7 @@
 /** The entry point of clip rendering in the worker pool. */
 import { encodeJpeg } from '../image/drawing/raster.js';
-import { type ClipPlan, createClipRenderer } from './clipRenderer.js';
+import type { ClipPlan } from './clipPlan.js';
+import { createClipRenderer } from './clipRenderer.js';
 
 export { muxClip, readDurationMs } from './container.js';
 export { encodeSegment, estimateQuantizer } from './encoding.js';

@@ -1,19 +1,17 @@
 import { describe, expect, it } from 'vitest';
+import { planClip } from '../../../src/generator/video/clipPlan.js';
 import { createClipRenderer } from '../../../src/generator/video/clipRenderer.js';
 import { VIDEO_WIDTH } from '../../../src/generator/video/frame.js';
 import { planTimeline } from '../../../src/generator/video/timeline.js';
 import { createLyrics } from './songFixtures.js';
 
 const timeline = planTimeline(createLyrics(700, ['chorus', 'chorus', 'chorus', 'chorus']), 21_000);
-const { renderFrame } = createClipRenderer({
-  story: {
-    title: 'The Crow',
-    mood: 'dark',
-    sentences: ['A crow flew over the forest.'],
-    randomSeed: 1,
-  },
-  timeline,
-});
+const { renderFrame } = createClipRenderer(
+  planClip(
+    { title: 'The Crow', mood: 'dark', sentences: ['A crow flew over the forest.'], randomSeed: 1 },
+    timeline,
+  ),
+);
 
 function countHighlightedLyricPixels(timeMs: number) {
   const { data } = renderFrame(timeMs).getContext('2d').getImageData(0, 960, VIDEO_WIDTH, 200);

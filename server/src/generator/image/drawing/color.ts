@@ -1,4 +1,4 @@
-import { formatHex, formatHex8, interpolate, rgb, wcagContrast } from 'culori';
+import { formatHex, formatHex8, interpolate, rgb, wcagContrast } from './culori.js';
 
 /** Interpolates in Oklab; `ratio` 0 gives `first` and 1 gives `second`. */
 export function mixColors(first: string, second: string, ratio: number): string {

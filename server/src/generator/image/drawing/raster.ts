@@ -1,8 +1,8 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
-import { formatHex, oklch } from 'culori';
 import { rgbaToThumbHash } from 'thumbhash';
 import { createLazyLoader } from '../../language/lazy.js';
 import { createRandomSource } from '../../random.js';
+import { formatHex, oklch } from './culori.js';
 import { type Context, drawIsolated } from './shapes.js';
 
 const JPEG_QUALITY = 86;

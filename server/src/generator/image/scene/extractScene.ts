@@ -18,10 +18,12 @@ export interface Passage {
   mentions: Mention[];
 }
 
+/** Made on the calling thread, where the narrator has already loaded the tagger and WordNet. */
 export interface AnalyzedStory {
   title: Passage;
   sentences: Passage[];
   mood: Mood;
+  randomSeed: number;
 }
 
 const MAX_SUBJECT_COUNT = 4;
@@ -43,11 +45,17 @@ export function analyzePassage(text: string, isFragment = false): Passage {
   };
 }
 
-export function analyzeStory({ title, sentences, mood }: SummarizedStoryInput): AnalyzedStory {
+export function analyzeStory({
+  title,
+  sentences,
+  mood,
+  randomSeed,
+}: SummarizedStoryInput): AnalyzedStory {
   return {
     title: analyzePassage(title, true),
     sentences: sentences.map((sentence) => analyzePassage(sentence)),
     mood,
+    randomSeed,
   };
 }
 

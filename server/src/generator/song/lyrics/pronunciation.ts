@@ -1,17 +1,14 @@
-import { dictionary } from 'cmu-pronouncing-dictionary';
 import { predictPhonemes } from '../voice/flite.js';
+import { findDictionaryEntry } from './dictionary.js';
 import { hasPrimaryStress, isVowel } from './phonemes.js';
 
 const MAX_INITIALISM_LENGTH = 4;
 const MAX_PREDICTED_WORD_LENGTH = 24;
 
 function findDictionaryPhonemes(word: string): string[] | undefined {
-  if (!Object.hasOwn(dictionary, word)) return undefined;
-  const phonemes = dictionary[word]!.replace(/ #.*/, '')
-    .toLowerCase()
-    .replaceAll('ah0', 'ax0')
-    .replaceAll('2', '0')
-    .split(' ');
+  const entry = findDictionaryEntry(word);
+  if (entry === undefined) return undefined;
+  const phonemes = entry.toLowerCase().replaceAll('ah0', 'ax0').replaceAll('2', '0').split(' ');
   // Interjections such as "hmm" and "shh" have no vowel to hold a note.
   return phonemes.some(isVowel) ? phonemes : phonemes.toSpliced(1, 0, 'ah1');
 }
