@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as SecureStore from 'expo-secure-store';
@@ -46,6 +47,12 @@ Object.assign(globalThis, {
 jest.spyOn(console, 'debug').mockImplementation(() => {});
 jest.requireActual('../index');
 const [App] = jest.mocked(registerRootComponent).mock.calls[0]!;
+const [netInfoConfigureOrder] = jest.mocked(NetInfo.configure).mock.invocationCallOrder;
+const [netInfoSubscribeOrder] = jest.mocked(NetInfo.addEventListener).mock.invocationCallOrder;
+
+it('configures NetInfo before Bugsnag subscribes to it', () => {
+  expect(netInfoConfigureOrder).toBeLessThan(netInfoSubscribeOrder!);
+});
 
 it('shows the server’s rooms on a fresh install', async () => {
   await launchProductionApp();

@@ -35,3 +35,14 @@ it('clears an offline banner from the suspension at once', async () => {
 
   expect(screen.queryByText(/You’re offline/)).toBeNull();
 });
+
+it('goes online when the connection returned during the suspension without an event', async () => {
+  const { server, setConnected } = await renderApp();
+  await setConnected(false);
+  await changeAppState('background');
+  server.isReachable = true;
+
+  await changeAppState('active');
+
+  expect(screen.queryByText(/You’re offline/)).toBeNull();
+});

@@ -21,6 +21,15 @@ export function monitorConnection({ network }: Services, { anonymousApi }: Backe
     anonymousApi.GET('/health').catch(() => {});
   }
 
+  /** iOS reports no connectivity change to a suspended app, so either flag can be out of date. */
+  function recheckConnection(): void {
+    if (!selectIsOffline(useConnectionStore.getState())) return;
+    anonymousApi.GET('/health').then(
+      () => useConnectionStore.setState({ isDeviceOffline: false }),
+      () => {},
+    );
+  }
+
   // Replaces the default listener, which follows the browser's online events.
   onlineManager.setEventListener((setOnline) => {
     setOnline(!selectIsOffline(useConnectionStore.getState()));
@@ -33,8 +42,7 @@ export function monitorConnection({ network }: Services, { anonymousApi }: Backe
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
-  // A request that was in flight at suspension fails, although the server is reachable.
-  const unsubscribeFromForeground = onForeground(probeServer);
+  const unsubscribeFromForeground = onForeground(recheckConnection);
   const probeInterval = setInterval(probeServer, PROBE_INTERVAL_MS);
 
   return () => {

@@ -11,6 +11,8 @@ import { deviceSystemUi } from './systemUi';
 import { secureTokenStorage } from './tokenStorage';
 
 export function createDeviceServices(): Services {
+  // Bugsnag starts NetInfo, which keeps probing a third-party host unless it was configured first.
+  const network = createDeviceNetwork();
   const crashReporter = createBugsnagReporter(Constants.expoConfig?.extra?.bugsnag?.apiKey);
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
@@ -19,7 +21,7 @@ export function createDeviceServices(): Services {
     apiUrl: new URL(apiUrl).origin,
     billing: createStoreBilling(),
     crashReporter,
-    network: createDeviceNetwork(),
+    network,
     photos: devicePhotos,
     push: createDevicePush(),
     sharing: deviceSharing,
