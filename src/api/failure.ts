@@ -30,6 +30,10 @@ export function getErrorCode(error: unknown): ErrorCode | null {
   return error instanceof ApiError && error.failure.kind === 'problem' ? error.failure.code : null;
 }
 
+export function isNetworkError(error: unknown): boolean {
+  return error instanceof ApiError && error.failure.kind === 'network';
+}
+
 /** Whether repeating the same request may succeed. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useApi } from './BackendContext';
 import { unwrapResponse } from './client';
+import { isNetworkError } from './failure';
 import { invalidateRoom } from './synchronizeCache';
 import type { Lock, Schemas } from './types';
 
@@ -62,6 +63,9 @@ export function useRoomLock(): RoomLock {
           body: { text },
         }),
       ),
+    // Leaving the app right after Submit loses the response. The key makes the retry return it.
+    retry: (failureCount, error) => failureCount === 0 && isNetworkError(error),
+    retryDelay: 0,
     onSuccess(_submission, { roomId }) {
       lockedRoomIdRef.current = null;
       invalidateRoom(queryClient, roomId);
