@@ -22,3 +22,9 @@ test('a yellow cover gives an orange hue in the dark scheme', () => {
 
   expect(colord(coverColor).hue()).toBeLessThan(30);
 });
+
+test('a dark cover does not give a near-black backdrop', () => {
+  const coverColor = getCoverColor({ dominantColor: '#05051A' }, themes.dark.radio);
+
+  expect(colord(coverColor).toHsl().l).toBeGreaterThan(20);
+});
