@@ -1,3 +1,6 @@
+// The app formats dates in the device's time zone.
+process.env.TZ = 'UTC';
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -6,8 +9,12 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/resetState.ts'],
-    // Node's Request and Response read their bodies through the three that stay real.
-    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    fakeTimers: {
+      enableGlobally: true,
+      now: Date.parse('2027-01-11T12:00:00Z'),
+      // Node's Request and Response read their bodies through these.
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    },
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@rules/(.*)$': '<rootDir>/server/src/text/$1',
@@ -18,5 +25,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  // With an empty cache, a file's first test also compiles the modules that load on first use.
+  testTimeout: 180_000,
 };

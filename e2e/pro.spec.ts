@@ -1,9 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { getButton, test } from './support/fixtures';
-import { createGuest, createRoom, getBody, writeSentence } from './support/guest';
-
-const SONG_TIMEOUT_MS = 150_000;
+import {
+  createGuest,
+  createRoom,
+  GENERATION_TIMEOUT_MS,
+  getBody,
+  writeSentence,
+} from './support/guest';
 
 test('acceptance check 8: Remix opens the Paywall, and a Jazz remix leaves 240 credits', async ({
   openDevice,
@@ -22,7 +26,7 @@ test('acceptance check 8: Remix opens the Paywall, and a Jazz remix leaves 240 c
     const { data } = await guest.api.GET('/rooms/{id}/reveal', { params });
     return data?.tracks.map(({ style }) => style);
   }
-  await expect.poll(fetchTrackStyles, { timeout: SONG_TIMEOUT_MS }).toEqual(['original']);
+  await expect.poll(fetchTrackStyles, { timeout: GENERATION_TIMEOUT_MS }).toEqual(['original']);
   const page = await openDevice({ token: guest.token, path: `/stories/${room.id}` });
 
   await getButton(page, 'Remix, 10 credits').click();
@@ -31,7 +35,9 @@ test('acceptance check 8: Remix opens the Paywall, and a Jazz remix leaves 240 c
   await getButton(page, 'Remix for 10 credits').click();
 
   await expect(page.getByText('240 credits', { exact: true })).toBeVisible();
-  await expect.poll(fetchTrackStyles, { timeout: SONG_TIMEOUT_MS }).toEqual(['original', 'jazz']);
+  await expect
+    .poll(fetchTrackStyles, { timeout: GENERATION_TIMEOUT_MS })
+    .toEqual(['original', 'jazz']);
   await expect(page.getByText('Jazz remix').first()).toBeVisible();
   expect(await getBody(guest.api.GET('/me'))).toMatchObject({ pro: true, credits: 240 });
 });

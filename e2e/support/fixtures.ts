@@ -1,4 +1,10 @@
-import { test as baseTest, type BrowserContext, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  test as baseTest,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import type { Room } from '@/api/types';
 
@@ -41,10 +47,18 @@ export function getButton(page: Page, name: string): Locator {
 
 /** The card of `room` on Write home. */
 export function getRoomCard(page: Page, room: Room): Locator {
-  return page.getByRole('button', { name: room.seedText });
+  return page.getByTestId('write-screen').getByRole('button', { name: room.seedText });
 }
 
 export async function submitSentence(page: Page, text: string): Promise<void> {
   await page.getByLabel('Your sentence').fill(text);
   await getButton(page, 'Submit').click();
+}
+
+/** The position comes from the browser's decoder, so it advances only if the audio plays. */
+export async function expectAudioProgress(page: Page): Promise<void> {
+  const seekBar = page.getByRole('slider', { name: 'Position in the song' });
+  await expect
+    .poll(async () => Number(await seekBar.getAttribute('aria-valuenow')))
+    .toBeGreaterThanOrEqual(2);
 }

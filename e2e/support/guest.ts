@@ -4,6 +4,9 @@ import createClient from 'openapi-fetch';
 import type { paths } from '@/api/schema';
 import type { Room, Schemas } from '@/api/types';
 
+/** For an opener, a reveal or a song, on a machine under load. */
+export const GENERATION_TIMEOUT_MS = 150_000;
+
 /** A user who acts through the API, to arrange what a test then sees in the app. */
 export interface Guest {
   token: string;
@@ -48,7 +51,7 @@ export async function createRoom(settings: RoomSettings, sentences: string[] = [
   const defaults = { seedType: 'prompt', cap: 20, visibleCount: 2, narratorOn: false } as const;
   const { id } = await getBody(creator.api.POST('/rooms', { body: { ...defaults, ...settings } }));
   await expect
-    .poll(async () => (await fetchRoom(creator, id)).status, { timeout: 60_000 })
+    .poll(async () => (await fetchRoom(creator, id)).status, { timeout: GENERATION_TIMEOUT_MS })
     .toBe('open');
   for (const text of sentences) await writeSentence(await createGuest(), id, text);
   return fetchRoom(creator, id);

@@ -14,12 +14,22 @@ it('does not treat unknown connectivity as offline', async () => {
   expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
 });
 
-it('goes offline when the server is unreachable, and recovers unaided', async () => {
+async function renderServerOutage(): Promise<FakeServer> {
   const { server } = await renderApp();
   server.isReachable = false;
   server.closeSockets();
   await advanceTime(1500);
+  return server;
+}
+
+it('goes offline when the server is unreachable', async () => {
+  await renderServerOutage();
+
   expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+it('goes online unaided when the server returns', async () => {
+  const server = await renderServerOutage();
 
   server.isReachable = true;
   await advanceTime(3500);

@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <View style={styles.dock}>
+    <View style={styles.container}>
       <AreaContext value="radio">
         <MiniPlayer />
       </AreaContext>
@@ -64,6 +64,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  dock: { backgroundColor: colors.background },
+  container: { backgroundColor: colors.background },
   tabs: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -8,11 +8,11 @@ import { useTranslation } from '@/i18n';
 import { formatDuration } from '@/lib/formatDuration';
 import { fixedColors, spacing } from '@/theme';
 
+import { LyricsPreview } from './LyricsPreview';
 import { selectTrack } from './playback';
 import { PlayButton } from './PlayButton';
 import { useTrackStatus } from './playerStore';
 import { SeekBar } from './SeekBar';
-import { LyricsPreview } from './LyricsPreview';
 import { formatVersionName } from './trackLabels';
 import { Waveform } from './Waveform';
 

@@ -38,13 +38,21 @@ test.each([true, false])('sets shouldPlayInBackground to pro (%s)', async (isPro
   });
 });
 
-test('advances the queue and the lock screen in the background for Pro', async () => {
+test('advances the queue in the background for Pro', async () => {
   await startListening({ isPro: true });
   await changeAppState('background');
 
   await finishTrack();
 
   expect(getAudibleSong()).toBe('song-2');
+});
+
+test('shows the next track on the lock screen for Pro', async () => {
+  await startListening({ isPro: true });
+  await changeAppState('background');
+
+  await finishTrack();
+
   expect(getFakeAudioPlayer().lockScreenMetadata).toMatchObject({
     title: 'Song 2',
     artist: 'by 4 writers',

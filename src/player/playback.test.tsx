@@ -53,6 +53,13 @@ describe('queue', () => {
     await finishTrack();
 
     expect(getFakeAudioPlayer()).toMatchObject({ paused: true, currentTime: 0 });
+  });
+
+  test('disables Next on the last track', async () => {
+    await renderRadio();
+
+    await playNewTrack('Song 3');
+
     expect(screen.getByRole('button', { name: 'Next song' })).toBeDisabled();
   });
 
@@ -145,13 +152,21 @@ describe('buffering', () => {
 });
 
 describe('offline', () => {
-  test('plays on, and disables the other tracks', async () => {
+  test('plays on', async () => {
     const { setConnected } = await renderRadio();
     await playNewTrack('Song 1');
 
     await setConnected(false);
 
     expect(getAudibleSong()).toBe('song-1');
+  });
+
+  test('disables the other tracks', async () => {
+    const { setConnected } = await renderRadio();
+    await playNewTrack('Song 1');
+
+    await setConnected(false);
+
     expect(screen.getByRole('button', { name: 'Next song' })).toBeDisabled();
     expect(screen.getAllByRole('button', { name: 'Play Song 2', disabled: true })).toHaveLength(2);
   });

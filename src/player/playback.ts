@@ -75,8 +75,8 @@ async function advanceQueue(): Promise<boolean> {
   if (!selectNextTrack(usePlayerStore.getState())) await refillQueue().catch(showErrorToast);
 
   const state = usePlayerStore.getState();
-  const hasListenerMovedOn = state.source !== source || state.index !== index;
-  if (hasListenerMovedOn) return true;
+  const hasQueueChanged = state.source !== source || state.index !== index;
+  if (hasQueueChanged) return true;
   if (!selectNextTrack(state)) return false;
   loadTrack(index + 1);
   return true;
