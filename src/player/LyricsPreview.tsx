@@ -5,13 +5,11 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useTrackQuery, type LyricLine } from '@/api/tracks';
 import { Skeleton, SkeletonGroup, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { spacing, typography } from '@/theme';
+import { MAX_FONT_SCALE, spacing, typography } from '@/theme';
 
 import { SungLine, useActiveLineIndex } from './SungLine';
 
 const SCROLL_DURATION_MS = 260;
-/** Matches the limit of `Text`. */
-const MAX_FONT_SCALE = 2;
 
 /** Shows the active line in full, the next lines below it, and the previous one if there is room. */
 function ScrollingLyrics({ lyrics, rowCount }: { lyrics: LyricLine[]; rowCount: number }) {
