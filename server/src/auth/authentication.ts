@@ -68,6 +68,7 @@ export async function revokeToken(
 export async function authenticateToken(
   { database, logger }: AppContext,
   token: string | undefined,
+  acceptsBannedUser = false,
 ): Promise<AuthenticatedUser> {
   const tokenHash = hashToken(token ?? '');
   const user = await selectTokenUser(database, { tokenHash }).catch((error: unknown) => {
@@ -79,6 +80,8 @@ export async function authenticateToken(
       'WWW-Authenticate': 'Bearer',
     });
   }
-  if (user.isBanned) throw new ApiError('BANNED', 'An operator has banned this user');
+  if (user.isBanned && !acceptsBannedUser) {
+    throw new ApiError('BANNED', 'An operator has banned this user');
+  }
   return { id: user.id, pro: user.pro, tokenHash };
 }

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
@@ -28,6 +29,11 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
     cause.code === UNIQUE_VIOLATION &&
     cause.constraint === constraintName
   );
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION;
 }
 
 export function isConnectionError(error: unknown): boolean {

@@ -1,13 +1,16 @@
 import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isConnectionError } from '../db/errors.js';
+import { isConnectionError, isForeignKeyViolation } from '../db/errors.js';
 import { ApiError, getErrorStatus, type Problem } from './problem.js';
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isConnectionError(error)) {
     return new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
+  }
+  if (isForeignKeyViolation(error)) {
+    return new ApiError('NOT_FOUND', 'The user or the target was deleted during the request');
   }
   // Express and its body parser mark client errors with an HTTP status.
   const { status = 500 } = (error ?? {}) as { status?: number };

@@ -32,6 +32,7 @@ export interface RouteSpec<Params = unknown, Query = unknown, Body = unknown, Re
   /** Documents a `multipart/form-data` body, which the handler reads itself. */
   multipartBody?: z.ZodObject;
   acceptsIdempotencyKey?: boolean;
+  acceptsBannedUser?: boolean;
   rateLimits?: RateLimit[];
   response: ResponseSpec<Result>;
   /** The codes specific to this route. */
@@ -82,14 +83,14 @@ function parseInput<Output>(
 
 function createRouteDefiner<User extends AuthenticatedUser | undefined>(
   isPublic: boolean,
-  resolveUser: (context: AppContext, request: Request) => Promise<User>,
+  resolveUser: (context: AppContext, request: Request, spec: RouteSpec) => Promise<User>,
 ): RouteDefiner<User> {
   return (definition) => ({
     spec: definition,
     isPublic,
     async serve(context, request, response) {
       response.locals.operationId = definition.operationId;
-      const user = await resolveUser(context, request);
+      const user = await resolveUser(context, request, definition);
       for (const rateLimit of definition.rateLimits ?? []) {
         await context.rateLimiter.consumeRequest(rateLimit, request, user?.id);
       }
@@ -113,8 +114,8 @@ function createRouteDefiner<User extends AuthenticatedUser | undefined>(
 }
 
 /** Defines a route that requires the bearer token. */
-export const defineRoute = createRouteDefiner(false, (context, request) =>
-  authenticateToken(context, getBearerToken(request)),
+export const defineRoute = createRouteDefiner(false, (context, request, spec) =>
+  authenticateToken(context, getBearerToken(request), spec.acceptsBannedUser),
 );
 
 export const definePublicRoute = createRouteDefiner(true, async () => undefined);

@@ -1,6 +1,5 @@
-import { getTokenOwnerId } from '../auth/tokenOwner.js';
 import { HOUR_SEC } from '../http/rateLimiter.js';
-import { definePublicRoute, defineRoute, getBearerToken, type Route } from '../http/route.js';
+import { defineRoute, type Route } from '../http/route.js';
 import { getCurrentUser } from './currentUser.js';
 import { deleteUser } from './deleteUser.js';
 import { statisticsSchema, userChangesSchema, userSchema } from './schemas.js';
@@ -30,19 +29,15 @@ export const userRoutes: Route[] = [
       return getCurrentUser(context, user.id);
     },
   }),
-  {
-    // `defineRoute` refuses a banned user, so this handler checks the token itself.
-    ...definePublicRoute({
-      operationId: 'deleteCurrentUser',
-      summary: 'Delete the current user, keeping their sentences and tracks anonymously',
-      method: 'delete',
-      path: '/me',
-      response: { status: 204 },
-      handle: async ({ context, request }) =>
-        deleteUser(context, await getTokenOwnerId(context.database, getBearerToken(request))),
-    }),
-    isPublic: false,
-  },
+  defineRoute({
+    operationId: 'deleteCurrentUser',
+    summary: 'Delete the current user, keeping their sentences and tracks anonymously',
+    method: 'delete',
+    path: '/me',
+    acceptsBannedUser: true,
+    response: { status: 204 },
+    handle: ({ context, user }) => deleteUser(context, user.id),
+  }),
   defineRoute({
     operationId: 'getStatistics',
     summary: "Get the current user's writing statistics",

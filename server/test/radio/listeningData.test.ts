@@ -63,6 +63,21 @@ describe('listening data', () => {
     expect(rowCount).toBe(1);
   });
 
+  it('is refused with 404 when its user is deleted during the request', async () => {
+    const user = await server.createUser();
+    const trackId = await insertTrack(server);
+    const deletion = await server.context.database.$client.connect();
+    onTestFinished(() => deletion.release(true));
+    await deletion.query('begin');
+    await deletion.query('delete from users where id = $1', [user.id]);
+    const play = Promise.resolve(user.post(`/tracks/${trackId}/plays`, { event: 'started' }));
+    await waitForBlockedQuery();
+
+    await deletion.query('commit');
+
+    expect((await play).status).toBe(404);
+  });
+
   it('moves to another account', async () => {
     const guest = await createListener(await insertTrack(server));
     const account = await server.createUser();
