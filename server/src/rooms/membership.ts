@@ -9,8 +9,8 @@ import { users } from '../users/tables.js';
 import {
   assertInviteOnlyCreator,
   assertParticipant,
-  canViewRoom,
   getVisibleRoom,
+  isParticipant,
 } from './access.js';
 import { generateInviteCode } from './insertRoom.js';
 import { publishCurrentProgress } from './roomEvents.js';
@@ -19,7 +19,7 @@ import type { Participant, Room } from './schemas.js';
 import { participants, ROOM_CODE_INDEX, rooms } from './tables.js';
 
 /** Codes expire, so that guessing one rarely opens a private story. */
-const acceptsNewParticipants = sql`(rooms.status <> 'revealed'
+const acceptsNewParticipants = sql`(rooms.visibility = 'open' or rooms.status <> 'revealed'
   or rooms.last_sentence_at > now() - interval '7 days')`;
 
 export async function joinRoom(context: AppContext, userId: string, input: string): Promise<Room> {
@@ -41,7 +41,7 @@ export async function joinRoom(context: AppContext, userId: string, input: strin
           ne(rooms.status, 'failed'),
           notInArray(rooms.kind, ['solo', 'starter']),
           isNull(rooms.removedAt),
-          or(acceptsNewParticipants, canViewRoom(userId)),
+          or(acceptsNewParticipants, isParticipant(userId)),
         ),
       )
       .for('share');

@@ -143,6 +143,7 @@ export const roomRoutes: Route[] = [
     summary: 'Ask the narrator for a prompt',
     method: 'get',
     path: '/prompts/random',
+    rateLimits: [{ name: 'prompt', scope: 'user', maxCount: 120, durationSec: MINUTE_SEC }],
     response: { status: 200, schema: z.object({ text: z.string() }) },
     handle: ({ context }) => generateNarratorPrompt(context),
   }),

@@ -29,6 +29,15 @@ describe('POST /rooms/join', () => {
     await creator.post('/rooms/join', { code: story.room.code }).expect(404);
   });
 
+  it('keeps refusing an expired code once the story is published', async () => {
+    const story = await createRevealedStory(server, { visibility: 'invite' });
+    await server.query(
+      `update rooms set is_published = true, last_sentence_at = now() - interval '8 days'`,
+    );
+
+    await creator.post('/rooms/join', { code: story.room.code }).expect(404);
+  });
+
   it('distinguishes a malformed code from an unknown one', async () => {
     const codes = ['ABC', room.code === 'AAAAAA' ? 'BBBBBB' : 'AAAAAA'];
 
