@@ -4,7 +4,7 @@ import { deleteExpiredEmailCodes } from './emailCodes.js';
 export const authJobs: Job[] = [
   {
     name: 'deleteExpiredEmailCodes',
-    queue: 'default',
+    queue: 'background',
     maxAttempts: 1,
     schedule: '15 * * * *',
     run: deleteExpiredEmailCodes,

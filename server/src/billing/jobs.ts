@@ -15,7 +15,7 @@ const OUTAGE_GRACE_HOUR_COUNT = 24;
 
 const checkSubscriptionJob: Job<{ subscriptionId: string }> = {
   name: 'checkSubscription',
-  queue: 'default',
+  queue: 'background',
   // A failed check is scheduled again through `nextCheckAt`.
   maxAttempts: 1,
   async run({ database, receiptVerifier }, { subscriptionId }) {
@@ -69,7 +69,7 @@ export const billingJobs: Job[] = [
   checkSubscriptionJob,
   {
     name: 'reviewSubscriptions',
-    queue: 'default',
+    queue: 'background',
     maxAttempts: 1,
     schedule: '*/5 * * * *',
     async run(context) {

@@ -6,8 +6,8 @@ import type { Executor } from '../db/database.js';
 /** Extra queue attempts, in which a job that has used `maxAttempts` runs only `handleFailure`. */
 const FAILURE_HANDLER_ATTEMPT_COUNT = 10;
 
-/** Each queue has its own workers, so slow storage or a long video never delays an opener or a song. */
-export const QUEUES = ['default', 'media', 'song', 'asset'] as const;
+/** Each queue has its own workers, so a slow gateway or a long video never delays an opener or a song. */
+export const QUEUES = ['text', 'media', 'song', 'asset', 'background'] as const;
 export type JobQueue = (typeof QUEUES)[number];
 
 /** A job can run more than once, so `run` and `handleFailure` must be idempotent. */

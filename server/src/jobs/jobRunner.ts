@@ -17,13 +17,14 @@ import { QUEUES, type JobQueue } from './job.js';
 import { jobTable } from './jobTable.js';
 import { createTaskList } from './taskList.js';
 
-const DEFAULT_QUEUE_CONCURRENCY = 4;
+const RENDER_QUEUES: JobQueue[] = ['media', 'song', 'asset'];
+const NON_RENDER_CONCURRENCY = 4;
 /** A song renders its band and its vocal in parallel. */
 const THREADS_PER_SONG = 2;
 const POLL_INTERVAL_MS = 1000;
 const RESTART_DELAY_MS = 1000;
 /** Each queue holds one connection for LISTEN. */
-const QUEUE_POOL_SIZE = 7;
+const QUEUE_POOL_SIZE = QUEUES.length + 3;
 
 function createQueueOptions(context: AppContext, queuePool: Pool, queue: JobQueue): RunnerOptions {
   const threadCount = context.config.RENDER_THREAD_COUNT ?? availableParallelism();
@@ -36,7 +37,7 @@ function createQueueOptions(context: AppContext, queuePool: Pool, queue: JobQueu
     pgPool: queuePool,
     taskList: createTaskList(context, jobs),
     parsedCronItems: parseCronItems(cronItems),
-    concurrency: queue === 'default' ? DEFAULT_QUEUE_CONCURRENCY : renderConcurrency,
+    concurrency: RENDER_QUEUES.includes(queue) ? renderConcurrency : NON_RENDER_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     // Without batching, a failure to release a job is an unhandled rejection that ends the process.

@@ -34,7 +34,7 @@ function deleteUnattachedUploads({ database }: AppContext): Promise<void> {
 export const maintenanceJobs: Job[] = [
   {
     name: 'deleteExpiredData',
-    queue: 'default',
+    queue: 'background',
     maxAttempts: 3,
     schedule: '17 * * * *',
     async run(context) {

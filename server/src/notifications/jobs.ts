@@ -16,7 +16,7 @@ interface PushPayload {
 /** One job per device, so that retrying one delivery never repeats another. */
 const sendPushJob: Job<PushPayload> = {
   name: 'sendPush',
-  queue: 'default',
+  queue: 'background',
   maxAttempts: 10,
   async run({ database, pushGateway }, { type, roomId, deviceId, sentenceCount }) {
     const [recipient] = await listRecipients(database, type, roomId, deviceId);

@@ -3,7 +3,7 @@ import { refreshTrendScores } from './trends.js';
 
 const refreshTrendScoresJob: Job = {
   name: 'refreshTrendScores',
-  queue: 'default',
+  queue: 'background',
   maxAttempts: 1,
   schedule: '*/5 * * * *',
   run: ({ database }) => refreshTrendScores(database),

@@ -8,7 +8,7 @@ import { REVEAL_DEADLINE_SEC, updateReveal } from './updateReveal.js';
 
 export const enforceRevealDeadlineJob: Job<{ roomId: string }> = {
   name: 'enforceRevealDeadline',
-  queue: 'default',
+  queue: 'text',
   maxAttempts: 20,
   async run(context, { roomId }) {
     const reveal = await getRevealRow(context.database, roomId);

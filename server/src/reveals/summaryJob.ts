@@ -73,7 +73,7 @@ async function storeSummary(
 
 export const writeSummaryJob: Job<StoryRevision> = {
   name: 'writeSummary',
-  queue: 'default',
+  queue: 'text',
   maxAttempts: 3,
 
   async run(context, storyRevision) {

@@ -7,7 +7,7 @@ export const roomJobs: Job[] = [
   writeOpenerJob,
   {
     name: 'createDailyRoom',
-    queue: 'default',
+    queue: 'background',
     maxAttempts: 3,
     // Hourly, so that an outage at midnight delays the room instead of skipping the day.
     schedule: '0 * * * *',
@@ -15,7 +15,7 @@ export const roomJobs: Job[] = [
   },
   {
     name: 'appendIdleContinuations',
-    queue: 'default',
+    queue: 'background',
     maxAttempts: 1,
     schedule: '*/5 * * * *',
     run: appendIdleContinuations,

@@ -29,7 +29,7 @@ async function describeSeedPhoto(
 
 export const writeOpenerJob: Job<{ roomId: string }> = {
   name: 'writeOpener',
-  queue: 'default',
+  queue: 'text',
   maxAttempts: 2,
 
   async run(context, { roomId }) {
