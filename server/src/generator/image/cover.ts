@@ -20,7 +20,7 @@ const THUMBNAIL_SIZE = 384;
 const MAX_TITLE_FONT_SIZE = 132;
 
 /** Favours landscapes when the title suggests a setting. */
-const NAMED_SETTING_WEIGHT_FACTOR = 3;
+const NAMED_SETTING_WEIGHT_FACTOR = 8;
 
 const TITLE_TYPEFACE_NAMES: Record<Mood, readonly (keyof typeof TYPEFACES)[]> = {
   happy: ['softSerif', 'script', 'rounded', 'heavy'],
@@ -72,7 +72,9 @@ export function renderCover(story: AnalyzedStory): Cover {
   const colorSummary = summarizeColors(canvas);
   drawTitle();
   const image = encodeJpeg(canvas);
-  const thumbnail = encodeJpeg(resizeSquare(canvas, THUMBNAIL_SIZE));
+  const thumbnailCanvas = resizeSquare(canvas, THUMBNAIL_SIZE);
+  const thumbnail = encodeJpeg(thumbnailCanvas);
+  releaseCanvas(thumbnailCanvas);
   releaseCanvas(canvas);
   const subjects = [...new Set(layout.subjects.map(({ subject }) => subject.noun))];
   return { image, artwork, thumbnail, ...colorSummary, subjects };

@@ -66,7 +66,7 @@ describe('extractScene', () => {
     ['an irregular plural', 'The wolves were late.', 'wolf'],
     ['a compound noun', 'She dropped her ice cream.', 'ice-cream-cone'],
     ['a kind of a listed noun', 'A dalmatian barked.', 'sitting-dog'],
-    ['a capitalised role', 'Then the King sneezed.', 'old-king'],
+    ['a capitalised role', 'Then the King sneezed.', 'king'],
   ])('recognises %s', (_, sentence, expectedIconName) => {
     expect(listIconNames([sentence])).toEqual([expectedIconName]);
   });

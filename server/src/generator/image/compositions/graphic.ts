@@ -2,7 +2,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { pickItem, shuffleItems } from '../../random.js';
 import { applyOpacity, mixColors } from '../drawing/color.js';
 import { createRange, createSquare, FRAME_WIDTH } from '../drawing/geometry.js';
-import { drawIcon, fitIcon } from '../drawing/icons.js';
+import { drawIcon, fitIcon, getAspectRatio } from '../drawing/icons.js';
 import { getPaperColor } from '../drawing/palettes.js';
 import { createGlow, drawIsolated, fillBox, fillCircle, strokeCircle } from '../drawing/shapes.js';
 import { createLandscape } from '../landscape/landscape.js';
@@ -16,6 +16,11 @@ import {
   hasSubject,
   TOP_TITLE_BOX,
 } from './composition.js';
+
+/** The copies of a wider subject overlap it too much to be recognised. */
+const MAX_ECHO_ASPECT_RATIO = 1.1;
+/** A narrower subject shows too little of the landscape. */
+const MIN_EXPOSURE_ASPECT_RATIO = 0.6;
 
 /** A Swiss poster: a pale subject casts a long shadow across a flat colour. */
 export const LONG_SHADOW: Composition = {
@@ -55,7 +60,8 @@ export const LONG_SHADOW: Composition = {
 export const ECHO: Composition = {
   name: 'echo',
   weights: { happy: 1.5, dark: 1.5, absurd: 2, tender: 1.5, epic: 0.7, chill: 2 },
-  isSuitable: hasSubject,
+  isSuitable: (scene) =>
+    hasSubject(scene) && getAspectRatio(scene.subjects[0]!) <= MAX_ECHO_ASPECT_RATIO,
   draw(context, { random, palette, scene }) {
     const subject = scene.subjects[0]!;
     const isDark = scene.timeOfDay === 'night';
@@ -65,10 +71,14 @@ export const ECHO: Composition = {
     colors.forEach((color, index) =>
       fillBox(context, { ...COVER_BOX, y: 928 + 32 * index }, color),
     );
-    drawIsolated(context, () => {
-      context.globalCompositeOperation = isDark ? 'screen' : 'multiply';
-      [-190, 190].forEach((offset, index) =>
-        drawIcon(context, subject, { ...area, x: area.x + offset }, { fill: colors[index]! }),
+    // Solid silhouettes, because the copies' details would interleave with the subject's.
+    [-190, 190].forEach((offset, index) => {
+      const color = colors[index]!;
+      drawIcon(
+        context,
+        subject,
+        { ...area, x: area.x + offset },
+        { fill: color, backing: { color, borderWidth: 4 } },
       );
     });
     const [fill, borderColor] = isDark
@@ -86,7 +96,10 @@ export const ECHO: Composition = {
 export const DOUBLE_EXPOSURE: Composition = {
   name: 'doubleExposure',
   weights: { happy: 1, dark: 1.5, absurd: 1, tender: 2, epic: 2.5, chill: 2 },
-  isSuitable: (scene) => hasSubject(scene) && SETTING_RECIPES[scene.setting].hasOpenSky,
+  isSuitable: (scene) =>
+    hasSubject(scene) &&
+    getAspectRatio(scene.subjects[0]!) >= MIN_EXPOSURE_ASPECT_RATIO &&
+    SETTING_RECIPES[scene.setting].hasOpenSky,
   draw(context, direction) {
     const { random, palette, scene } = direction;
     const subject = scene.subjects[0]!;

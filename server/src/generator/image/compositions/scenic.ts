@@ -2,7 +2,7 @@ import { pickItem, pickNumber } from '../../random.js';
 import { applyOpacity, mixColors, selectContrastingColor } from '../drawing/color.js';
 import { type Box, FRAME_WIDTH } from '../drawing/geometry.js';
 import { getPaperColor } from '../drawing/palettes.js';
-import { fillBox, fillStar } from '../drawing/shapes.js';
+import { createVerticalGradient, fillBox, fillStar } from '../drawing/shapes.js';
 import { drawLandscape } from '../landscape/landscape.js';
 import { SETTING_RECIPES } from '../landscape/settings.js';
 import { isHovering } from '../scene/scene.js';
@@ -39,6 +39,9 @@ export const HORIZON: Composition = {
   },
 };
 
+const SCRIM_HEIGHT = 440;
+const SCRIM_OPACITIES = [0.35, 0.35, 0.25, 0];
+
 /** A film poster: a low horizon, and the title in the sky. */
 export const VISTA: Composition = {
   name: 'vista',
@@ -60,6 +63,14 @@ export const VISTA: Composition = {
     });
     const skyColor = mixColors(palette.sky[0], palette.sky[1], 0.4);
     const titleColor = selectContrastingColor(skyColor, [palette.light, palette.ink]);
+    // Clouds and sunbeams pass behind the title, so a scrim keeps its contrast.
+    const scrimColor = titleColor === palette.light ? palette.ink : palette.light;
+    const scrimColors = SCRIM_OPACITIES.map((opacity) => applyOpacity(scrimColor, opacity));
+    fillBox(
+      context,
+      { ...COVER_BOX, height: SCRIM_HEIGHT },
+      createVerticalGradient(context, 0, SCRIM_HEIGHT, scrimColors),
+    );
     return { subjects, titleBox: TOP_TITLE_BOX, titleColor };
   },
 };

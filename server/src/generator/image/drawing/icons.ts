@@ -10,6 +10,7 @@ type IconReference = Pick<Subject, 'iconName'> & Partial<Pick<Subject, 'isMedall
 interface Icon {
   path: Path2D;
   bounds: Box;
+  fillRule: 'nonzero' | 'evenodd';
 }
 
 export interface IconStyle {
@@ -38,7 +39,7 @@ function createPath(iconName: string): Path2D {
   const original = ORIGINAL_ICONS[iconName];
   if (original) {
     const union = combinePaths(new Path2D(), original.shapes, PathOp.Union);
-    return combinePaths(union, original.holes ?? [], PathOp.Difference).asWinding();
+    return combinePaths(union, original.holes ?? [], PathOp.Difference);
   }
   const pathData = gameIcons[iconName]?.body.match(/ d="([^"]+)"/)?.[1];
   if (pathData === undefined) throw new RangeError(`iconName "${iconName}" is in no icon set`);
@@ -53,7 +54,7 @@ function createDisc(radius: number): Path2D {
 
 function frameAsMedallion(path: Path2D): Path2D {
   const background = createDisc(MEDALLION_INNER_RADIUS).op(path, PathOp.Difference);
-  return createDisc(MEDALLION_OUTER_RADIUS).op(background, PathOp.Difference).asWinding();
+  return createDisc(MEDALLION_OUTER_RADIUS).op(background, PathOp.Difference);
 }
 
 function getIcon({ iconName, isMedallion }: IconReference): Icon {
@@ -61,10 +62,22 @@ function getIcon({ iconName, isMedallion }: IconReference): Icon {
   if (icon === undefined) {
     const path = isMedallion ? frameAsMedallion(createPath(iconName)) : createPath(iconName);
     const [left, top, right, bottom] = path.computeTightBounds();
-    icon = { path, bounds: { x: left, y: top, width: right - left, height: bottom - top } };
+    // Path operations give even-odd paths, and Skia's conversion to non-zero winding loses holes.
+    const fillRule = isMedallion || iconName in ORIGINAL_ICONS ? 'evenodd' : 'nonzero';
+    icon = {
+      path,
+      bounds: { x: left, y: top, width: right - left, height: bottom - top },
+      fillRule,
+    };
     iconCache.set(iconName, icon);
   }
   return icon;
+}
+
+/** Width divided by height. */
+export function getAspectRatio(reference: IconReference): number {
+  const { width, height } = getIcon(reference).bounds;
+  return width / height;
 }
 
 /** Returns the largest box of the icon's proportions inside `area`, centred or resting on its bottom. */
@@ -97,7 +110,7 @@ export function drawIcon(
   area: Box,
   style: IconStyle,
 ): void {
-  const { path, bounds } = getIcon(reference);
+  const { path, bounds, fillRule } = getIcon(reference);
   const scale = fitIcon(reference, area).width / bounds.width;
   const center = getCenter(area);
   const iconCenter = getCenter(bounds);
@@ -109,6 +122,6 @@ export function drawIcon(
     if (style.backing)
       drawBacking(context, path, style.backing.color, style.backing.borderWidth / scale);
     context.fillStyle = style.fill;
-    context.fill(path);
+    context.fill(path, fillRule);
   });
 }

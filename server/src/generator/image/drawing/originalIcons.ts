@@ -1,89 +1,13 @@
-function createCirclePath(x: number, y: number, radius: number): string {
-  return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
-}
+import { FIGURE_ICONS } from './figureIcons.js';
+import { createCirclePath, type Silhouette } from './silhouette.js';
 
 const WAFFLE_HOLES = [0, 1, 2, 3].flatMap((row) =>
   [0, 1, 2, 3].map((column) => `M${92 + column * 88} ${92 + row * 88}h64v64h-64Z`),
 );
 
-/**
- * Silhouettes that Game Icons lacks, as SVG paths on its 512-unit grid: the union of `shapes`
- * minus `holes`. Figures face right.
- */
-export const ORIGINAL_ICONS: Record<string, { shapes: string[]; holes?: string[] }> = {
-  man: {
-    shapes: [
-      createCirclePath(260, 62, 30),
-      'M284 54L298 72L284 78ZM226 50Q228 18 262 18Q292 16 298 36Q276 44 240 70Z',
-      'M246 84H274V112H246Z',
-      'M234 104Q258 94 280 106Q298 120 298 180L308 330Q250 350 176 322Q206 250 212 160Q214 116 234 104Z',
-      'M216 320L254 324L238 400L216 478L242 490V500H192L196 466L208 392Z',
-      'M258 320H296L302 400L306 478L338 490V500H282L270 402Z',
-      'M244 94Q206 98 192 124Q180 148 150 152L166 176Q198 166 212 138Q222 116 248 114Z',
-    ],
-    holes: ['M248 140Q236 210 266 256L272 252Q246 208 254 140Z'],
-  },
-  woman: {
-    shapes: [
-      createCirclePath(266, 62, 28),
-      'M288 54L301 71L288 76Z',
-      'M294 46Q284 16 250 22Q224 28 218 62Q208 98 152 100Q174 122 200 118Q188 134 168 138Q232 150 252 90Z',
-      'M254 84H276V116H254Z',
-      'M244 110Q264 102 282 112Q304 146 298 166L286 208Q322 280 326 380Q280 398 238 382Q190 388 140 350Q216 300 240 208Q226 140 244 110Z',
-      'M226 370H252L238 430L224 482L248 492V500H206L210 470L214 424Z',
-      'M268 370H294L294 430L294 482L322 492V500H278L270 430Z',
-    ],
-    holes: ['M238 202L288 204V211L236 209Z'],
-  },
-  boy: {
-    shapes: [
-      createCirclePath(216, 250, 36),
-      'M178 244Q176 204 216 204Q246 204 252 228L284 234L282 244Z',
-      'M194 288Q216 278 238 290L250 400H178Q176 320 194 288Z',
-      'M228 294L296 262L304 278L238 322Z',
-      'M184 396H212L198 482L218 490V500H174Z',
-      'M218 396H246L252 482L276 490V500H230Z',
-      'M298 270Q326 210 330 128H334Q330 212 302 272Z',
-      'M332 12C392 12 396 96 338 128L342 138H322L326 128C268 96 272 12 332 12Z',
-    ],
-  },
-  girl: {
-    shapes: [
-      createCirclePath(216, 250, 35),
-      'M192 228Q160 204 146 236Q138 262 116 266Q160 290 186 246Z',
-      'M200 288Q216 280 234 290Q256 350 270 420Q210 436 150 410Q186 350 200 288Z',
-      'M226 294L296 262L303 276L236 320Z',
-      'M188 414H208L198 484L218 491V500H180Z',
-      'M222 414H242L248 484L272 491V500H232Z',
-      'M298 270Q340 220 346 140H350Q344 222 302 272Z',
-      'M364 12L410 74L346 144L306 58Z',
-    ],
-  },
-  grandfather: {
-    shapes: [
-      createCirclePath(286, 92, 31),
-      'M250 82Q250 48 286 50Q312 52 316 68L342 78L340 86Z',
-      'M310 88L326 104L310 110Q314 146 296 152L270 116Z',
-      'M262 112Q292 126 286 180L290 350Q236 364 182 348Q170 220 200 156Q222 114 262 112Z',
-      'M266 160L296 236L346 262L338 284L276 258L240 190Z',
-      'M194 340H232L222 480L246 490V500H194Z',
-      'M242 340H280L282 480L310 490V500H254Z',
-      'M338 270H349L366 500H355Z',
-    ],
-  },
-  grandmother: {
-    shapes: [
-      createCirclePath(280, 104, 32),
-      createCirclePath(246, 68, 21),
-      'M306 98L321 116L304 122Z',
-      'M256 126Q288 138 288 190L282 240Q308 330 304 432Q230 448 156 428Q164 310 190 250Q180 140 256 126Z',
-      'M266 176L296 250L346 274L338 294L276 272L240 204Z',
-      'M200 426H224L220 482L244 491V500H202Z',
-      'M250 426H274L272 482L298 491V500H254Z',
-      'M338 280H349L362 500H351Z',
-    ],
-    holes: ['M189 244Q230 232 258 186L264 190Q234 240 187 252Z'],
-  },
+/** Silhouettes that Game Icons lacks. Animals face right. */
+export const ORIGINAL_ICONS: Record<string, Silhouette> = {
+  ...FIGURE_ICONS,
   giraffe: {
     shapes: [
       'M314 50Q332 34 352 46L402 78Q408 96 390 98L346 90L312 262Q306 300 292 322L300 500H284L266 340L252 500H236L238 330L184 326L176 400L184 500H168L152 400L150 372L132 420L130 500H114L114 410Q128 360 122 300Q124 262 164 254Q220 244 250 206Z',
@@ -279,6 +203,41 @@ export const ORIGINAL_ICONS: Record<string, { shapes: string[]; holes?: string[]
     ],
   },
   crescent: { shapes: [createCirclePath(256, 256, 230)], holes: [createCirclePath(350, 200, 196)] },
+  'plain-bell': {
+    shapes: [
+      'M256 70Q372 74 376 230Q380 340 446 392V420H66V392Q132 340 136 230Q140 74 256 70Z',
+      createCirclePath(256, 52, 36),
+      'M206 434H306Q302 486 256 486Q210 486 206 434Z',
+    ],
+    holes: [
+      createCirclePath(256, 48, 15),
+      'M60 364H452V376H60Z',
+      'M214 118Q168 150 168 270H184Q186 166 222 130Z',
+    ],
+  },
+  'bowl-and-spoon': {
+    shapes: [
+      'M40 250H472Q464 380 340 420V452H172V420Q48 380 40 250Z',
+      'M310 238L424 70Q446 52 452 82L342 238Z',
+      ...[112, 176, 240].map((x) => createCirclePath(x, 208, 30)),
+    ],
+    holes: ['M40 292H472V304H40Z', ...[112, 176, 240].map((x) => createCirclePath(x, 208, 11))],
+  },
+  schoolhouse: {
+    shapes: [
+      'M30 300H482V480H30Z',
+      'M10 304L54 240H458L502 304Z',
+      'M186 170H326V300H186Z',
+      'M166 176L256 90L346 176Z',
+      'M252 20H260V100H252Z',
+      'M258 20L318 38L258 56Z',
+    ],
+    holes: [
+      createCirclePath(256, 220, 30),
+      'M222 468V384Q256 336 290 384V468Z',
+      ...[58, 130, 338, 410].map((x) => `M${x} 332h44v44h-44ZM${x} 400h44v44h-44Z`),
+    ],
+  },
   'upright-rocket': {
     shapes: [
       'M256 10Q372 130 312 350H200Q140 130 256 10Z',

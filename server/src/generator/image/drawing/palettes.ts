@@ -97,6 +97,33 @@ export const PALETTES: Record<Mood, readonly Palette[]> = {
       ink: '#07040F',
       accents: ['#8FD16A', '#9F7FE8', '#E0C341'],
     },
+    {
+      timeOfDay: 'night',
+      sky: ['#120D1C', '#38203C', '#9A4E3C'],
+      light: '#FFCF8A',
+      far: '#7A4650',
+      near: '#3A2238',
+      ink: '#0C0710',
+      accents: ['#F29A4A', '#C98AA8', '#8FA8B8'],
+    },
+    {
+      timeOfDay: 'dusk',
+      sky: ['#10262C', '#3D5C50', '#D1A63C'],
+      light: '#FBEFC0',
+      far: '#8A8A4E',
+      near: '#34493E',
+      ink: '#081214',
+      accents: ['#E6B53C', '#E0704A', '#7FB8A4'],
+    },
+    {
+      timeOfDay: 'day',
+      sky: ['#3A3358', '#857A9E', '#E6CFC8'],
+      light: '#FBF0E6',
+      far: '#A896B0',
+      near: '#4E4368',
+      ink: '#120E20',
+      accents: ['#E8637A', '#B5A6D6', '#E0C08A'],
+    },
   ],
   absurd: [
     {

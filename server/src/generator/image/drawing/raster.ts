@@ -82,9 +82,9 @@ export function summarizeColors(canvas: Canvas): {
   placeholderHash: string;
   dominantColor: string;
 } {
-  const { data } = resizeSquare(canvas, SAMPLE_SIZE)
-    .getContext('2d')
-    .getImageData(0, 0, SAMPLE_SIZE, SAMPLE_SIZE);
+  const sample = resizeSquare(canvas, SAMPLE_SIZE);
+  const { data } = sample.getContext('2d').getImageData(0, 0, SAMPLE_SIZE, SAMPLE_SIZE);
+  releaseCanvas(sample);
   return {
     placeholderHash: Buffer.from(rgbaToThumbHash(SAMPLE_SIZE, SAMPLE_SIZE, data)).toString(
       'base64',

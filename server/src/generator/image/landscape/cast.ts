@@ -2,7 +2,7 @@ import { pickItem, pickNumber } from '../../random.js';
 import { applyOpacity, mixColors } from '../drawing/color.js';
 import { type Box, createSquare, FRAME_WIDTH } from '../drawing/geometry.js';
 import { drawIcon, fitIcon } from '../drawing/icons.js';
-import { type Context, drawIsolated, fillCircle } from '../drawing/shapes.js';
+import { type Context, drawIsolated } from '../drawing/shapes.js';
 import type { Scale, Subject } from '../scene/scene.js';
 import { getSubject } from '../scene/subjects.js';
 import type { Layer, Stage } from './stage.js';
@@ -15,8 +15,6 @@ export interface PlacedSubject {
   isMirrored: boolean;
   /** Outlined with light, to part it from the scenery that it overlaps. */
   hasRimLight?: boolean;
-  /** Shown inside a floating disc, like a thought. */
-  isInBubble?: boolean;
 }
 
 const MAIN_SIZE_RATIOS: Record<Scale, number> = { small: 0.8, medium: 0.94, large: 1 };
@@ -73,7 +71,10 @@ function findSlots({ subjectX, subjectSize }: Stage): { x: number; width: number
     .sort((first, second) => second.width - first.width);
 }
 
-/** Returns `undefined` for a subject that needs water in a setting without any. */
+/**
+ * Returns `undefined` for a subject that needs water in a setting without any, and for an emblem,
+ * which at this size looks like an interface icon.
+ */
 function placeSupportingSubject(
   stage: Stage,
   subject: Subject,
@@ -92,14 +93,13 @@ function placeSupportingSubject(
       support: 'water',
     };
   if (isAquatic && scene.setting !== 'underwater') return undefined;
+  if (subject.placement === 'emblem') return undefined;
 
-  const isInBubble = subject.placement === 'emblem';
-  const hoverSize = isInBubble ? stage.subjectSize * 0.17 : size * 0.85;
+  const hoverSize = size * 0.85;
   const y = Math.max(ceilingY + hoverSize, stage.backlight.y - pickNumber(random, 170, 250));
   return {
     subject,
     isMirrored: false,
-    isInBubble,
     box: fitIcon(subject, createSquare({ x: slot.x, y }, hoverSize)),
     support: 'none',
   };
@@ -114,7 +114,7 @@ export function placeSubjects(stage: Stage): PlacedSubject[] {
   for (const subject of otherSubjects) {
     const placed = slots[0] && placeSupportingSubject(stage, subject, slots[0]);
     if (placed === undefined) continue;
-    placedSubjects.push({ ...placed, hasRimLight: !placed.isInBubble });
+    placedSubjects.push({ ...placed, hasRimLight: true });
     slots.shift();
   }
   return placedSubjects;
@@ -182,19 +182,6 @@ function drawPlacedSubject(
     y: box.y + swell * (support === 'water' ? 4 : 12) - PULSE_LIFT * pulse,
   };
   if (support === 'water') drawReflection(context, placed, palette.ink);
-  if (placed.isInBubble) {
-    const bubble = {
-      x: box.x + box.width / 2,
-      y: movedBox.y + box.height / 2,
-      radius: 0.78 * Math.max(box.width, box.height),
-    };
-    fillCircle(
-      context,
-      { ...bubble, radius: bubble.radius + 9 },
-      applyOpacity(palette.light, 0.25),
-    );
-    fillCircle(context, bubble, palette.light);
-  }
   drawIcon(context, subject, movedBox, {
     ...style,
     rotation: 0.04 * Math.sin(0.7 * phase),

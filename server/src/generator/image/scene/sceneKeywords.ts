@@ -9,12 +9,14 @@ export const SETTING_KEYWORDS: KeywordTable<Setting> = {
   forest: 'forest woods woodland tree grove pine cabin clearing bear wolf deer fox owl squirrel',
   mountains: 'mountain peak summit cliff valley volcano dragon castle kingdom knight goat ridge',
   desert: 'desert sand dune cactus camel pyramid oasis canyon cowboy wasteland drought sheriff',
-  arctic: 'arctic antarctica ice glacier tundra penguin igloo iceberg polar walrus yeti snowman',
+  arctic:
+    'arctic antarctica ice glacier tundra penguin igloo iceberg polar walrus yeti snowman snow',
   jungle: 'jungle rainforest swamp vine tropical monkey parrot tiger gorilla dinosaur sloth',
-  sea: 'sea ocean beach shore coast harbour harbor lake river boat ship sail island lighthouse pirate tide dock pier pond seagull gull ferry',
+  sea: 'sea ocean beach shore coast harbour harbor lake river boat ship sail island lighthouse pirate tide dock pier pond seagull gull ferry bay lagoon',
   underwater: 'underwater reef seabed',
-  city: 'city street downtown skyscraper traffic subway taxi alley sidewalk pavement apartment police bus rooftop elevator bank',
-  village: 'village town cottage neighbourhood neighborhood suburb church bakery mayor tavern inn',
+  city: 'city street downtown skyscraper traffic subway taxi alley alleyway sidewalk pavement apartment police bus rooftop elevator bank',
+  village:
+    'village town cottage summerhouse school neighbourhood neighborhood suburb church bakery mayor tavern inn',
   graveyard: 'graveyard cemetery grave tomb funeral coffin ghost zombie vampire haunt crypt',
   interior:
     'room kitchen bedroom office library classroom hallway attic basement ward lab sofa couch desk fridge piano',
