@@ -21,22 +21,29 @@ import { generateSyntheticSentences, type LabelledText } from './syntheticSenten
 
 const RANDOM_SEED = 1;
 const EPOCH_COUNT = 10;
-const LEARNING_RATE = 1;
+const LEARNING_RATE = 0.5;
 /** AdaGrad's initial accumulator, which keeps the weights of rare features small. */
 const INITIAL_SQUARED_GRADIENT = 0.5;
+
+/** A long post says less about a player's sentence than a short one does. */
+const MAX_SHORT_TOKEN_COUNT = 20;
+const LONG_EXAMPLE_WEIGHT = 0.4;
 
 const SHORT_REMARK_PATTERN = /^[\w ]{10,50}$/;
 
 interface Example {
   features: Features;
   label: number;
+  importance: number;
 }
 
 /** Returns no example for text that the classifier is never asked about in one piece. */
 function createExamples({ text, isHateful }: LabelledText): Example[] {
   const tokens = maskGroupMentions(extractWords(text));
   const isInScope = tokens.some(isMentionToken) && tokens.length <= WINDOW_TOKEN_COUNT;
-  return isInScope ? [{ features: extractFeatures(tokens), label: Number(isHateful) }] : [];
+  if (!isInScope) return [];
+  const importance = tokens.length > MAX_SHORT_TOKEN_COUNT ? LONG_EXAMPLE_WEIGHT : 1;
+  return [{ features: extractFeatures(tokens), label: Number(isHateful), importance }];
 }
 
 /** Stochastic gradient descent with AdaGrad on the logistic loss, averaged over the epochs. */
@@ -49,8 +56,8 @@ function trainWeights(examples: Example[], random: RandomSource): Float32Array {
     weights[index]! -= (LEARNING_RATE * gradient) / Math.sqrt(squaredGradients[index]!);
   };
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
-    for (const { features, label } of shuffleItems(random, examples)) {
-      const error = predictProbability(features, weights) - label;
+    for (const { features, label, importance } of shuffleItems(random, examples)) {
+      const error = importance * (predictProbability(features, weights) - label);
       features.dense.forEach((value, index) => updateWeight(index, error * value));
       for (const index of features.sparseIndexes) updateWeight(index, error * features.sparseValue);
     }

@@ -1,6 +1,6 @@
 import { createWordSet } from '../language/wordSet.js';
 import { addWordVector, VECTOR_DIMENSIONS } from '../language/wordVectors.js';
-import { isMentionToken } from './groupMentions.js';
+import { isMentionToken, SLUR_TOKEN } from './groupMentions.js';
 import { assignScopes, isCondemnationTerm, NEGATIONS, type Scope } from './scopes.js';
 import { getSentiment } from './sentiment.js';
 
@@ -8,7 +8,7 @@ const HASH_BUCKET_COUNT = 2 ** 17;
 /** Word vectors are summed separately for each of these parts of a text. */
 const ZONES = ['signed', 'negated', 'beforeMention', 'afterMention'] as const;
 const SUMMARY_OFFSET = ZONES.length * VECTOR_DIMENSIONS;
-const SUMMARY_FEATURE_COUNT = 6;
+const SUMMARY_FEATURE_COUNT = 12;
 const DENSE_FEATURE_COUNT = SUMMARY_OFFSET + SUMMARY_FEATURE_COUNT;
 export const FEATURE_COUNT = DENSE_FEATURE_COUNT + HASH_BUCKET_COUNT;
 
@@ -65,7 +65,20 @@ function summarizeText(tokens: string[], scopes: Scope[]): number[] {
   const isNarrative = Number(
     tokens.some(isPastTense) && !tokens.some((token) => PRESENT_AUXILIARIES.has(token)),
   );
+  const hasNegation = tokens.some((token) => NEGATIONS.has(token));
+  const wordSentiments = tokens.map(getSentiment);
+  const negatedSentiments = wordSentiments.filter((_, index) => scopes[index] === 'negated');
+  const isBenign = Number(
+    !hasNegation && !tokens.includes(SLUR_TOKEN) && wordSentiments.every((value) => value >= 0),
+  );
+  const intercept = 1;
   return [
+    intercept,
+    isBenign,
+    isBenign * warmth,
+    Math.max(0, ...negatedSentiments),
+    -Math.min(0, ...negatedSentiments),
+    Number(hasNegation && wordSentiments.every((value) => value === 0)),
     hostility,
     warmth,
     hostility * warmth,

@@ -23,7 +23,7 @@ export const GROUP_TOKEN = '<group>';
 const MEMBER_TOKEN = '<member>';
 /** A group term that describes a thing: "Asian markets". */
 const ATTRIBUTE_TOKEN = '<attribute>';
-const SLUR_TOKEN = '<slur>';
+export const SLUR_TOKEN = '<slur>';
 
 const SPECIFIC_DETERMINERS = createWordSet(`
   the his her my their its two three four five six seven ten several both some old young little
