@@ -2,7 +2,7 @@ import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
-import { MOODS } from '../../src/generator/generator.js';
+import { MOODS, type Mood } from '../../src/generator/generator.js';
 import { createNarrator } from '../../src/generator/narrator/narrator.js';
 import { findUsedTemplates } from '../../src/generator/narrator/analysis/narratorWording.js';
 import { STARTER_STORIES } from '../../src/generator/narrator/starterStories.js';
@@ -10,6 +10,7 @@ import { TWISTS } from '../../src/generator/narrator/templates/twists.js';
 import { createRandomSource, pickItem } from '../../src/generator/random.js';
 import { parseSentence } from '../../src/text/sentence.js';
 import { formatShare, readCsv, readPrompts, readStories } from './dataSets.js';
+import { IMPLIED_MOOD_STORIES } from './impliedMoodStories.js';
 import { MOOD_STORIES } from './moodStories.js';
 import { computeAuc, computeMean, computeSpearman } from './statistics.js';
 
@@ -23,7 +24,7 @@ const CONTEXT_SENTENCE_COUNT = 5;
 const NEGATIVES_PER_POSITIVE = 4;
 const SAMPLE_COUNT = 1000;
 const GRAMMAR_STORY_COUNT = 40;
-const GRAMMAR_SEED = 50_000;
+const GRAMMAR_SEED = 60_000;
 const TYPICAL_CAP = 20;
 const TWIST_THRESHOLD = 0.8;
 const MAX_TWIST_COUNT = 3;
@@ -73,7 +74,10 @@ async function evaluateWriting(stories: string[][], prompts: string[]): Promise<
 async function writeGrammarSamples(stories: string[][], prompts: string[]): Promise<void> {
   const lines: string[] = [];
   for (const [index, story] of stories.slice(0, GRAMMAR_STORY_COUNT).entries()) {
-    const input = { sentences: story.slice(0, 5 + (index % 15)), randomSeed: GRAMMAR_SEED + index };
+    const input = {
+      sentences: story.slice(0, 19 - (index % 15)),
+      randomSeed: GRAMMAR_SEED + index,
+    };
     const { title, recap } = await narrator.generateSummary(input);
     const outputs = [
       await narrator.generateOpener({ ...input, seedType: 'prompt', seedText: prompts[index]! }),
@@ -156,11 +160,11 @@ async function evaluateQuality(rows: HeadlineRow[]): Promise<void> {
   }
 }
 
-async function evaluateMood(): Promise<void> {
+async function evaluateMood(setName: string, storiesByMood: Record<Mood, string>): Promise<void> {
   let totalCorrectCount = 0;
   let totalCount = 0;
   for (const expectedMood of MOODS) {
-    const stories = MOOD_STORIES[expectedMood].trim().split('\n');
+    const stories = storiesByMood[expectedMood].trim().split('\n');
     const summaries = await Promise.all(
       stories.map((story) =>
         narrator.generateSummary({ sentences: story.split(/(?<=[.!?]) /), randomSeed: 0 }),
@@ -171,7 +175,9 @@ async function evaluateMood(): Promise<void> {
     totalCorrectCount += correctCount;
     totalCount += stories.length;
   }
-  console.log(`Mood accuracy (model-labelled): ${formatShare(totalCorrectCount, totalCount)}`);
+  console.log(
+    `Mood accuracy (${setName}, model-labelled): ${formatShare(totalCorrectCount, totalCount)}`,
+  );
 }
 
 async function evaluateSpeed(stories: string[][], prompts: string[]): Promise<void> {
@@ -214,6 +220,7 @@ export async function evaluateNarrator({
   await writeGrammarSamples(stories, prompts);
   await evaluatePredictability(stories);
   await evaluateQuality(readCsv<HeadlineRow>(dataDirectory, 'headlines-dev.csv'));
-  await evaluateMood();
+  await evaluateMood('test set', MOOD_STORIES);
+  await evaluateMood('implied moods, tuning data', IMPLIED_MOOD_STORIES);
   await evaluateSpeed(stories, prompts);
 }

@@ -37,6 +37,20 @@ export function addScaledVector(sum: Float32Array, vector: Float32Array, scale: 
   for (let index = 0; index < sum.length; index++) sum[index]! += scale * vector[index]!;
 }
 
+/** Returns the mean dot product of `vector` with its `neighborCount` nearest `anchors`. */
+export function measureNeighborSimilarity(
+  vector: Float32Array,
+  anchors: readonly Float32Array[],
+  neighborCount: number,
+): number {
+  const nearestSimilarities = new Float32Array(neighborCount).fill(-1);
+  for (const anchor of anchors) {
+    const similarity = computeDotProduct(vector, anchor);
+    if (similarity > nearestSimilarities[0]!) nearestSimilarities.fill(similarity, 0, 1).sort();
+  }
+  return nearestSimilarities.reduce((sum, similarity) => sum + similarity) / neighborCount;
+}
+
 export function applySigmoid(value: number): number {
   return 1 / (1 + Math.exp(-value));
 }

@@ -5,6 +5,8 @@ export const VECTOR_DIMENSIONS = 100;
 export const VOCABULARY_SIZE = 100_000;
 /** The packed components are signed bytes; dividing by this gives a unit vector. */
 export const QUANTIZATION_SCALE = 254;
+/** Zipf's law: the frequency of a word is about this constant divided by its rank. */
+const ZIPF_CONSTANT = 0.1;
 
 const GENERATED_DIRECTORY = new URL('../../../assets/generated/', import.meta.url);
 /** One lower-case word per line, most frequent first. */
@@ -22,6 +24,11 @@ const getComponents = createLazyLoader(() => new Int8Array(readFileSync(VECTORS_
 /** Returns the corpus frequency rank of lower-case `word` (0 is "the"), if it is in the vocabulary. */
 export function getWordRank(word: string): number | undefined {
   return getRanks().get(word);
+}
+
+/** Estimates the share of GloVe's corpus, which is news and Wikipedia, that is `word`. */
+export function getWrittenFrequency(word: string): number {
+  return ZIPF_CONSTANT / ((getWordRank(word) ?? VOCABULARY_SIZE) + 2);
 }
 
 /** Adds the GloVe unit vector of lower-case `word`, times `weight`, to `sum`; `false` if unknown. */

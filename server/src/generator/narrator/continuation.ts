@@ -4,7 +4,6 @@ import { findUsedTemplates } from './analysis/narratorWording.js';
 import type { NounKind } from './analysis/nounKinds.js';
 import { isVerb, type NounPhrase } from './analysis/nounPhrases.js';
 import { analyzeRecentSentences, type AnalyzedSentence } from './analysis/story.js';
-import { isEnglish } from './analysis/words.js';
 import { formatQuotation } from './quotation.js';
 import { collectEntities, createStorySlots } from './storySlots.js';
 import { hasSlot, renderTemplate, tryRenderTemplate, type Slots } from './template.js';
@@ -64,7 +63,6 @@ function acceptsPronoun(template: string): boolean {
 
 /** Returns the templates that answer the form of `sentence`, whatever it mentions. */
 function listReplies({ text, tokens }: AnalyzedSentence): readonly string[] {
-  if (!isEnglish(tokens)) return [];
   if (/\?["”]?$/.test(text)) return QUESTION_CONTINUATIONS;
   if (/["“].+["”]/.test(text)) return SPEECH_CONTINUATIONS;
   const isFragment = text.split(' ').length <= MAX_FRAGMENT_WORD_COUNT && !tokens.some(isVerb);

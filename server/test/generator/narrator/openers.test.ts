@@ -25,6 +25,12 @@ describe('an opener for a prompt', () => {
     ['The Last Pizza On Earth', / the last pizza on earth/],
     ['the day the internet died', /(?<!day )the internet died, /i],
     ['She opened the door and saw a...', /“She opened the door and saw a(\.{3}|…)”/],
+    ['two friends open a bakery', /two friends open a bakery, /i],
+    ['a trip to the moon goes wrong', /a trip to the moon goes wrong, /i],
+    ['a dragon who hates gold opens a bank', /a dragon who hates gold opens a bank, /i],
+    ['im stuck in a lift', /I'm stuck in a lift, /],
+    ['stranded on an island', /you are stranded on an island, /i],
+    ['a wizard loses his hat. chaos follows', /a wizard loses his hat\. Chaos follows\. /i],
     ['Accordion', / an accordion/],
     ['Cheese', /(?<! a) cheese/],
     ['Кот украл луну', /“Кот украл луну”/],
@@ -51,6 +57,15 @@ describe('an opener for a prompt', () => {
     const opener = await narrator.generateOpener({ seedType: 'prompt', seedText, randomSeed: 1 });
 
     expect(opener.seedLine).toBe(seedText);
+  });
+
+  it('opens a long prompt in varied ways', async () => {
+    const prompt =
+      'A retired astronaut opens a small bakery on the far side of the moon and discovers that every single customer is a former colleague.';
+
+    const texts = await collectPromptOpeners(prompt, 50);
+
+    expect(new Set(texts.map((text) => text.split(' ')[0])).size).toBeGreaterThan(10);
   });
 
   it('rarely repeats itself for one prompt', async () => {

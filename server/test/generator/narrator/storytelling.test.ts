@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { AWARD_NAMES } from '../../../src/generator/generator.js';
 import { findUsedTemplates } from '../../../src/generator/narrator/analysis/narratorWording.js';
 import { createNarrator } from '../../../src/generator/narrator/narrator.js';
+import { QUESTION_CONTINUATIONS } from '../../../src/generator/narrator/templates/continuations.js';
 import { parseSentence } from '../../../src/text/sentence.js';
 import { collectSamples, collectTexts } from './samples.js';
 
@@ -39,6 +40,22 @@ describe('generateTwist', () => {
     for (const text of texts) expect(text).not.toMatch(/(?<!one of )the raccoons/i);
   });
 
+  it('does not take what a character is for a second character', async () => {
+    const texts = await collectTexts((randomSeed) =>
+      narrator.generateTwist({ sentences: ['my cat is secretly a dentist'], randomSeed }),
+    );
+
+    for (const text of texts) expect(text).not.toMatch(/the dentist/i);
+  });
+
+  it('reaches back past recent sentences that name nothing', async () => {
+    const sentences = ['A penguin arrived.', 'no', 'yes', 'no', 'yes', 'maybe', 'fine'];
+
+    const { text } = await narrator.generateTwist({ sentences, randomSeed: 1 });
+
+    expect(text).toContain('penguin');
+  });
+
   it('does not put a protected group into a joke', async () => {
     const texts = await collectTexts((randomSeed) =>
       narrator.generateTwist({ sentences: ['The immigrant opened a bakery.'], randomSeed }),
@@ -67,12 +84,25 @@ describe('generateContinuation', () => {
     [['Gary sighed.', 'The toaster exploded.'], /toaster/],
     [['Grandma met Kevin.', 'Kevin waved.', 'She laughed.'], /Grandma/],
     [['then gary fell over'], /Gary/],
+    [['bob sighed and made tea'], /Bob/],
+    [['i packed a bag'], /^I /],
+    [['then we drove north'], /^We (?!was)/],
+    [['bruh'], /“bruh”/i],
   ])('picks up the subject of the last sentence of %j', async (sentences, expectedPattern) => {
     const texts = await collectTexts((randomSeed) =>
       narrator.generateContinuation({ sentences, randomSeed }),
     );
 
     for (const text of texts) expect(text).toMatch(expectedPattern);
+  });
+
+  it('answers a question', async () => {
+    const { text } = await narrator.generateContinuation({
+      sentences: [...STORY, 'why is it always me?'],
+      randomSeed: 1,
+    });
+
+    expect(QUESTION_CONTINUATIONS).toContain([...findUsedTemplates([text])][0]);
   });
 
   it.each(['The toaster exploded.', 'Кот украл луну.'])(
@@ -109,6 +139,18 @@ describe('generateSummary', () => {
 
     for (const { recap } of await collectSummaries([opener.text, ...STORY])) {
       expect(recap).toContain('a dragon with a peanut allergy');
+    }
+  });
+
+  it('ends the recap before a sign-off', async () => {
+    for (const { recap } of await collectSummaries([...STORY, 'THE END!'])) {
+      expect(recap).not.toContain('THE END');
+    }
+  });
+
+  it('retells a sentence that merely begins like an opener', async () => {
+    for (const { recap } of await collectSummaries([...STORY, 'Naturally, the goat wept.'])) {
+      expect(recap).toContain('goat wept');
     }
   });
 
@@ -166,6 +208,17 @@ describe('generateCitation', () => {
     );
 
     for (const text of texts) expect(text).toMatch(/banker|waffle/);
+  });
+
+  it('quotes a short sentence that has no usable noun', async () => {
+    const { text } = await narrator.generateCitation({
+      sentences: ['Nobody was ready.'],
+      sentenceIndex: 0,
+      awardName: 'gold',
+      randomSeed: 1,
+    });
+
+    expect(text).toContain('“Nobody was ready”');
   });
 
   it('differs between the awards of one story', async () => {

@@ -81,7 +81,10 @@ function readPredicate(
 ): Predicate | undefined {
   const verb = tokens[verbIndex]!;
   if (!isVerb(verb) || !isDictionaryWord(verb.lemma, 'verb')) return undefined;
-  if (isDeterminer(tokens[verbIndex - 1]) || isSensitiveWord(verb.lemma)) return undefined;
+  // "The hinged door" and "in hinged armor" use a participle as an adjective.
+  const previous = tokens[verbIndex - 1];
+  const isAdjective = previous?.partOfSpeech === 'ADP' && verb.normal.endsWith('ed');
+  if (isAdjective || isDeterminer(previous) || isSensitiveWord(verb.lemma)) return undefined;
   const endIndex = findComplementEnd(tokens, verbIndex, allPhrases);
   if (endIndex === undefined) return undefined;
   const words = tokens.slice(verbIndex + 1, endIndex);

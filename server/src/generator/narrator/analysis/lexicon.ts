@@ -64,7 +64,7 @@ export const GRAVE_WORDS = createWordSet(`
   rape rapist abuse abuser suicide genocide massacre holocaust terrorist terrorism slave slavery
   pedophile molest molester gunman cancer abortion miscarriage sex sexual harassment racism racist
   nazi supremacist bombing overdose prostitute prostitution trafficking torture lynching
-  pimp escort
+  pimp escort brothel
 `);
 
 /** Ordinary in a story, but news that has one of these lemmas reports real harm. */
@@ -102,5 +102,6 @@ export const PLURAL_ONLY_NOUNS = createWordSet(`
 export const NON_NAMES = createWordSet(`
   monday tuesday wednesday thursday friday saturday sunday january february march july september
   october november december christmas halloween oh ah ugh wow hey haha lol omg ok okay yeah yes mr mrs
-  ms dr sir someone jesus christ allah muhammad hitler women men people children
+  ms dr sir someone jesus christ allah muhammad hitler women men people children man dude
+  bro god gosh
 `);

@@ -1,6 +1,6 @@
 import { createLazyLoader } from '../../language/lazy.js';
 import { memoizeByWord } from '../../language/memoize.js';
-import { computeDotProduct } from '../../language/vectorMath.js';
+import { measureNeighborSimilarity } from '../../language/vectorMath.js';
 import { getWordVector } from '../../language/wordVectors.js';
 import { COMIC_WORDS, SERIOUS_WORDS } from './comicWords.js';
 
@@ -15,21 +15,12 @@ const getAnchorVectors = createLazyLoader(() =>
   ),
 );
 
-function measureNeighborSimilarity(vector: Float32Array, anchors: Float32Array[]): number {
-  const nearestSimilarities = new Float32Array(NEIGHBOR_COUNT).fill(-1);
-  for (const anchor of anchors) {
-    const similarity = computeDotProduct(vector, anchor);
-    if (similarity > nearestSimilarities[0]!) nearestSimilarities.fill(similarity, 0, 1).sort();
-  }
-  return nearestSimilarities.reduce((sum, similarity) => sum + similarity) / NEIGHBOR_COUNT;
-}
-
 /** Scores lower-case `word` by its nearest comic and serious anchors: about -0.2 to 0.7. */
 export const scoreComedy = memoizeByWord((word): number => {
   const vector = getWordVector(word);
   if (vector === undefined) return 0;
   const [comicSimilarity = 0, seriousSimilarity = 0] = getAnchorVectors().map((anchors) =>
-    measureNeighborSimilarity(vector, anchors),
+    measureNeighborSimilarity(vector, anchors, NEIGHBOR_COUNT),
   );
   return comicSimilarity - SERIOUS_WEIGHT * seriousSimilarity;
 });

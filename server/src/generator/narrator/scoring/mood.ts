@@ -7,6 +7,7 @@ import { findSeed } from '../analysis/narratorWording.js';
 import type { NounPhrase } from '../analysis/nounPhrases.js';
 import { analyzeSentence, type AnalyzedSentence } from '../analysis/story.js';
 import { MIN_COMIC_SCORE, scoreComedy } from './comedy.js';
+import { countListingMoods, measureMoodEvidence } from './moodEvidence.js';
 import { HUMAN_VERBS, MOOD_WORDS } from './moodWords.js';
 import { embedWords } from './embedding.js';
 
@@ -14,13 +15,13 @@ import { embedWords } from './embedding.js';
 export const EARNEST_MOODS: readonly Mood[] = ['tender', 'dark'];
 
 const DEFAULT_MOOD: Mood = 'absurd';
-/** The weights of the evidence, relative to the share of words in a mood's vocabulary. */
-const SIMILARITY_WEIGHT = 0.4;
-const PERSONIFICATION_WEIGHT = 0.4;
-const COMIC_WORD_WEIGHT = 0.25;
+/** The weights of the evidence, relative to the mean of `measureMoodEvidence`. */
+const SIMILARITY_WEIGHT = 0.5;
+const PERSONIFICATION_WEIGHT = 0.5;
+const COMIC_WORD_WEIGHT = 0.55;
 const EXCLAMATION_WEIGHT = 0.2;
 /** Horror is mostly told in ordinary words. */
-const DARK_BIAS = 0.05;
+const DARK_BIAS = 0.07;
 
 /** Each mood's centroid less the mean of all six, so that only what is distinctive remains. */
 const getMoodDirections = createLazyLoader(() => {
@@ -57,7 +58,9 @@ export function classifyMood(story: readonly AnalyzedSentence[]): Mood {
   });
   const sentences = playerSentences.length > 0 ? playerSentences : story;
   const tokens = sentences.flatMap((sentence) => sentence.tokens).filter(({ isWord }) => isWord);
-  const words = [...new Set(selectContentWords(tokens.map(({ lemma }) => lemma)))];
+  // "Missing" is dark although "miss" is tender, so a listed form is not reduced to its lemma.
+  const forms = tokens.map(({ normal, lemma }) => (countListingMoods(normal) > 0 ? normal : lemma));
+  const words = [...new Set(selectContentWords(forms))];
   const storyVector = embedWords(words);
   if (storyVector.every((component) => component === 0)) return DEFAULT_MOOD;
 
@@ -74,7 +77,7 @@ export function classifyMood(story: readonly AnalyzedSentence[]): Mood {
   };
   const scores = MOODS.map(
     (mood, index) =>
-      measureWordShare((word) => MOOD_WORDS[mood].has(word)) +
+      words.reduce((sum, word) => sum + measureMoodEvidence(word)[index]!, 0) / words.length +
       SIMILARITY_WEIGHT * computeDotProduct(storyVector, getMoodDirections()[index]!) +
       (bonuses[mood] ?? 0),
   );

@@ -6,14 +6,14 @@ import {
   splitWords,
   stemWord,
 } from '../../language/plainWords.js';
-import { getSubtitleFrequency } from '../../language/subtitleWords.js';
+import { getRarity, getSubtitleFrequency } from '../../language/subtitleWords.js';
 import {
   addScaledVector,
   applySigmoid,
   computeCosineSimilarity,
   computeWeightedSum,
 } from '../../language/vectorMath.js';
-import { getWordRank, VECTOR_DIMENSIONS, VOCABULARY_SIZE } from '../../language/wordVectors.js';
+import { getWrittenFrequency, VECTOR_DIMENSIONS } from '../../language/wordVectors.js';
 import { measureCliche } from './cliches.js';
 import { measureQuotationAgreement, measureStyleAgreement } from './style.js';
 import { computeWhitenedVector } from './whitening.js';
@@ -23,10 +23,6 @@ const RECENCY_DECAY = 0.85;
 /** The cache language model: the share of words drawn from the context, and its smoothing. */
 const CACHE_PROBABILITY = 0.05;
 const CACHE_PSEUDO_COUNT = 20;
-/** Zipf's law: the frequency of a word is about this constant divided by its rank. */
-const ZIPF_CONSTANT = 0.1;
-/** Smooth inverse frequency (Arora et al., 2017): a word of this frequency has weight 0.5. */
-const HALF_WEIGHT_FREQUENCY = 0.0002;
 /** Words that agree in this many letters, such as "detect" and "detective", count as one. */
 const MAX_STEM_LENGTH = 5;
 const NAME_PATTERN = /(?<=[a-z,] )[A-Z][a-z]{2,}/g;
@@ -50,18 +46,15 @@ interface ContentWord {
   /** The mean of its frequencies in subtitles and in GloVe's corpus. */
   frequency: number;
   vector: Float32Array | undefined;
-  vectorWeight: number;
+  rarity: number;
 }
 
-const describeWord = memoizeByWord((word): ContentWord => {
-  const subtitleFrequency = getSubtitleFrequency(word);
-  return {
-    stem: stemWord(word).slice(0, MAX_STEM_LENGTH),
-    frequency: (subtitleFrequency + ZIPF_CONSTANT / (getWordRank(word) ?? VOCABULARY_SIZE)) / 2,
-    vector: computeWhitenedVector(word),
-    vectorWeight: HALF_WEIGHT_FREQUENCY / (HALF_WEIGHT_FREQUENCY + subtitleFrequency),
-  };
-});
+const describeWord = memoizeByWord((word): ContentWord => ({
+  stem: stemWord(word).slice(0, MAX_STEM_LENGTH),
+  frequency: (getSubtitleFrequency(word) + getWrittenFrequency(word)) / 2,
+  vector: computeWhitenedVector(word),
+  rarity: getRarity(word),
+}));
 
 interface Passage {
   vector: Float32Array;
@@ -77,7 +70,7 @@ function summarizePassage(sentences: readonly (readonly ContentWord[])[]): Passa
   sentences.forEach((words, index) => {
     const weight = RECENCY_DECAY ** (sentences.length - 1 - index);
     for (const word of words) {
-      if (word.vector) addScaledVector(vector, word.vector, weight * word.vectorWeight);
+      if (word.vector) addScaledVector(vector, word.vector, weight * word.rarity);
       countsByStem.set(word.stem, (countsByStem.get(word.stem) ?? 0) + weight);
       wordCount += weight;
     }
