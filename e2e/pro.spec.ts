@@ -9,6 +9,9 @@ import {
   writeSentence,
 } from './support/guest';
 
+// Otherwise the Pro actions appear only after every sentence has had its reading time.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test('acceptance check 8: Remix opens the Paywall, and a Jazz remix leaves 240 credits', async ({
   openDevice,
 }) => {
