@@ -6,7 +6,7 @@ import { PLAN_IDS } from '@/services/billing';
 import { FakeServer } from '@test/api/fakeServer';
 import { defineHandler, defineRefusal } from '@test/api/handler';
 import { billingHandlers } from '@test/api/billingHandlers';
-import { pressControl } from '@test/interactions';
+import { changeAppState, pressControl } from '@test/interactions';
 import { advanceTime, getCurrentRouteName, renderApp } from '@test/renderApp';
 
 import { createFakeBilling } from '../../../dev/fakeBilling';
@@ -165,6 +165,17 @@ describe('a purchase', () => {
     await advanceTime(100);
 
     expect(screen.getByText('Welcome to Pro.')).toBeOnTheScreen();
+  });
+
+  it('sends a purchase that completed unreported in the background', async () => {
+    await renderPaywall();
+    await changeAppState('background');
+    await billing.purchase(PLAN_IDS.year);
+
+    await changeAppState('active');
+    await advanceTime(100);
+
+    expect(getReceiptBodies()).toMatchObject([{ canTransfer: false }]);
   });
 
   it("restores the store account's subscription instead of selling a second", async () => {

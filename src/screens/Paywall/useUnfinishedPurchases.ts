@@ -7,10 +7,11 @@ import { createQueryKey } from '@/api/queryKeys';
 import type { User } from '@/api/types';
 import { showToast } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { onForeground } from '@/lib/onForeground';
 import type { StorePurchase } from '@/services/billing';
 import { useServices } from '@/services/ServicesContext';
 
-/** A purchase that fails here stays unfinished, and the next launch or reconnect sends it again. */
+/** A purchase that fails here stays unfinished, and is sent again at the next launch, resume or reconnect. */
 function ignoreError(): void {}
 
 /** Sends purchases that were interrupted, approved later or renewed. */
@@ -33,10 +34,22 @@ export function useUnfinishedPurchases(): void {
       }
     }
 
-    billing
-      .entitlements()
-      .then((purchases) => Promise.all(purchases.map(sendPurchase)))
-      .catch(ignoreError);
-    return billing.onPurchase((purchase) => void sendPurchase(purchase).catch(ignoreError));
+    function sendStoredPurchases(): void {
+      billing
+        .entitlements()
+        .then((purchases) => Promise.all(purchases.map(sendPurchase)))
+        .catch(ignoreError);
+    }
+
+    sendStoredPurchases();
+    // Google Play does not always report a pending purchase that completes in the background.
+    const removeForegroundListener = onForeground(sendStoredPurchases);
+    const removePurchaseListener = billing.onPurchase(
+      (purchase) => void sendPurchase(purchase).catch(ignoreError),
+    );
+    return () => {
+      removeForegroundListener();
+      removePurchaseListener();
+    };
   }, [billing, isOffline, queryClient, redeemPurchase]);
 }
