@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing, useIsLargeText } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -30,16 +30,17 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   const content = (
-    <View style={styles.row}>
-      {icon && (
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+      {icon && !isLargeText && (
         <View style={styles.iconFrame}>
           <Icon name={icon} size={18} color={isDestructive ? 'error' : 'primaryText'} />
         </View>
       )}
       {leading}
-      <View style={styles.texts}>
+      <View style={isLargeText ? styles.wideTexts : styles.texts}>
         <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
           {title}
         </Text>
@@ -83,4 +84,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.track,
   },
   texts: { flex: 1 },
+  // With large text, a wide trailing control moves below the texts instead of squeezing them.
+  wrappingRow: { flexWrap: 'wrap' },
+  wideTexts: { flexGrow: 1, flexBasis: 190 },
 }));

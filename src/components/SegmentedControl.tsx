@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, MIN_TOUCH_TARGET, radii } from '@/theme';
+import {
+  createStylesHook,
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  useIsLargeText,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
-
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
@@ -25,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   isDisabled,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.control}>
       {options.map((option) => {
@@ -40,12 +45,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            {option.icon && <Icon name={option.icon} size={16} color={color} />}
+            {option.icon && !isLargeText && <Icon name={option.icon} size={16} color={color} />}
             <Text
               variant="label"
               color={color}
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.label}
             >
               {option.label}

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { MIN_TOUCH_TARGET, SCREEN_GUTTER, spacing } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, SCREEN_GUTTER, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface StackHeaderProps {
   title: string;
@@ -42,7 +40,7 @@ export function StackHeader({
           role="heading"
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {title}
         </Text>
@@ -52,7 +50,7 @@ export function StackHeader({
             color="accent"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {eyebrow}
           </Text>

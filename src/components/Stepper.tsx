@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { announceMessage } from './announceMessage';
 import { IconButton } from './IconButton';
@@ -59,5 +60,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 40, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 40, paddingHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
 });

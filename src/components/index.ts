@@ -38,6 +38,7 @@ export { StackHeader } from './StackHeader';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
+export { TabHeaderButton } from './TabHeaderButton';
 export { Text } from './Text';
 export { TextField, type TextFieldRef } from './TextField';
 export { ToastHost } from './ToastHost';

@@ -14,6 +14,8 @@ export const MIN_TOUCH_TARGET = 44;
 export const HEADER_HEIGHT = 60;
 /** The limit of the system's text size for all but the largest type. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for text in a space that cannot grow or scroll, such as a header or a column. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export type Gradient = readonly [string, string];
 

@@ -12,6 +12,9 @@ const longestStubs = {
   'GET /tracks/*': patchBody({ ...longestTrack, isFavorite: true }),
 };
 
+/** Any position after 0:00, since a busy machine can miss a given second. */
+const waitForPlayback = waitForText(/^0:(?!00)/);
+
 /** Seeks past the introduction, to where a line is being sung. */
 const seekToLyrics: Step = (page) =>
   page.getByRole('slider', { name: 'Position in the song' }).click();
@@ -45,12 +48,12 @@ export const RADIO_SCENES: Record<string, Scene> = {
   ...createRequestScenes('favorites', 'GET /me/favorites', { path, steps: [openFavorites] }),
   'favorites-empty': { path, steps: [openFavorites] },
 
-  player: createPlayerScene(waitForText('0:01'), seekToLyrics),
+  player: createPlayerScene(waitForPlayback, seekToLyrics),
   ...createRequestScenes('player', 'GET /tracks/*', createPlayerScene()),
-  'player-offline-cached': createPlayerScene(waitForText('0:01'), disconnectNetwork),
-  'player-paused': createPlayerScene(waitForText('0:01'), pressControl('Pause')),
+  'player-offline-cached': createPlayerScene(waitForPlayback, disconnectNetwork),
+  'player-paused': createPlayerScene(waitForPlayback, pressControl('Pause')),
   'player-lyrics': createPlayerScene(
-    waitForText('0:01'),
+    waitForPlayback,
     seekToLyrics,
     pressControl('Show all lyrics'),
   ),

@@ -49,18 +49,20 @@ export const InProgressStoryCard = memo(function InProgressStoryCard({
       }
       style={styles.card}
     >
-      <View style={styles.row}>
-        <Icon name={icon} size={13} color={color} />
-        <Text variant="eyebrow" color={color} style={styles.fill}>
-          {stageLabel}
-        </Text>
+      <View style={styles.header}>
+        <View style={styles.label}>
+          <Icon name={icon} size={13} color={color} />
+          <Text variant="eyebrow" color={color} style={styles.stage}>
+            {stageLabel}
+          </Text>
+        </View>
         {room.visibility === 'invite' && (
-          <>
+          <View style={styles.label}>
             <Icon name="lock-closed-outline" size={13} color="textSecondary" />
             <Text variant="caption" color="textSecondary">
               {t('myStories.inviteOnly')}
             </Text>
-          </>
+          </View>
         )}
       </View>
       <Text variant="storySmall" numberOfLines={3}>
@@ -73,6 +75,7 @@ export const InProgressStoryCard = memo(function InProgressStoryCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  fill: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stage: { flexShrink: 1 },
 });

@@ -41,7 +41,7 @@ function PlanCard({
       accessibilityHint={saving}
       isDisabled={isDisabled}
       onPress={() => onSelect()}
-      style={[styles.column, styles.card, isSelected && styles.selectedCard]}
+      style={[styles.card, !isLargeText && styles.column, isSelected && styles.selectedCard]}
     >
       <View style={styles.title}>
         <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>

@@ -6,7 +6,7 @@ import { Button, Screen, StackHeader, Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import type { ProFeature } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme';
 
 import { BenefitList } from './BenefitList';
 import { LegalLinks, RenewalTerms } from './LegalTerms';
@@ -88,7 +88,12 @@ export function ProOffer({ feature, checkout }: ProOfferProps): ReactNode {
           isDisabled={!selectedPlan || isOffline || checkout.isRestoring}
           onPress={() => selectedPlan && void checkout.purchasePlan(selectedPlan.id)}
         />
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t('paywall.renewalSummary')}
         </Text>
       </>

@@ -8,7 +8,7 @@ import { IconButton, Text } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { formatByline, formatTrackSummary } from '@/player/trackLabels';
-import { spacing } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme';
 
 interface TrackHeadingProps {
   track: Track;
@@ -26,10 +26,20 @@ export function TrackHeading({ track, isCompact, children }: TrackHeadingProps):
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text variant={isCompact ? 'section' : 'headline'} role="heading" numberOfLines={2}>
+        <Text
+          variant={isCompact ? 'section' : 'headline'}
+          role="heading"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          numberOfLines={2}
+        >
           {track.title}
         </Text>
-        <Text variant={isCompact ? 'caption' : 'body'} color="textSecondary" numberOfLines={1}>
+        <Text
+          variant={isCompact ? 'caption' : 'body'}
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          numberOfLines={1}
+        >
           {formatTrackSummary(track, formatByline(track))}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components';
+import { TabHeaderButton } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { NicknameSheet } from './NicknameSheet';
@@ -10,9 +10,7 @@ export function NicknameButton({ displayName }: { displayName: string }): ReactN
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <Button
-        variant="secondary"
-        size="small"
+      <TabHeaderButton
         icon="create-outline"
         label={t('profile.nickname.edit')}
         onPress={() => setIsEditing(true)}

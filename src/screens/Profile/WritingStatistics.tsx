@@ -6,10 +6,7 @@ import { useStatisticsQuery } from '@/api/profile';
 import { Medal, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { AWARD_NAMES } from '@/screens/Reveal/awards';
-import { applyOpacity, createStylesHook, radii, spacing } from '@/theme';
-
-/** A third of the card's width fits no larger label. */
-const MAX_LABEL_FONT_SCALE = 1.3;
+import { applyOpacity, createStylesHook, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/theme';
 
 export function WritingStatistics(): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +36,7 @@ export function WritingStatistics(): ReactNode {
               variant="caption"
               color="textSecondary"
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {t(`profile.statistics.${name}`, { count: count ?? 0 })}
             </Text>
@@ -51,11 +48,13 @@ export function WritingStatistics(): ReactNode {
           <View key={name} accessible testID={`statistic-${name}`} style={styles.award}>
             <Medal awardName={name} size={28} />
             <View>
-              <Text variant="bodyStrong">{formatCount(statistics?.awardCounts[name])}</Text>
+              <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {formatCount(statistics?.awardCounts[name])}
+              </Text>
               <Text
                 variant="micro"
                 color="textSecondary"
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {t(`common.awards.${name}`)}
               </Text>
@@ -76,9 +75,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   award: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
   },
 }));

@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing, useIsLargeText } from '@/theme';
 
 const ROW_HEIGHT = 24;
 
@@ -23,6 +23,7 @@ const ROW_HEIGHT = 24;
 function TasteBars({ tasteVector }: { tasteVector: TasteVector }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const weights = Object.values(tasteVector);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   // Leaves room to grow while all weights are near their default of 1.
@@ -38,13 +39,18 @@ function TasteBars({ tasteVector }: { tasteVector: TasteVector }) {
         aria-label={t('radio.taste.share', { mood: name, percent })}
         style={styles.row}
       >
-        <Text variant="bodyStrong" style={styles.name}>
+        <Text variant="bodyStrong" style={isLargeText ? styles.wideName : styles.name}>
           {name}
         </Text>
         <View style={styles.barTrack}>
           <View style={[styles.bar, { width: `${(tasteVector[mood] / fullBarWeight) * 100}%` }]} />
         </View>
-        <Text variant="label" color="textSecondary" align="right" style={styles.percent}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          align="right"
+          style={isLargeText ? styles.widePercent : styles.percent}
+        >
           {t('radio.taste.percent', { percent })}
         </Text>
       </View>
@@ -116,8 +122,10 @@ export function TasteSheet({
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: ROW_HEIGHT },
   name: { minWidth: 60 },
+  wideName: { minWidth: 112 },
   barTrack: { flex: 1, height: 10, borderRadius: radii.full, backgroundColor: colors.track },
   bar: { height: '100%', borderRadius: radii.full, backgroundColor: colors.accentFill },
   percent: { minWidth: 34 },
+  widePercent: { minWidth: 64 },
   reset: { marginTop: spacing.sm },
 }));

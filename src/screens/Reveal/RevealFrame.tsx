@@ -73,16 +73,16 @@ export function RevealFrame({
     />
   );
   const header = isCollapsed ? (
-    <>
+    <View>
       <Animated.View
         entering={FadeIn.duration(150)}
         style={[
           styles.headerBackground,
-          { height: insets.top + HEADER_HEIGHT, backgroundColor: headerColor ?? colors.background },
+          { top: -insets.top, backgroundColor: headerColor ?? colors.background },
         ]}
       />
       <StackHeader title={title} eyebrow={eyebrow} trailing={shareButton} />
-    </>
+    </View>
   ) : (
     <>
       {hasArtwork && (
@@ -128,7 +128,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   headerBackground: {
     position: 'absolute',
-    top: 0,
+    bottom: 0,
     left: 0,
     right: 0,
     borderBottomWidth: 1,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useDailyRoomQuery, useOpenRoomsQuery } from '@/api/rooms';
 import type { RoomSummary } from '@/api/types';
-import { Button, EmptyState, ListScreen, SectionHeader, TabHeader } from '@/components';
+import { EmptyState, ListScreen, SectionHeader, TabHeader, TabHeaderButton } from '@/components';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { isStoryFinished } from '@/lib/roomStatus';
@@ -40,9 +40,7 @@ export function WriteScreen(): ReactNode {
         <TabHeader
           title={t('write.title')}
           trailing={
-            <Button
-              variant="secondary"
-              size="small"
+            <TabHeaderButton
               icon="keypad"
               label={t('write.joinByCode')}
               isDisabled={isOffline}
