@@ -11,7 +11,7 @@ import { isEnglish, isGerund, isPresentVerb, joinTokens } from './words.js';
 
 const CLAUSE_START_PATTERN = /^(?:,|but|so|then|suddenly|finally|meanwhile|eventually|now)$/;
 const UNEVENTFUL_VERB_PATTERN =
-  /^(?:say|reply|answer|think|know|shout|whisper|yell|mutter|do|seem|like|swear|sigh|nod|look|feel|begin)$/;
+  /^(?:say|reply|answer|think|know|shout|whisper|yell|mutter|do|seem|like|swear|sigh|nod|look|feel|begin|urge|persuade|allow|force)$/;
 
 const CONNECTIVE_PATTERN = /^(?:,|and|but|so|then|suddenly|finally|meanwhile|eventually|anyway)$/;
 const TIME_PHRASE_PATTERN =
@@ -147,7 +147,8 @@ function hasCompleteEnding(span: readonly Token[]): boolean {
   const isDangling = ['AUX', 'PART', 'DET', 'CCONJ', 'SCONJ', 'PUNCT'].includes(
     lastWord.partOfSpeech,
   );
-  return !isDangling && !UNEVENTFUL_VERB_PATTERN.test(lastWord.lemma);
+  const isCutPhrase = lastWord.partOfSpeech === 'ADJ' && span.at(-2)?.partOfSpeech === 'DET';
+  return !isDangling && !isCutPhrase && !UNEVENTFUL_VERB_PATTERN.test(lastWord.lemma);
 }
 
 /** Returns a clause such as "the penguin stole the moon", if the sentence states one plainly. */

@@ -90,7 +90,8 @@ export const IGNORED_MODIFIERS = createWordSet(`
 export const IGNORED_VERBS = createWordSet(`
   be have do seem appear know think believe mean want need like wish hope suppose guess let say
   tell ask reply remain contain include belong consist happen matter depend exist cost owe lack
-  wonder feel sound become begin start continue use keep go come get try name call swear
+  wonder feel sound become begin start continue use keep go come get try name call swear urge persuade allow
+  force
 `);
 
 export const PLURAL_ONLY_NOUNS = createWordSet(`

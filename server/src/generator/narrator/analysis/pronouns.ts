@@ -33,6 +33,7 @@ export function findAntecedent(
     .slice(-MAX_ANTECEDENT_DISTANCE)
     .reverse()
     .flatMap(({ phrases }) => phrases)
+    .filter(({ isName, hasDeterminer }) => isName || hasDeterminer)
     .filter(({ kind, isPlural }) => kind === 'character' && !isPlural);
   return (
     candidates.find((phrase) => guessPronoun(phrase) === pronoun) ??

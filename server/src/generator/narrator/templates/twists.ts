@@ -99,7 +99,7 @@ export const TWISTS: readonly string[] = [
   'This was when {other} revealed that {hero} had been a tax write-off all along.',
   'Then {other} handed {hero} an invoice for the entire friendship.',
   'It emerged that {other} had been hired in {year} to keep {hero} away from {town}.',
-  'At this point {other} unzipped, and a second {heroNoun} stepped out.',
+  'At this point {other} turned out to be a costume, and a second {heroNoun} stepped out.',
   'An old photograph surfaced of {hero} and {other} in a polka band, beside a third member nobody would discuss.',
   'A judge awarded {other} full custody of {hero}, plus weekends with the {item}.',
   'Little did {hero} know that {other} had already sold the film rights, ending included.',
