@@ -71,10 +71,12 @@ export const DETERMINERS = createWordSet(`
 `);
 
 /** Words that headlines omit, so that a sentence with one is written with its articles. */
-export const PROSE_MARKERS = createWordSet(`
-  i im me my we our you your ur he she him is are was were do does did dont lol lmao omg
-  hey please thanks
-`);
+export const PROSE_MARKERS = createWordSet(
+  'i im me my we our you your ur he she him lol lmao omg hey please thanks',
+);
+
+/** A headline omits these after its subject, but may have them in a later clause. */
+export const AUXILIARY_VERBS = createWordSet('is are was were do does did');
 
 /** Verbs whose bare subject in a headline is usually a person. */
 export const REPORTING_VERBS = createWordSet(`

@@ -1,6 +1,6 @@
 /** Finds ordinary words that may stand for a person, such as "Coyote" in "Coyote is my hero". */
 import { getCommonNounSenses, getNounSenses, type NounCategory } from '../language/wordNet.js';
-import { DETERMINERS, PROSE_MARKERS } from './nameWords.js';
+import { AUXILIARY_VERBS, DETERMINERS, PROSE_MARKERS } from './nameWords.js';
 import type { Word } from './newsWords.js';
 
 const BEING_CATEGORIES = new Set<NounCategory>(['person', 'animal']);
@@ -26,6 +26,14 @@ function splitSentences(words: readonly Word[]): Word[][] {
     sentences.at(-1)!.push(word);
   }
   return sentences;
+}
+
+function isProseSentence(words: readonly Word[]): boolean {
+  const firstFunctionWord = words.find(({ kind }) => kind === 'function');
+  return (
+    AUXILIARY_VERBS.has(firstFunctionWord?.normal ?? '') ||
+    words.some(({ normal }) => PROSE_MARKERS.has(normal))
+  );
 }
 
 /** Returns `true` if a determiner or a possessive opens the run of content words at `index`. */
@@ -58,7 +66,7 @@ function isJoinedToName(words: readonly Word[], index: number): boolean {
 export function findPossibleNicknames(words: readonly Word[]): Set<Word> {
   return new Set(
     splitSentences(words).flatMap((sentence) => {
-      const isProse = sentence.some(({ normal }) => PROSE_MARKERS.has(normal));
+      const isProse = isProseSentence(sentence);
       return sentence.filter(
         (word, index) =>
           word.kind !== 'function' &&

@@ -76,6 +76,7 @@ describe('redactPersonNames', () => {
     'Penguin steals 40 waffles in North Korea',
     "Ducks don't like Mondays",
     'Goat opens a café',
+    'Goat walks into bank and is approved',
     '',
   ])('leaves text without a name unchanged: %j', (text) => {
     expect(redactPersonNames(text)).toBe(text);
