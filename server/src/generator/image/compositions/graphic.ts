@@ -4,7 +4,7 @@ import { applyOpacity, mixColors } from '../drawing/color.js';
 import { createRange, createSquare, FRAME_WIDTH } from '../drawing/geometry.js';
 import { drawIcon, fitIcon, getAspectRatio } from '../drawing/icons.js';
 import { getPaperColor } from '../drawing/palettes.js';
-import { createGlow, drawIsolated, fillBox, fillCircle, strokeCircle } from '../drawing/shapes.js';
+import { createGlow, fillBox, fillCircle, strokeCircle } from '../drawing/shapes.js';
 import { createLandscape } from '../landscape/landscape.js';
 import { SETTING_RECIPES } from '../landscape/settings.js';
 import { drawStars } from '../landscape/sky.js';
