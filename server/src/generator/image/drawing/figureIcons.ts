@@ -14,7 +14,7 @@ const BENT_ARM = 'M270 120L298 128L310 186L366 178L370 198L292 214Z';
 const SLEEVE_HOLE = 'M248 140Q236 210 266 256L272 252Q246 208 254 140Z';
 const BELT_HOLE = 'M200 264H310V271H200Z';
 
-const WOMAN: Silhouette = {
+const WOMAN: Required<Silhouette> = {
   shapes: [
     createCirclePath(266, 62, 28),
     'M288 54L301 71L288 76Z',
