@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
-import type { Executor } from '../db/database.js';
+import { prepareStatement, type Executor } from '../db/database.js';
 
 /** Extra queue attempts, in which a job that has used `maxAttempts` runs only `handleFailure`. */
 const FAILURE_HANDLER_ATTEMPT_COUNT = 10;
@@ -28,6 +28,20 @@ interface EnqueueOptions {
   userId?: string | null;
 }
 
+const addJob = prepareStatement<Record<string, unknown>, never>(
+  'add_job',
+  sql`select from graphile_worker.add_job(
+    ${sql.placeholder('name')},
+    ${sql.placeholder('payload')}::json,
+    job_key => ${sql.placeholder('key')},
+    priority => (select count(*)::int from graphile_worker.jobs
+      where ${sql.placeholder('keyPrefix')}::text is not null
+        and starts_with(key, ${sql.placeholder('keyPrefix')}) and attempts < max_attempts),
+    run_at => now() + make_interval(secs => ${sql.placeholder('delaySec')}),
+    max_attempts => ${sql.placeholder('maxAttempts')}
+  )`,
+);
+
 export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
@@ -36,13 +50,12 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   const maxAttempts = job.maxAttempts + (job.handleFailure ? FAILURE_HANDLER_ATTEMPT_COUNT : 0);
   const keyPrefix = userId ? `${job.queue}:${userId}:` : null;
-  await executor.execute(sql`select graphile_worker.add_job(
-    ${job.name},
-    ${JSON.stringify(payload)}::json,
-    job_key => ${keyPrefix && keyPrefix + randomUUID()},
-    priority => (select count(*)::int from graphile_worker.jobs
-      where starts_with(key, ${keyPrefix}) and attempts < max_attempts),
-    run_at => now() + make_interval(secs => ${delaySec}),
-    max_attempts => ${maxAttempts}
-  )`);
+  await addJob(executor, {
+    name: job.name,
+    payload: JSON.stringify(payload),
+    key: keyPrefix && keyPrefix + randomUUID(),
+    keyPrefix,
+    delaySec,
+    maxAttempts,
+  });
 }
