@@ -72,7 +72,10 @@ export function predictPhonemes(words: string[]): string[][] {
 }
 
 function parseSegments(output: string): PhonemeSegment[] {
-  const entries = output.trim().split(' ').map((entry) => entry.split(':'));
+  const entries = output
+    .trim()
+    .split(' ')
+    .map((entry) => entry.split(':'));
   return entries
     .map(([phoneme = '', endSec], index) => ({
       phoneme,

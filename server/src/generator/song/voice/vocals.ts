@@ -69,7 +69,9 @@ function getUtterance({ words }: SungLine): Utterance {
 
 /** Returns a renderer for `lines` that speaks each distinct text and sings each distinct line once. */
 function createLineRenderer(singer: Singer, lines: SungLine[], timeline: Timeline): LineRenderer {
-  const utterances = new Map(lines.map(getUtterance).map((words) => [JSON.stringify(words), words]));
+  const utterances = new Map(
+    lines.map(getUtterance).map((words) => [JSON.stringify(words), words]),
+  );
   const utteranceKeys = [...utterances.keys()];
   const speeches = synthesizeSpeech(singer.fliteVoiceName, [...utterances.values()]);
   const clips = new Map<string, VocalClip>();
@@ -123,7 +125,11 @@ export function renderVocals({ score, timeline, style }: SongPlan): Vocals {
 
   const mix: StereoSignal = [lead.slice(), lead.slice()];
   const harmonyLines = score.lines.filter(({ harmonyNotes }) => harmonyNotes.length > 0);
-  const renderHarmony = createLineRenderer(SINGERS[leadSinger.harmonySingerId], harmonyLines, timeline);
+  const renderHarmony = createLineRenderer(
+    SINGERS[leadSinger.harmonySingerId],
+    harmonyLines,
+    timeline,
+  );
   for (const line of harmonyLines) {
     addDoubles(mix, renderLead(line, line.notes));
     addHarmony(mix, renderHarmony(line, line.harmonyNotes));
